@@ -1,0 +1,2 @@
+export type ChatServerEvents = object;
+export type ChatClientEvents = object;

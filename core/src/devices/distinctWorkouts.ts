@@ -1,0 +1,20 @@
+import { MINUTE_MS } from '../common/dates';
+import { compareLogs } from '../training/personalBests';
+import type { WorkoutLog } from '../training/schemas';
+
+function hasTimeOverlap(left: WorkoutLog, right: WorkoutLog): boolean {
+  if (!left.startedAt || !right.startedAt) return false;
+  const offsetMin = (Date.parse(right.startedAt) - Date.parse(left.startedAt)) / MINUTE_MS;
+  return offsetMin < left.durationMin && -offsetMin < right.durationMin;
+}
+
+/** Omits hidden imports, and imports that overlap another workout. Oldest first. */
+export function listDistinctWorkouts(logs: readonly WorkoutLog[]): WorkoutLog[] {
+  const distinctLogs = logs.filter((log) => log.source !== 'import');
+  const importedLogs = logs.filter((log) => log.source === 'import' && !log.isHidden);
+  for (const importedLog of importedLogs.sort(compareLogs)) {
+    if (!distinctLogs.some((log) => hasTimeOverlap(log, importedLog)))
+      distinctLogs.push(importedLog);
+  }
+  return distinctLogs.sort(compareLogs);
+}

@@ -1,0 +1,30 @@
+import { getIsoWeekday, type IsoDate } from '../common/dates';
+import { isPausedOn } from '../wellbeing/pauses';
+import type { Pause } from '../wellbeing/schemas';
+import type { Habit } from './schemas';
+
+/** Records a change of `schedule` or `active` as effective from `today`. Idempotent. */
+export function appendScheduleVersion(habit: Habit, today: IsoDate): Habit {
+  const weekdays = habit.active ? [...new Set(habit.schedule)].sort() : [];
+  if (habit.scheduleVersions.at(-1)?.weekdays.join() === weekdays.join()) return habit;
+  return {
+    ...habit,
+    scheduleVersions: [...habit.scheduleVersions, { effectiveFrom: today, weekdays }],
+  };
+}
+
+export function getHabitCreationDate(habit: Habit): IsoDate | undefined {
+  return habit.scheduleVersions[0]?.effectiveFrom;
+}
+
+/** The first version also covers the days before the habit's creation. */
+export function isHabitScheduled(habit: Habit, date: IsoDate, pauses: readonly Pause[]): boolean {
+  const { scheduleVersions } = habit;
+  const version =
+    scheduleVersions.findLast(({ effectiveFrom }) => effectiveFrom <= date) ?? scheduleVersions[0];
+  return (
+    version !== undefined &&
+    version.weekdays.includes(getIsoWeekday(date)) &&
+    !isPausedOn(pauses, date)
+  );
+}

@@ -1,0 +1,67 @@
+import { addDays, type IsoDate } from '../common/dates';
+import { awardBadge } from '../progress/badges';
+import type { Change } from '../sync/collections';
+import type { RecordReader } from '../sync/RecordSet';
+import { isHabitScheduled } from './schedule';
+import { getHabitCheckId, type Habit, type HabitCheck } from './schemas';
+
+export const STREAK_BADGE_LEVELS = [7, 30, 100] as const;
+
+/** Bounds the scan through an inactive period that has no end. */
+const MAX_UNSCHEDULED_DAY_COUNT = 3 * 366;
+
+export function isHabitDone(records: RecordReader, habitId: string, date: IsoDate): boolean {
+  return records.get('habitChecks', getHabitCheckId(habitId, date))?.done ?? false;
+}
+
+/** Counts consecutive checked scheduled days before (-1) or after (1) `origin`, exclusive. */
+function countAdjacentChecks(
+  records: RecordReader,
+  habit: Habit,
+  origin: IsoDate,
+  direction: 1 | -1,
+): number {
+  const pauses = records.list('pauses');
+  let checkCount = 0;
+  let unscheduledDayCount = 0;
+  let date = origin;
+  while (unscheduledDayCount < MAX_UNSCHEDULED_DAY_COUNT) {
+    date = addDays(date, direction);
+    if (!isHabitScheduled(habit, date, pauses)) {
+      unscheduledDayCount += 1;
+    } else if (isHabitDone(records, habit.id, date)) {
+      checkCount += 1;
+      unscheduledDayCount = 0;
+    } else {
+      break;
+    }
+  }
+  return checkCount;
+}
+
+/** An unchecked `today` does not break the streak. */
+export function calculateCurrentStreak(
+  records: RecordReader,
+  habit: Habit,
+  today: IsoDate,
+): number {
+  const includesToday =
+    isHabitScheduled(habit, today, records.list('pauses')) && isHabitDone(records, habit.id, today);
+  return countAdjacentChecks(records, habit, today, -1) + (includesToday ? 1 : 0);
+}
+
+/** Returns the badges that `check` earns. A check on a past day can join two streaks. */
+export function deriveStreakBadges(records: RecordReader, check: HabitCheck): Change[] {
+  const habit = records.get('habits', check.habitId);
+  if (!habit || !isHabitDone(records, habit.id, check.date)) return [];
+  const streak =
+    calculateCurrentStreak(records, habit, check.date) +
+    countAdjacentChecks(records, habit, check.date, 1);
+  return STREAK_BADGE_LEVELS.filter((level) => streak >= level).flatMap((level) =>
+    awardBadge(
+      records,
+      { id: `streak${level}:${habit.id}`, kind: `streak${level}`, refId: habit.id },
+      check,
+    ),
+  );
+}

@@ -1,0 +1,56 @@
+import { awardBadge } from '../progress/badges';
+import type { Change } from '../sync/collections';
+import type { RecordReader } from '../sync/RecordSet';
+import { findBestSet, improvesOnBest, isEligibleLog } from './personalBests';
+import type { WorkoutLog } from './schemas';
+
+function derivePersonalBest(records: RecordReader, log: WorkoutLog, exerciseId: string): Change[] {
+  const storedBest = records.get('personalBests', exerciseId);
+  const isRecordHolder = storedBest?.workoutLogId === log.id;
+  // The history is read only when the log that holds the best is edited or deleted.
+  const otherBest = isRecordHolder
+    ? findBestSet(
+        records.list('workoutLogs').filter(({ id }) => id !== log.id),
+        exerciseId,
+      )
+    : storedBest;
+  const logBest = findBestSet([log], exerciseId);
+  const isImprovement =
+    logBest !== null && improvesOnBest(logBest.best1RmKg, otherBest?.best1RmKg ?? 0);
+  if (!isImprovement && !isRecordHolder) return [];
+
+  const bestSet = isImprovement ? logBest : otherBest;
+  const { memberId, updatedAt } = log;
+  if (!bestSet) {
+    return storedBest
+      ? [{ collection: 'personalBests', record: { ...storedBest, deletedAt: updatedAt } }]
+      : [];
+  }
+
+  const record = { ...bestSet, id: exerciseId, memberId, updatedAt, deletedAt: null };
+  // The first log of an exercise is the baseline, also after it is edited.
+  const earnsBadge =
+    otherBest && storedBest && improvesOnBest(record.best1RmKg, storedBest.best1RmKg);
+  const badge = {
+    id: `pb:${log.id}:${exerciseId}`,
+    kind: 'pb',
+    refId: exerciseId,
+    valueKg: record.best1RmKg,
+  } as const;
+  return [
+    { collection: 'personalBests', record },
+    ...(earnsBadge ? awardBadge(records, badge, log) : []),
+  ];
+}
+
+/** Returns the personal bests and badges that change once `log` is saved or deleted. */
+export function deriveFromWorkoutLog(records: RecordReader, log: WorkoutLog): Change[] {
+  const heldBests = records.list('personalBests').filter((best) => best.workoutLogId === log.id);
+  const exerciseIds = new Set([...log.sets, ...heldBests].map(({ exerciseId }) => exerciseId));
+  return [
+    ...[...exerciseIds].flatMap((exerciseId) => derivePersonalBest(records, log, exerciseId)),
+    ...(isEligibleLog(log)
+      ? awardBadge(records, { id: 'firstWorkout', kind: 'firstWorkout', refId: log.id }, log)
+      : []),
+  ];
+}

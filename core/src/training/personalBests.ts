@@ -1,0 +1,47 @@
+import { compareStrings } from '../common/dates';
+import { roundToDecimals } from '../common/numbers';
+import type { LoggedSet, PersonalBest, WorkoutLog } from './schemas';
+
+const MIN_IMPROVEMENT_KG = 0.01;
+
+export type BestSet = Pick<
+  PersonalBest,
+  'exerciseId' | 'best1RmKg' | 'reps' | 'loadKg' | 'workoutLogId' | 'date'
+>;
+
+/** Returns the Epley estimate in kg, or 0 for a set without reps or load. */
+export function estimateOneRepMax({ reps, loadKg }: Pick<LoggedSet, 'reps' | 'loadKg'>): number {
+  return reps < 1 ? 0 : roundToDecimals(loadKg * (1 + reps / 30), 3);
+}
+
+export function improvesOnBest(estimateKg: number, bestKg: number): boolean {
+  return roundToDecimals(estimateKg - bestKg, 3) >= MIN_IMPROVEMENT_KG;
+}
+
+/** Imported workouts count toward neither personal bests nor badges. */
+export function isEligibleLog(log: WorkoutLog): boolean {
+  return log.deletedAt === null && log.source !== 'import';
+}
+
+/** Orders logs from the oldest to the newest. */
+export function compareLogs(left: WorkoutLog, right: WorkoutLog): number {
+  return (
+    compareStrings(left.date, right.date) ||
+    compareStrings(left.startedAt ?? '', right.startedAt ?? '') ||
+    compareStrings(left.id, right.id)
+  );
+}
+
+/** Returns the set of `exerciseId` with the highest estimate. The earliest set wins a tie. */
+export function findBestSet(logs: readonly WorkoutLog[], exerciseId: string): BestSet | null {
+  let bestSet: BestSet | null = null;
+  for (const log of logs.filter(isEligibleLog).sort(compareLogs)) {
+    for (const { reps, loadKg } of log.sets.filter((set) => set.exerciseId === exerciseId)) {
+      const best1RmKg = estimateOneRepMax({ reps, loadKg });
+      if (improvesOnBest(best1RmKg, bestSet?.best1RmKg ?? 0)) {
+        bestSet = { exerciseId, best1RmKg, reps, loadKg, workoutLogId: log.id, date: log.date };
+      }
+    }
+  }
+  return bestSet;
+}
