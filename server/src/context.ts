@@ -1,0 +1,23 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type PgBoss from 'pg-boss';
+
+import type { AttemptLimiter } from './accounts/attemptLimiter';
+import type { Configuration } from './configuration';
+import type { Database } from './db/database';
+import type { Mailer } from './mail/mailer';
+import type { SocketServer } from './realtime/socketServer';
+
+/** What an entry point hands to `createServer`. */
+export interface ServerDependencies {
+  configuration: Configuration;
+  mailer: Mailer;
+  logger: FastifyBaseLogger;
+}
+
+/** What every feature receives. */
+export interface ServerContext extends ServerDependencies {
+  database: Database;
+  sockets: SocketServer;
+  jobs: PgBoss;
+  attemptLimiter: AttemptLimiter;
+}

@@ -1,0 +1,63 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { FastifyBaseLogger } from 'fastify';
+import { DatabaseError, Pool, type PoolClient } from 'pg';
+
+export type Database = NodePgDatabase & { $client: Pool };
+export type Transaction = NodePgDatabase & { $client: PoolClient };
+export type Queryable = Database | Transaction;
+
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+export function createConnectionError(
+  databaseUrl: string,
+  cause: Error & { code?: string },
+): Error {
+  const address = databaseUrl.replace(/^.*(@|\/\/)/, '').replace(/\?.*/, '');
+  return new Error(
+    `Cannot connect to PostgreSQL at ${address} (${cause.message || cause.code}). Start it or set DATABASE_URL.`,
+  );
+}
+
+export async function openDatabase(
+  databaseUrl: string,
+  logger: FastifyBaseLogger,
+): Promise<Database> {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+  });
+  const logConnectionError = (err: Error): void => logger.warn({ err }, 'Database connection lost');
+  // Without these listeners, a dropped connection is an uncaught exception.
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  await pool.query('select 1').catch((error: Error) => {
+    throw createConnectionError(databaseUrl, error);
+  });
+  return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/** Unlike `database.transaction`, exposes the connection, which prepared statements need. */
+export async function runTransaction<Result>(
+  database: Database,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    await client.query('begin');
+    const result = await operation(drizzle(client, DRIZZLE_OPTIONS));
+    await client.query('commit');
+    return result;
+  } catch (error) {
+    await client.query('rollback');
+    throw error;
+  } finally {
+    client.release();
+  }
+}
+
+/** Returns the PostgreSQL error of class 23 (integrity constraint violation) behind `error`. */
+export function getConstraintViolation(error: unknown): DatabaseError | null {
+  if (error instanceof DatabaseError) return error.code?.startsWith('23') ? error : null;
+  return error instanceof Error ? getConstraintViolation(error.cause) : null;
+}

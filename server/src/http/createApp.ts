@@ -1,0 +1,74 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+
+import { SERVER_TIME_HEADER } from '@core/sync/protocol';
+
+import type { ServerDependencies } from '../context';
+import { handleError } from './errorHandler';
+import { createNotFoundError } from './RequestError';
+
+export type App = FastifyInstance<
+  Server,
+  IncomingMessage,
+  ServerResponse,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+const MAX_JSON_BODY_BYTES = 4 * 1024 * 1024;
+
+/** Creates the Fastify instance with the behaviour that all routes share. */
+export async function createApp({ configuration, logger }: ServerDependencies): Promise<App> {
+  const app = Fastify({
+    loggerInstance: logger,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: (_address, hopIndex) => hopIndex < configuration.trustedProxyCount,
+    routerOptions: { maxParamLength: 400 },
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((request) => {
+    throw createNotFoundError('route', `${request.method} ${request.url}`);
+  });
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header(SERVER_TIME_HEADER, Date.now()).header('cache-control', 'no-store');
+    done();
+  });
+
+  await app.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        mediaSrc: ["'self'", 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await app.register(rateLimit, {
+    max: configuration.rateLimits.requestsPerMinute,
+    timeWindow: '1 minute',
+  });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Sorrel API', version: '1' },
+      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  return app;
+}

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+
+import type { ServerContext } from '../context';
+import type { App } from './createApp';
+import { RequestError } from './RequestError';
+
+export function registerSystemRoutes(app: App, { database }: ServerContext): void {
+  app.get(
+    '/health',
+    {
+      config: { access: 'public', rateLimit: false },
+      schema: {
+        summary: 'Check that the server reaches its database',
+        response: { 200: z.object({ status: z.literal('ok') }) },
+      },
+    },
+    async () => {
+      await database.$client.query('select 1').catch(() => {
+        throw new RequestError(503, {
+          code: 'database_unavailable',
+          message: 'The database is unreachable',
+        });
+      });
+      return { status: 'ok' as const };
+    },
+  );
+
+  app.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () =>
+    app.swagger(),
+  );
+}

@@ -1,0 +1,98 @@
+import { describe, expect } from 'vitest';
+
+import { createMutation } from '@dev/testing/fixtures';
+import { it } from '@dev/testing/serverFixture';
+import { fetchRecords, pushMutations } from '@dev/testing/testUsers';
+
+const EARLIER = '2025-01-06T10:00:00.000Z';
+const LATER = '2025-01-06T11:00:00.000Z';
+
+function createWeighIn(weightKg, updatedAt) {
+  return createMutation('measurements', { id: 'weigh-in', weightKg, updatedAt });
+}
+
+describe('POST /sync/push', () => {
+  it('keeps the record with the latest updatedAt', async ({ member }) => {
+    await pushMutations(member, [createWeighIn(65, LATER)]);
+
+    expect(await pushMutations(member, [createWeighIn(70, EARLIER)])).toMatchObject([
+      { status: 'superseded', record: { weightKg: 65 } },
+    ]);
+  });
+
+  it('keeps the stored record on a tie', async ({ member }) => {
+    await pushMutations(member, [
+      createWeighIn(65, LATER),
+      createWeighIn(70, '2025-01-06T12:00:00+01:00'),
+    ]);
+
+    expect(await fetchRecords(member, 'measurements')).toMatchObject([{ weightKg: 65 }]);
+  });
+
+  it('keeps an omitted field and clears a null field', async ({ member }) => {
+    await pushMutations(member, [
+      createMutation('measurements', { id: 'a', waistCm: 80, hipsCm: 100, updatedAt: EARLIER }),
+    ]);
+
+    await pushMutations(member, [
+      { collection: 'measurements', record: { id: 'a', hipsCm: null, updatedAt: LATER } },
+    ]);
+
+    expect(await fetchRecords(member, 'measurements')).toMatchObject([
+      { waistCm: 80, hipsCm: null },
+    ]);
+  });
+
+  it.for([
+    ['a weight out of range', createMutation('measurements', { weightKg: 400 }), 'weightKg'],
+    ['a future date', createMutation('measurements', { date: '2999-01-01' }), 'date'],
+    ['a date that does not exist', createMutation('measurements', { date: '2025-02-30' }), 'date'],
+    [
+      'a stamp from the future',
+      createMutation('measurements', { updatedAt: '2999-01-01T00:00:00Z' }),
+      'updatedAt',
+    ],
+    ['a malformed stamp', createMutation('measurements', { updatedAt: 'today' }), 'updatedAt'],
+    ['an id with NUL', createMutation('measurements', { id: 'a\0' }), 'id'],
+    ['an unpaired surrogate', createMutation('habits', { title: '\ud83d' }), 'title'],
+    [
+      'a goal whose target is its start',
+      createMutation('goals', { start: 70, target: 70 }),
+      'target',
+    ],
+    ['a check of an unknown habit', createMutation('habitChecks'), 'habitId'],
+    ['a photo that was never uploaded', createMutation('progressPhotos'), 'storagePath'],
+    ['a badge', createMutation('badges'), 'collection'],
+    ['an unknown collection', { collection: 'constructor', record: {} }, 'collection'],
+  ])('rejects %s alone and names the field', async ([, mutation, field], { member }) => {
+    const results = await pushMutations(member, [
+      createMutation('mealEntries'),
+      mutation,
+      createMutation('mealEntries'),
+    ]);
+
+    expect(results).toMatchObject([
+      { status: 'applied' },
+      { status: 'rejected', error: { details: [{ field }] } },
+      { status: 'applied' },
+    ]);
+  });
+
+  it('refuses more than 500 mutations', async ({ member }) => {
+    const mutations = Array.from({ length: 501 }, () => createMutation('measurements'));
+
+    expect((await member.api.post('/sync/push', { mutations })).status).toBe(400);
+  });
+
+  it("achieves a goal without changing the goal's updatedAt", async ({ member }) => {
+    await pushMutations(member, [
+      createMutation('goals', { start: 70, target: 60, updatedAt: EARLIER }),
+    ]);
+
+    await pushMutations(member, [createWeighIn(60, LATER)]);
+
+    expect(await fetchRecords(member, 'goals')).toMatchObject([
+      { status: 'achieved', updatedAt: EARLIER },
+    ]);
+  });
+});

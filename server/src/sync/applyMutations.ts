@@ -1,0 +1,93 @@
+import { getLatestCurrentDate } from '@core/common/dates';
+import type { Change, Edit } from '@core/sync/collections';
+import { deriveChanges } from '@core/sync/deriveChanges';
+import type { Mutation, MutationResult } from '@core/sync/protocol';
+import { RecordSet } from '@core/sync/RecordSet';
+import type { Writer } from '@core/sync/registry';
+
+import { RequestError } from '../http/RequestError';
+import { selectDerivationHistory } from './derivationInputs';
+import { evaluateMutation, type EvaluationContext, getMutationId } from './evaluateMutation';
+import { type MemberTransaction, writeVersionedRecords } from './memberTransaction';
+import { readChanges } from './recordQueries';
+import { readStoredRecords } from './storedRecords';
+
+interface Replay {
+  results: MutationResult[];
+  appliedChanges: Change[];
+  /** The applied records, and the records derived from them. */
+  changedRecords: RecordSet;
+}
+
+/** Applies `mutations` in memory one at a time, so that a batch equals separate pushes. */
+function replayMutations(
+  storedChanges: readonly Change[],
+  mutations: readonly Mutation[],
+  context: EvaluationContext,
+): Replay {
+  const records = new RecordSet(storedChanges);
+  const changedRecords = new RecordSet();
+  const appliedChanges: Change[] = [];
+  const putChange = (change: Change): void => {
+    records.put(change);
+    changedRecords.put(change);
+  };
+
+  const results = mutations.map((mutation): MutationResult => {
+    const id = getMutationId(mutation);
+    const evaluation = evaluateMutation(records, mutation, context);
+    if (evaluation.status !== 'applied') return { id, ...evaluation };
+    const { change } = evaluation;
+    appliedChanges.push(change);
+    putChange(change);
+    deriveChanges(records, change, context.today).forEach(putChange);
+    return { id, status: 'applied', record: records.getIncludingDeleted(change.collection, id) };
+  });
+  return { results, appliedChanges, changedRecords };
+}
+
+/** The only write path for a member's records. Returns one result per mutation, in order. */
+export async function applyMutations(
+  transaction: MemberTransaction,
+  writer: Writer,
+  mutations: readonly Mutation[],
+): Promise<MutationResult[]> {
+  const { database, member, today } = transaction;
+  const nowMs = Date.now();
+  const context = {
+    writer,
+    nowMs,
+    memberId: member.id,
+    today,
+    maxDate: getLatestCurrentDate(nowMs),
+  };
+  const storedChanges = await readStoredRecords(transaction, mutations);
+
+  // A first replay yields the valid changes, which determine the history that derivation needs.
+  const firstReplay = replayMutations(storedChanges, mutations, context);
+  const selections = selectDerivationHistory(
+    new RecordSet(storedChanges),
+    firstReplay.appliedChanges,
+    today,
+  );
+  const history = await readChanges(database, member.id, selections);
+  const { results, changedRecords } =
+    history.length === 0
+      ? firstReplay
+      : replayMutations([...storedChanges, ...history], mutations, context);
+
+  await writeVersionedRecords(transaction, changedRecords);
+  return results;
+}
+
+/** Applies edits that the server stamps. Any rejection throws, which rolls the transaction back. */
+export async function saveRecords(
+  transaction: MemberTransaction,
+  writer: 'server' | 'coach',
+  edits: readonly (Edit | Mutation)[],
+): Promise<MutationResult[]> {
+  const results = await applyMutations(transaction, writer, edits);
+  const error = results.find((result) => result.error)?.error;
+  if (error) throw new RequestError(error.code === 'forbidden' ? 403 : 400, error);
+  return results;
+}

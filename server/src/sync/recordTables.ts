@@ -1,0 +1,85 @@
+import { type Column, getTableColumns, getTableName, type Table } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+
+import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '@core/sync/collections';
+
+import { dailyMetrics, deviceLinks } from '../devices/tables';
+import { mealEntries, nutritionTargets } from '../food/tables';
+import { habitChecks, habits } from '../habits/tables';
+import { badges, goals, measurements, progressPhotos } from '../progress/tables';
+import {
+  personalBests,
+  planAssignments,
+  scheduledWorkouts,
+  workoutLogs,
+  workoutOverrides,
+} from '../training/tables';
+import { checkIns, cycleEntries, intakes, pauses } from '../wellbeing/tables';
+
+/** The type requires each table to have a column for every field of its record. */
+const RECORD_TABLES: { [Name in CollectionName]: Table & { $inferSelect: RecordOf<Name> } } = {
+  planAssignments,
+  scheduledWorkouts,
+  workoutOverrides,
+  workoutLogs,
+  personalBests,
+  mealEntries,
+  nutritionTargets,
+  habits,
+  habitChecks,
+  measurements,
+  goals,
+  progressPhotos,
+  badges,
+  dailyMetrics,
+  deviceLinks,
+  pauses,
+  intakes,
+  checkIns,
+  cycleEntries,
+};
+
+export interface CollectionSql {
+  tableName: string;
+  /** Selects `collection`, `version` and the `record` in its wire format for the member `$1`. */
+  selectStatement: string;
+  /** Inserts or replaces the versioned records in the JSON array `$1`. */
+  upsertStatement: string;
+}
+
+function getColumnName(field: string): string {
+  return `"${toSnakeCase(field)}"`;
+}
+
+function getWireExpression(field: string, column: Column): string {
+  return column.getSQLType().startsWith('timestamp')
+    ? `to_char(${getColumnName(field)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+    : getColumnName(field);
+}
+
+function buildCollectionSql(collection: CollectionName): CollectionSql {
+  const table: Table = RECORD_TABLES[collection];
+  const tableName = getTableName(table);
+  const columns = Object.entries(getTableColumns(table));
+  const columnNames = columns.map(([field]) => getColumnName(field));
+  const columnDefinitions = columns.map(([field, column]) => `"${field}" ${column.getSQLType()}`);
+  const wireFields = columns
+    .filter(([field]) => field !== 'version')
+    .map(([field, column]) => `'${field}', ${getWireExpression(field, column)}`);
+  return {
+    tableName,
+    selectStatement: `
+      select '${collection}' as collection, version, json_build_object(${wireFields.join()}) as record
+      from ${tableName} where member_id = $1`,
+    upsertStatement: `
+      insert into ${tableName} (${columnNames.join()})
+      select * from json_to_recordset($1) as records (${columnDefinitions.join()})
+      on conflict (member_id, id) do update
+      set ${columnNames.map((name) => `${name} = excluded.${name}`).join()}`,
+  };
+}
+
+/** Built once from the table definitions, because building a query costs more than running it. */
+export const COLLECTION_SQL = Object.fromEntries(
+  COLLECTION_NAMES.map((collection) => [collection, buildCollectionSql(collection)]),
+) as Record<CollectionName, CollectionSql>;

@@ -1,0 +1,124 @@
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { QUANTITIES } from '@core/common/quantities';
+import type { LoggedSet, PlanAssignment, WorkoutItem, WorkoutLog } from '@core/training/schemas';
+
+import { checkRange, isoTimestamp } from '../db/columns';
+import {
+  createRecordIndexes,
+  importColumns,
+  recordColumns,
+  referenceRecord,
+} from '../sync/recordColumns';
+
+export const planAssignments = pgTable(
+  'plan_assignments',
+  {
+    ...recordColumns,
+    /** Not a foreign key: the member keeps her assignment after the coach's template is deleted. */
+    planId: uuid().notNull(),
+    title: text().notNull(),
+    weeks: integer().notNull(),
+    startDate: date().notNull(),
+    status: text().$type<PlanAssignment['status']>().notNull(),
+  },
+  (table) => [
+    ...createRecordIndexes(table),
+    index().on(table.planId),
+    checkRange('plan_assignments_weeks_range', table.weeks, QUANTITIES.planWeeks),
+  ],
+);
+
+export const scheduledWorkouts = pgTable(
+  'scheduled_workouts',
+  {
+    ...recordColumns,
+    assignmentId: text().notNull(),
+    date: date().notNull(),
+    week: integer().notNull(),
+    day: integer().notNull(),
+    title: text().notNull(),
+    note: text(),
+    items: jsonb().$type<WorkoutItem[]>().notNull(),
+    isCustomized: boolean().notNull(),
+  },
+  (table) => [
+    ...createRecordIndexes(table),
+    index().on(table.memberId, table.assignmentId),
+    referenceRecord(
+      'scheduled_workouts_assignment_fk',
+      [table.memberId, table.assignmentId],
+      planAssignments,
+    ),
+  ],
+);
+
+export const workoutOverrides = pgTable(
+  'workout_overrides',
+  {
+    ...recordColumns,
+    movedToDate: date(),
+    isSkipped: boolean().notNull(),
+    startedAt: isoTimestamp(),
+  },
+  (table) => [
+    ...createRecordIndexes(table),
+    index().on(table.memberId, table.movedToDate),
+    referenceRecord('workout_overrides_workout_fk', [table.memberId, table.id], scheduledWorkouts),
+  ],
+);
+
+export const workoutLogs = pgTable(
+  'workout_logs',
+  {
+    ...recordColumns,
+    workoutId: text(),
+    title: text(),
+    date: date().notNull(),
+    startedAt: isoTimestamp(),
+    sets: jsonb().$type<LoggedSet[]>().notNull(),
+    rpe: integer(),
+    durationMin: integer().notNull(),
+    note: text(),
+    hasReportedPain: boolean().notNull(),
+    source: text().$type<WorkoutLog['source']>().notNull(),
+    ...importColumns,
+  },
+  (table) => [
+    ...createRecordIndexes(table),
+    index().on(table.memberId, table.workoutId),
+    referenceRecord(
+      'workout_logs_workout_fk',
+      [table.memberId, table.workoutId],
+      scheduledWorkouts,
+    ),
+    checkRange('workout_logs_rpe_range', table.rpe, QUANTITIES.rpe),
+  ],
+);
+
+export const personalBests = pgTable(
+  'personal_bests',
+  {
+    ...recordColumns,
+    exerciseId: text().notNull(),
+    best1RmKg: doublePrecision().notNull(),
+    reps: integer().notNull(),
+    loadKg: doublePrecision().notNull(),
+    workoutLogId: text().notNull(),
+    date: date().notNull(),
+  },
+  (table) => [
+    ...createRecordIndexes(table),
+    referenceRecord('personal_bests_log_fk', [table.memberId, table.workoutLogId], workoutLogs),
+  ],
+);
