@@ -1,0 +1,146 @@
+export const accounts = {
+  email: 'Email',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: 'At least %{min} characters.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  name: 'Name',
+  birthDate: 'Birth date',
+  units: { metric: 'Metric · kg', imperial: 'Imperial · lb' },
+  height: {
+    label: 'Height',
+    feet: 'Height, feet',
+    inches: 'Height, inches',
+    feetSymbol: 'ft',
+    inchesSymbol: 'in',
+    imperialRange: 'Enter a height between 3 ft 4 in and 8 ft 2 in.',
+  },
+  greetings: {
+    firstDay: 'Welcome, %{name}',
+    morning: 'Morning, %{name}',
+    afternoon: 'Hello, %{name}',
+    evening: 'Evening, %{name}',
+  },
+  waitingForCoach: {
+    title: 'Waiting for coach',
+    message:
+      "We're matching you with a coach. Your plan and chat open here as soon as she joins you.",
+  },
+  signIn: {
+    title: 'Get strong with a coach in your corner.',
+    submit: 'Sign in',
+    forgotPassword: 'Forgot it?',
+    emailLink: 'Email me a link',
+    newHere: 'New here?',
+    createAccount: 'Create an account',
+    sessionExpired: 'Sign in again to continue. Anything you logged is safe on this phone.',
+  },
+  signUp: {
+    title: 'Create your account',
+    message: 'It takes about a minute. Then we match you with your coach.',
+    submit: 'Create account',
+    benefitsTitle: 'What you get',
+    benefits: {
+      coach: { title: 'Your own coach', message: 'A real person, one message away' },
+      plan: {
+        title: 'A plan made for you',
+        message: 'At the gym or at home, with or without signal',
+      },
+      privacy: {
+        title: 'Your data stays yours',
+        message: 'Photos are private until you share them',
+      },
+    },
+  },
+  link: {
+    signIn: {
+      title: 'Sign in with a link',
+      message: "We'll email you a link that signs you in. No password needed.",
+    },
+    resetPassword: {
+      title: 'Forgot your password?',
+      message: "We'll email you a link to choose a new one.",
+    },
+    submit: 'Send the link',
+    sentTitle: 'Check your email',
+    sentMessage:
+      'If %{email} has an account, a link is on its way. Open it on this phone within 15 minutes.',
+    sendAgain: 'Send another',
+    verifyingTitle: 'Signing you in',
+    verifyingMessage: 'This only takes a moment.',
+    failedTitle: "That link didn't work",
+    emailConfirmed: 'Your email is confirmed.',
+  },
+  choosePassword: {
+    title: 'Choose a password',
+    message: "You'll use it to sign in as %{email}.",
+    submit: 'Save password',
+  },
+  signOut: {
+    action: 'Sign out',
+    unsentTitle: {
+      one: "1 item hasn't been sent yet",
+      other: "%{count} items haven't been sent yet",
+    },
+    unsentMessage: 'Signing out removes anything unsent from this phone for good.',
+    confirm: 'Sign out anyway',
+  },
+  admin: {
+    title: 'Admins work in the console',
+    message: 'Manage coaches, members and the exercise library in your browser.',
+    openConsole: 'Open the console',
+  },
+  onboarding: {
+    step: 'Step %{number} of %{count}',
+    identity: {
+      title: "Let's start with you",
+      message: 'Your coach sees this, so she knows who she is training.',
+      birthDateHint: 'Never shown in the community.',
+    },
+    bodySize: {
+      title: 'Your starting point',
+      message: 'Only you and your coach see these. You can hide your weight from yourself later.',
+      weight: 'Weight',
+    },
+    goal: {
+      title: 'Pick a first goal',
+      message: 'One is plenty. You and your coach can change it any time.',
+      workoutsPerWeek: {
+        title: 'Train regularly',
+        message: 'Make it part of your week',
+        target: 'Workouts a week',
+      },
+      weight: {
+        title: 'Reach a weight',
+        message: 'Up or down, at your pace',
+        target: 'Target weight',
+      },
+      steps: {
+        title: 'Walk more',
+        message: 'Counted by your phone or watch',
+        target: 'Steps a day',
+      },
+    },
+    notifications: {
+      title: 'A nudge at the right time',
+      message: 'Sorrel only sends what you ask for. You choose the times in Settings.',
+      allow: 'Turn on reminders',
+      skip: 'Not now',
+      workouts: { title: 'Workouts', message: 'Before you train, and when your rest is up' },
+      habits: { title: 'Habits', message: 'At the time you pick for each one' },
+      messages: { title: 'Your coach', message: 'When she has written to you' },
+    },
+  },
+  errors: {
+    invalid_credentials: "That email and password don't match. Try again, or use a link.",
+    email_taken: 'This email already has an account. Sign in instead.',
+    account_suspended: 'This account is suspended. Contact support to restore it.',
+    invalid_link: 'It has expired or was already used. Ask for a new one.',
+    link_for_other_account: "It's for a different account. Sign out, then ask for a new link.",
+    mail_unavailable: "We can't send email right now. Try again later.",
+    incorrect_password: "That isn't your current password.",
+    under_age: 'Sorrel is for adults aged 18 and over.',
+    target_equals_start: 'Choose a target that differs from where you start.',
+  },
+};

@@ -1,0 +1,28 @@
+import { type ChatModule, createChatModule } from '../chat/chatModule';
+import { createDevicesModule, type DevicesModule } from '../devices/devicesModule';
+import { createExercisesModule, type ExercisesModule } from '../exercises/exercisesModule';
+import { createMediaModule, type MediaModule } from '../media/mediaModule';
+import { createRemindersModule, type RemindersModule } from '../reminders/remindersModule';
+import { createTrainingModule, type TrainingModule } from '../training/trainingModule';
+import type { AccountContext } from './AccountContext';
+
+export type AccountModules = {
+  media: MediaModule;
+  chat: ChatModule;
+  exercises: ExercisesModule;
+  training: TrainingModule;
+  devices: DevicesModule;
+  reminders: RemindersModule;
+};
+
+export function createAccountModules(context: AccountContext): AccountModules {
+  const media = createMediaModule(context);
+  return {
+    media,
+    chat: createChatModule(context, media),
+    exercises: createExercisesModule(context),
+    training: createTrainingModule(context),
+    devices: createDevicesModule(context),
+    reminders: createRemindersModule(context),
+  };
+}

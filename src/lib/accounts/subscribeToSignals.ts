@@ -1,0 +1,34 @@
+import type { AccountContext } from './AccountContext';
+
+/** Reacts to the server's signals and the device's events. Returns a function that unsubscribes. */
+export function subscribeToSignals(
+  context: AccountContext,
+  refreshAccount: () => Promise<void>,
+): () => void {
+  const { connection, profile, queryClient, reportError, services, socket, sync, userId } = context;
+  const invalidateQueries = (...queryKey: string[]): void =>
+    void queryClient.invalidateQueries({ queryKey });
+
+  // Signals sent while the socket was down are lost, so each connection starts with a refresh.
+  socket.on('connect', refreshAccount);
+  socket.on('account:changed', () => profile.fetchUser().catch(reportError));
+  socket.on('resource:changed', ({ resource }) => invalidateQueries(resource));
+  socket.on('records:changed', ({ memberId }) => {
+    if (memberId === userId) return void sync.synchronize();
+    invalidateQueries('members', memberId);
+    invalidateQueries('clients');
+  });
+
+  const subscriptions = [
+    services.deviceEvents.addForegroundListener(refreshAccount),
+    services.deviceEvents.addNetworkListener((isConnected) => {
+      if (isConnected) void refreshAccount();
+      else connection.setState({ isOnline: false });
+    }),
+  ];
+
+  return () => {
+    socket.removeAllListeners();
+    subscriptions.forEach((subscription) => subscription.remove());
+  };
+}

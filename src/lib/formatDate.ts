@@ -1,0 +1,82 @@
+import dayjs from 'dayjs';
+
+import {
+  countDaysBetween,
+  type DateRange,
+  HOUR_MS,
+  type IsoDate,
+  MINUTE_MS,
+} from '@core/common/dates';
+
+import { t } from '@/i18n';
+
+import { getLocalDate, getToday } from './clock';
+
+const timeFormatter = new Intl.DateTimeFormat(undefined, {
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZone: 'UTC',
+});
+
+function formatWithOptionalYear(date: IsoDate, pattern: string): string {
+  const isCurrentYear = date.slice(0, 4) === getToday().slice(0, 4);
+  return dayjs(date).format(isCurrentYear ? pattern : `${pattern} YYYY`);
+}
+
+/** "Thursday 7 January" */
+export function formatFullDate(date: IsoDate): string {
+  return formatWithOptionalYear(date, 'dddd D MMMM');
+}
+
+/** "7 January" */
+export function formatDate(date: IsoDate): string {
+  return formatWithOptionalYear(date, 'D MMMM');
+}
+
+/** "7 Jan" */
+export function formatShortDate(date: IsoDate): string {
+  return formatWithOptionalYear(date, 'D MMM');
+}
+
+/** "Today", "Yesterday", "Tomorrow" or "Tue 5 Jan" */
+export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
+  const dayOffset = countDaysBetween(today, date);
+  if (dayOffset === 0) return t('common.today');
+  if (dayOffset === -1) return t('common.yesterday');
+  if (dayOffset === 1) return t('common.tomorrow');
+  return formatWithOptionalYear(date, 'ddd D MMM');
+}
+
+/** "4 – 10 January" or "28 Jan – 3 Feb" */
+export function formatDateRange({ from, to }: DateRange): string {
+  return dayjs(from).isSame(to, 'month')
+    ? `${dayjs(from).date()} – ${formatDate(to)}`
+    : `${formatShortDate(from)} – ${formatShortDate(to)}`;
+}
+
+/** "Monday", "Mon" or "M" for the ISO weekday 1. */
+export function formatWeekday(isoWeekday: number, width: 'long' | 'short' | 'narrow'): string {
+  const name = dayjs().day(isoWeekday).format('dddd');
+  return name.slice(0, { long: name.length, short: 3, narrow: 1 }[width]);
+}
+
+/** Formats `HH:mm` for the device's locale: "17:30" or "5:30 PM". */
+export function formatTime(time: string): string {
+  return timeFormatter.format(new Date(`2000-01-01T${time}:00Z`));
+}
+
+/** Formats the local time of day of an ISO timestamp. */
+export function formatTimestamp(timestamp: string): string {
+  return formatTime(dayjs(timestamp).format('HH:mm'));
+}
+
+/** "Just now", "5 min ago", "2 h ago", "Yesterday" or "Tue 5 Jan" */
+export function formatElapsedTime(timestamp: string, nowMs: number): string {
+  const elapsedMs = nowMs - Date.parse(timestamp);
+  if (elapsedMs < MINUTE_MS) return t('common.justNow');
+  if (elapsedMs < HOUR_MS)
+    return t('common.minutesAgo', { count: Math.floor(elapsedMs / MINUTE_MS) });
+  if (dayjs(timestamp).isSame(nowMs, 'day'))
+    return t('common.hoursAgo', { count: Math.floor(elapsedMs / HOUR_MS) });
+  return formatRelativeDate(getLocalDate(timestamp), getLocalDate(nowMs));
+}

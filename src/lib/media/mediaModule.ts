@@ -1,0 +1,7 @@
+import type { AccountContext, AccountModule } from '../accounts/AccountContext';
+
+export type MediaModule = AccountModule;
+
+export function createMediaModule(_context: AccountContext): MediaModule {
+  return {};
+}

@@ -1,0 +1,204 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import { addDays, getMonth } from '@core/common/dates';
+import type { Change, Edit } from '@core/sync/collections';
+import { deriveChanges } from '@core/sync/deriveChanges';
+import { mergeRecord } from '@core/sync/mergeRecord';
+import { createUpdateStamp } from '@core/sync/protocol';
+import { RecordSet } from '@core/sync/RecordSet';
+import { canWriteCollection } from '@core/sync/registry';
+
+import type { JsonStorage } from '@/storage/JsonStorage';
+import { Outbox, type OutboxEntry } from '@/storage/Outbox';
+import { RecordCache } from '@/storage/RecordCache';
+
+import { getToday } from '../clock';
+import { AppError } from '../errors';
+import { isEntryOf, restampFutureEntries } from './outboxEntries';
+
+/** The days before today that Today needs. Older records load after the first render. */
+export const RECENT_DAY_COUNT = 35;
+const HISTORY_KEYS_PER_READ = 24;
+
+interface RecordStoreState {
+  outbox: readonly OutboxEntry[];
+  /** False on a new device until the recent weeks have arrived. */
+  hasRecentRecords: boolean;
+  /** Increases whenever `visible` changes. */
+  revision: number;
+}
+
+function listEntryChanges(entries: readonly OutboxEntry[]): Change[] {
+  return entries.flatMap(({ change, derivedChanges }) => [change, ...derivedChanges]);
+}
+
+/** The member's records as she sees them: the server's records with the outbox laid over them. */
+export class RecordStore {
+  readonly visible = new RecordSet();
+  readonly state = createStore<RecordStoreState>()(() => ({
+    outbox: [],
+    hasRecentRecords: false,
+    revision: 0,
+  }));
+  private readonly cache: RecordCache;
+  private readonly outbox: Outbox;
+  private readonly writeMutex = new Mutex();
+  private historyKeys: string[] = [];
+
+  constructor(
+    private readonly memberId: string,
+    storage: JsonStorage,
+    private readonly getServerTimeMs: () => number,
+  ) {
+    this.cache = new RecordCache(storage);
+    this.outbox = new Outbox(storage);
+  }
+
+  getCursor(): string | undefined {
+    return this.cache.cursor;
+  }
+
+  getOutbox(): readonly OutboxEntry[] {
+    return this.outbox.entries;
+  }
+
+  async loadRecentRecords(): Promise<void> {
+    const { recentKeys, historyKeys } = await this.cache.open(
+      getMonth(addDays(getToday(), -RECENT_DAY_COUNT)),
+    );
+    this.historyKeys = historyKeys;
+    await this.outbox.load();
+    this.publishChanges(await this.cache.loadPartitions(recentKeys));
+  }
+
+  /** Reads in small batches, so that touches are handled in between. Must precede any pull. */
+  async loadHistory(): Promise<void> {
+    const batches: Change[][] = [];
+    for (let index = 0; index < this.historyKeys.length; index += HISTORY_KEYS_PER_READ) {
+      batches.push(
+        await this.cache.loadPartitions(
+          this.historyKeys.slice(index, index + HISTORY_KEYS_PER_READ),
+        ),
+      );
+    }
+    this.historyKeys = [];
+    if (batches.length > 0)
+      await this.writeMutex.runExclusive(() => this.publishChanges(batches.flat()));
+  }
+
+  /** Resolves once all `edits` are stored, to the bests, badges and goal states that they caused. */
+  saveEdits(edits: readonly Edit[]): Promise<Change[]> {
+    return this.writeMutex.runExclusive(async () => {
+      const entries: OutboxEntry[] = [];
+      try {
+        for (const edit of edits) entries.push(this.applyEdit(edit));
+        await this.outbox.putEntries(entries);
+      } finally {
+        // After a failure the entries are not in the outbox, so this reverts `visible`.
+        this.publishChanges(listEntryChanges(entries));
+      }
+      return entries.flatMap(({ derivedChanges }) => derivedChanges);
+    });
+  }
+
+  /** Stores the entries that `selectUpdates` returns in place of those with the same sequence. */
+  updateEntries(selectUpdates: (entries: readonly OutboxEntry[]) => OutboxEntry[]): Promise<void> {
+    return this.writeMutex.runExclusive(async () => {
+      await this.outbox.putEntries(selectUpdates(this.outbox.entries));
+      this.publishChanges([]);
+    });
+  }
+
+  restampEntries(): Promise<void> {
+    return this.updateEntries((entries) =>
+      restampFutureEntries(entries, this.cache.records, this.getServerTimeMs()),
+    );
+  }
+
+  removeEntries(entries: readonly OutboxEntry[]): Promise<void> {
+    return this.writeMutex.runExclusive(async () => {
+      await this.outbox.removeEntries(entries);
+      this.publishChanges(listEntryChanges(entries));
+    });
+  }
+
+  /** Stores `cursor` after its records, so an interruption repeats the page and never skips it. */
+  storePulledChanges(changes: readonly Change[], cursor: string): Promise<void> {
+    return this.writeMutex.runExclusive(async () => {
+      if (changes.length === 0 && cursor === this.cache.cursor) return;
+      await this.cache.storeChanges(changes);
+      await this.cache.storeCursor(cursor);
+      this.publishChanges(changes);
+    });
+  }
+
+  /** Adopts the records of a restored server, and queues the member's writes that the backup lacks. */
+  replaceRecords(changes: readonly Change[], cursor: string): Promise<void> {
+    return this.writeMutex.runExclusive(async () => {
+      const restoredRecords = new RecordSet(changes);
+      const cachedChanges = this.cache.listChanges();
+      const lostChanges = cachedChanges.filter(({ collection, record }) => {
+        const restoredStamp =
+          restoredRecords.getIncludingDeleted(collection, record.id)?.updatedAt ?? '';
+        return canWriteCollection('member', collection) && record.updatedAt > restoredStamp;
+      });
+      await this.outbox.putEntries(
+        lostChanges.map((change) => ({
+          sequence: this.outbox.allocateSequence(),
+          change,
+          derivedChanges: [],
+          omitsHiddenFlag: false,
+        })),
+      );
+      await this.cache.clear();
+      await this.cache.storeChanges(changes);
+      await this.cache.storeCursor(cursor);
+      this.publishChanges([...cachedChanges, ...changes]);
+    });
+  }
+
+  private applyEdit({ collection, record: patch }: Edit): OutboxEntry {
+    const today = getToday();
+    const stored = this.visible.getIncludingDeleted(collection, patch.id);
+    const updatedAt = createUpdateStamp(this.getServerTimeMs(), stored?.updatedAt);
+    const merged = mergeRecord(
+      collection,
+      stored,
+      { deletedAt: null, ...patch, updatedAt },
+      { memberId: this.memberId, today, maxDate: today },
+    );
+    if (merged.error) throw new AppError(merged.error);
+
+    const { change } = merged;
+    this.visible.put(change);
+    const derivedChanges = deriveChanges(this.visible, change, today);
+    derivedChanges.forEach((derivedChange) => this.visible.put(derivedChange));
+
+    // A correction takes the position of the rejected entry, ahead of that entry's dependants.
+    const rejectedEntry = this.outbox.entries.find(
+      (entry) => entry.error && isEntryOf(entry, { collection, id: patch.id }),
+    );
+    const sequence = rejectedEntry?.sequence ?? this.outbox.allocateSequence();
+    return { sequence, change, derivedChanges, omitsHiddenFlag: !('isHidden' in patch) };
+  }
+
+  /** Resets the records of `changes` to their confirmed state, then lays the outbox over them. */
+  private publishChanges(changes: readonly Change[]): void {
+    for (const { collection, record } of changes) {
+      const confirmedRecord = this.cache.records.getIncludingDeleted(collection, record.id);
+      if (confirmedRecord) this.visible.put({ collection, record: confirmedRecord } as Change);
+      else this.visible.remove(collection, record.id);
+    }
+    for (const { change, derivedChanges } of this.outbox.entries) {
+      const current = this.visible.getIncludingDeleted(change.collection, change.record.id);
+      if (current && current.updatedAt > change.record.updatedAt) continue;
+      [change, ...derivedChanges].forEach((pendingChange) => this.visible.put(pendingChange));
+    }
+    this.state.setState(({ revision }) => ({
+      outbox: this.outbox.entries,
+      hasRecentRecords: this.cache.cursor !== undefined,
+      revision: revision + 1,
+    }));
+  }
+}

@@ -1,0 +1,5 @@
+export type DataExportServices = object;
+
+export function createDataExportServices(): DataExportServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type VideoServices = object;
+
+export function createVideoServices(): VideoServices {
+  return {};
+}

@@ -1,0 +1,92 @@
+import { type Change, COLLECTION_NAMES, type CollectionName } from '@core/sync/collections';
+import { getPartitionKey, RecordSet } from '@core/sync/RecordSet';
+import { getCollectionRules } from '@core/sync/registry';
+
+import type { JsonStorage } from './JsonStorage';
+
+const KEY_PREFIX = 'records:';
+const CURSOR_KEY = 'cursor';
+
+function getStorageKey({ collection, record }: Change): string {
+  return `${KEY_PREFIX}${collection}:${getPartitionKey(record)}`;
+}
+
+function parseStorageKey(storageKey: string): [collection: CollectionName, partitionKey: string] {
+  return storageKey.slice(KEY_PREFIX.length).split(':') as [CollectionName, string];
+}
+
+/** The records that the server has confirmed, stored as one value per collection and month. */
+export class RecordCache {
+  records = new RecordSet();
+  /** Undefined before the first download, and empty until the first page of history. */
+  cursor: string | undefined;
+
+  constructor(private readonly storage: JsonStorage) {}
+
+  /** Reads the cursor, and splits the stored keys into those from `firstRecentMonth` on and the rest. */
+  async open(firstRecentMonth: string): Promise<{ recentKeys: string[]; historyKeys: string[] }> {
+    this.cursor = await this.storage.readValue<string>(CURSOR_KEY);
+    const keys = await this.storage.listKeys(KEY_PREFIX);
+    const isHistoryKey = (key: string): boolean => {
+      const [collection, month] = parseStorageKey(key);
+      return getCollectionRules(collection).dating !== undefined && month < firstRecentMonth;
+    };
+    return {
+      recentKeys: keys.filter((key) => !isHistoryKey(key)),
+      historyKeys: keys.filter(isHistoryKey),
+    };
+  }
+
+  /** Returns the loaded records. A corrupt value resets the cursor, so that it is pulled again. */
+  async loadPartitions(keys: readonly string[]): Promise<Change[]> {
+    const partitions = await this.storage.readValues<Change['record'][]>(keys);
+    const corruptKeys = keys.filter((_key, index) => !Array.isArray(partitions[index]));
+    if (corruptKeys.length > 0) {
+      await this.storeCursor('');
+      await this.storage.removeValues(corruptKeys);
+      return this.loadPartitions(keys.filter((key) => !corruptKeys.includes(key)));
+    }
+    const changes = keys.flatMap((key, index) => {
+      const [collection] = parseStorageKey(key);
+      return (partitions[index] ?? []).map((record) => ({ collection, record }) as Change);
+    });
+    for (const change of changes) {
+      // An interrupted write can leave a record that changed its month in both months.
+      const duplicate = this.records.getIncludingDeleted(change.collection, change.record.id);
+      if (!duplicate || duplicate.updatedAt < change.record.updatedAt) this.records.put(change);
+    }
+    return changes;
+  }
+
+  async storeChanges(changes: readonly Change[]): Promise<void> {
+    const changedKeys = new Set<string>();
+    for (const change of changes) {
+      const previous = this.records.getIncludingDeleted(change.collection, change.record.id);
+      if (previous) changedKeys.add(getStorageKey({ ...change, record: previous } as Change));
+      changedKeys.add(getStorageKey(change));
+      this.records.put(change);
+    }
+    await this.storage.writeValues(
+      [...changedKeys].map((key) => [key, this.records.listPartition(...parseStorageKey(key))]),
+    );
+  }
+
+  async storeCursor(cursor: string): Promise<void> {
+    if (cursor !== this.cursor) await this.storage.writeValue(CURSOR_KEY, cursor);
+    this.cursor = cursor;
+  }
+
+  listChanges(): Change[] {
+    return COLLECTION_NAMES.flatMap((collection) =>
+      this.records
+        .listIncludingDeleted(collection)
+        .map((record) => ({ collection, record }) as Change),
+    );
+  }
+
+  async clear(): Promise<void> {
+    await this.storeCursor('');
+    await this.storage.removeValues(await this.storage.listKeys(KEY_PREFIX));
+    this.records = new RecordSet();
+  }
+}
