@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { MIN_PASSWORD_LENGTH, signUpRequestSchema } from '@core/accounts/schemas';
+
+import { EmailField } from '@/components/accounts/EmailField';
+import { MembershipBenefits } from '@/components/accounts/MembershipBenefits';
+import { Button } from '@/components/Button';
+import { FormError } from '@/components/forms/FormError';
+import { PasswordField } from '@/components/forms/PasswordField';
+import { createNextKeyProps } from '@/components/forms/TextField';
+import { Introduction } from '@/components/Introduction';
+import { NavigationHeader } from '@/components/NavigationHeader';
+import { Screen } from '@/components/Screen';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSchemaForm, useSubmit } from '@/hooks/useSchemaForm';
+import { t } from '@/i18n';
+
+export default function SignUpScreen(): ReactNode {
+  const { session } = useRuntime();
+  const form = useSchemaForm(signUpRequestSchema, { email: '', password: '' });
+  const [submitForm, isSubmitting] = useSubmit(form, (credentials) => session.signUp(credentials));
+
+  return (
+    <Screen
+      header={<NavigationHeader />}
+      footer={
+        <Button label={t('accounts.signUp.submit')} isLoading={isSubmitting} onPress={submitForm} />
+      }
+    >
+      <Introduction title={t('accounts.signUp.title')} message={t('accounts.signUp.message')} />
+      <EmailField
+        control={form.control}
+        name="email"
+        {...createNextKeyProps(() => form.setFocus('password'))}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('accounts.password')}
+        hint={t('accounts.passwordHint', { min: MIN_PASSWORD_LENGTH })}
+        autoComplete="new-password"
+        onSubmitEditing={() => submitForm()}
+      />
+      <FormError control={form.control} />
+      <MembershipBenefits />
+    </Screen>
+  );
+}

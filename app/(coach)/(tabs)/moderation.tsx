@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/Screen';
+import { SkeletonList } from '@/components/Skeleton';
+import { TabHeader } from '@/components/TabHeader';
+import { t } from '@/i18n';
+
+export default function ModerationScreen(): ReactNode {
+  return (
+    <Screen
+      header={<TabHeader overline={t('common.appName')} title={t('common.tabs.moderation')} />}
+    >
+      <SkeletonList />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { AccountStack as default } from '@/components/navigation/AccountStack';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,129 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { createStyles, RADII, SPACING } from '@/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipProps {
+  label: string;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Chip({ label, role, isSelected, onPress }: ChipProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable role={role} aria-checked={isSelected} aria-label={label} onPress={onPress}>
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        <Text variant="captionMedium" color={isSelected ? 'inverse' : 'primary'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+interface ChipGroupProps<Value, Selection> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  onChange: (selection: Selection) => void;
+}
+
+interface SingleChoiceChipsProps<Value> extends ChipGroupProps<Value, Value> {
+  value: Value | null | undefined;
+  /** Scrolls in one line to the screen's edges, instead of wrapping. */
+  isScrollable?: boolean;
+}
+
+export function SingleChoiceChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isScrollable,
+}: SingleChoiceChipsProps<Value>): ReactNode {
+  const styles = useStyles();
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isScrollable && styles.scrollingGroup]}
+    >
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (!isScrollable) return chips;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+export function MultiChoiceChips<Value>({
+  label,
+  options,
+  values,
+  onChange,
+}: ChipGroupProps<Value, Value[]> & { values: readonly Value[] }): ReactNode {
+  const styles = useStyles();
+
+  function toggleValue(value: Value): void {
+    onChange(
+      values.includes(value) ? values.filter((other) => other !== value) : [...values, value],
+    );
+  }
+
+  return (
+    <View role="group" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="checkbox"
+          label={option.label}
+          isSelected={values.includes(option.value)}
+          onPress={() => toggleValue(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.xl },
+  scrollingGroup: { flexWrap: 'nowrap', paddingHorizontal: SPACING.xl },
+  chip: {
+    alignItems: 'center',
+    marginVertical: 3,
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderRadius: RADII.round,
+    backgroundColor: palette.surface,
+  },
+  selectedChip: { borderColor: palette.text.primary, backgroundColor: palette.text.primary },
+}));

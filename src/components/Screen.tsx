@@ -1,0 +1,92 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { type ReactNode, useContext, useState } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAction } from '@/hooks/useAction';
+import { createStyles, SPACING, usePalette } from '@/theme';
+
+/** The `contentContainerStyle` of a list inside a screen with `isScrollable={false}`. */
+export const SCREEN_CONTENT_STYLE = {
+  paddingHorizontal: SPACING.xl,
+  paddingBottom: SPACING.xl,
+} as const;
+
+interface ScreenProps {
+  /** Pinned at the top: a `TabHeader` or a `NavigationHeader`. */
+  header?: ReactNode;
+  /** Pinned above the tab bar, the home indicator or the keyboard. */
+  footer?: ReactNode;
+  /** False when the child is a list that scrolls and pads itself. */
+  isScrollable?: boolean;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  isScrollable = true,
+  onRefresh,
+  children,
+}: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [refreshScreen, isRefreshing] = useAction(async () => onRefresh?.());
+  const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top + SPACING.sm, paddingBottom }]}>
+      {header && <View style={styles.header}>{header}</View>}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={(footer ? footerHeight : 0) + SPACING.xxl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={isRefreshing}
+                onRefresh={refreshScreen}
+                tintColor={palette.text.tertiary}
+              />
+            )
+          }
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
+          <View
+            style={styles.footer}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.background },
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+  content: { ...SCREEN_CONTENT_STYLE, flexGrow: 1, gap: SPACING.md },
+  body: { flex: 1 },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+    backgroundColor: palette.background,
+  },
+}));

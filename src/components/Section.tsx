@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/theme';
+
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+
+interface SectionProps {
+  title: string;
+  /** Quiet text at the end of the heading, such as a count. */
+  detail?: string;
+  action?: { label: string; onPress: () => void };
+  children?: ReactNode;
+}
+
+export function Section({ title, detail, action, children }: SectionProps): ReactNode {
+  return (
+    <Column gap="sm" style={styles.section}>
+      <Row>
+        <Text role="heading" variant="label" color="secondary" style={styles.title}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color="tertiary">
+            {detail}
+          </Text>
+        ) : null}
+        {action && <TextLink isSmall {...action} style={styles.action} />}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: SPACING.xs },
+  title: { flexGrow: 1 },
+  // The touch target overlaps the gaps above and below, so the heading keeps its height.
+  action: { marginVertical: -13, alignItems: 'flex-end' },
+});

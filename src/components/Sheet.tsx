@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { t } from '@/i18n';
+import { createStyles, RADII, SPACING } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  isVisible: boolean;
+  onClose: () => void;
+  /** Called on iOS once the sheet has left the screen. */
+  onDismiss?: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet for a short choice. A form that can fail to save belongs on a `FormScreen`. */
+export function Sheet({ title, isVisible, onClose, onDismiss, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      visible={isVisible}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + SPACING.xl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+          <Row justify="space-between" style={styles.header}>
+            <Text role="heading" variant="subheading">
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: palette.background,
+  },
+  header: { paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl },
+}));

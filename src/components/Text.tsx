@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { TEXT_STYLES, type TextColor, type TextVariant, useTextColor } from '@/theme';
+
+/** Text follows the system's font size up to 200%, and display text up to this size. */
+const MAX_SCALED_FONT_SIZE = 44;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  align?: 'left' | 'center' | 'right';
+  /** Gives all digits one width, for columns and timers. */
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'primary',
+  align,
+  isTabular,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const textStyle = TEXT_STYLES[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={Math.max(1, Math.min(2, MAX_SCALED_FONT_SIZE / textStyle.fontSize))}
+      style={[
+        styles.text,
+        textStyle,
+        { color: useTextColor(color), textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
