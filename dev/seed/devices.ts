@@ -1,0 +1,3 @@
+import type { Seed } from './Seed';
+
+export async function seedDevices(_seed: Seed): Promise<void> {}

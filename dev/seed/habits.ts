@@ -1,0 +1,3 @@
+import type { Seed } from './Seed';
+
+export async function seedHabits(_seed: Seed): Promise<void> {}

@@ -1,0 +1,36 @@
+import { users } from '@server/accounts/tables';
+
+import { getToday } from '@/lib/clock';
+
+import type { DevServer } from '../startDevServer';
+import { seedAccounts } from './accounts';
+import { seedChat } from './chat';
+import { seedCommunity } from './community';
+import { seedDevices } from './devices';
+import { seedFood } from './food';
+import { seedHabits } from './habits';
+import { seedPlans } from './plans';
+import { seedProgress } from './progress';
+import { seedTraining } from './training';
+import { seedWellbeing } from './wellbeing';
+
+/** A seed can read what the seeds before it stored. */
+const FEATURE_SEEDS = [
+  seedPlans,
+  seedTraining,
+  seedHabits,
+  seedFood,
+  seedProgress,
+  seedDevices,
+  seedWellbeing,
+  seedChat,
+  seedCommunity,
+];
+
+/** Fills a database that has no accounts with sample data, dated relative to today. */
+export async function seedIfEmpty(server: DevServer): Promise<void> {
+  if ((await server.context.database.$count(users)) > 0) return;
+  const today = getToday();
+  const seed = { ...server, ...(await seedAccounts(server.context, today)), today };
+  for (const seedFeature of FEATURE_SEEDS) await seedFeature(seed);
+}

@@ -1,0 +1,5 @@
+import type { DataExportServices } from '@/services/dataExport';
+
+export function createDataExportStandIns(): DataExportServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DeviceServices } from '@/services/devices';
+
+export function createDeviceStandIns(): DeviceServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaServices } from '@/services/media';
+
+export function createMediaStandIns(): MediaServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { VideoServices } from '@/services/video';
+
+export function createVideoStandIns(): VideoServices {
+  return {};
+}

@@ -1,0 +1,1 @@
+// jest-expo has no mock for the native player of expo-video.

@@ -1,0 +1,14 @@
+import { expect, test } from '../support/fixtures';
+import { completeOnboarding, signUp } from '../support/onboarding';
+import { getText } from '../support/phone';
+
+test('a new member finishes onboarding and sees an empty Today that waits for a coach', async ({
+  openPhone,
+}) => {
+  const page = await openPhone();
+
+  await signUp(page, 'acceptance-1@example.com');
+  await completeOnboarding(page);
+
+  await expect(getText(page, 'Waiting for coach')).toBeVisible();
+});

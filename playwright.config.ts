@@ -1,0 +1,38 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+function findChromium(): string {
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const candidates = ['chromium', 'chromium-browser'].flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+export default defineConfig<object, { isSeeded: boolean }>({
+  testDir: 'e2e',
+  tsconfig: './tsconfig.json',
+  globalSetup: './e2e/support/globalSetup.ts',
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+  },
+  projects: [
+    { name: 'e2e', testIgnore: 'screenshots/**' },
+    {
+      name: 'screenshots',
+      testMatch: 'screenshots/*.spec.ts',
+      timeout: 400_000,
+      use: { isSeeded: true, deviceScaleFactor: 2 },
+    },
+  ],
+});
