@@ -1,5 +1,84 @@
+import type { Subscription } from '@/services/deviceEvents';
 import type { ReminderServices } from '@/services/reminders';
+import type { BackgroundTasks } from '@/services/reminders/backgroundTasks';
+import type {
+  NotificationPermission,
+  PushGateway,
+  ScheduledNotification,
+} from '@/services/reminders/pushGateway';
+
+declare global {
+  /** Set before launch to start with another permission than `granted`. */
+  var sorrelNotificationPermission: NotificationPermission | undefined;
+  /** The running app's fakes, for the browser's console and the end-to-end tests. */
+  var sorrelReminders: { pushGateway: FakePushGateway; backgroundTasks: FakeBackgroundTasks };
+}
+
+export class FakePushGateway implements PushGateway {
+  /** Each `schedule` and `cancel` call as `<method> <id>`. */
+  readonly calls: string[] = [];
+  private readonly notificationsById = new Map<string, ScheduledNotification>();
+  private readonly tapListeners = new Set<(url: string) => void>();
+
+  constructor(public permission: NotificationPermission = 'granted') {}
+
+  async getPermission(): Promise<NotificationPermission> {
+    return this.permission;
+  }
+
+  async requestPermission(): Promise<NotificationPermission> {
+    if (this.permission === 'undetermined') this.permission = 'granted';
+    return this.permission;
+  }
+
+  async registerToken(): Promise<string> {
+    return 'fake-push-token';
+  }
+
+  async schedule(notification: ScheduledNotification): Promise<void> {
+    this.calls.push(`schedule ${notification.id}`);
+    this.notificationsById.set(notification.id, notification);
+  }
+
+  async cancel(id: string): Promise<void> {
+    this.calls.push(`cancel ${id}`);
+    this.notificationsById.delete(id);
+  }
+
+  async cancelAll(): Promise<void> {
+    this.notificationsById.clear();
+  }
+
+  async listScheduled(): Promise<ScheduledNotification[]> {
+    return [...this.notificationsById.values()];
+  }
+
+  addTapListener(listener: (url: string) => void): Subscription {
+    this.tapListeners.add(listener);
+    return { remove: () => void this.tapListeners.delete(listener) };
+  }
+
+  /** Delivers a scheduled notification and taps it. */
+  fireNotification(id: string): void {
+    const notification = this.notificationsById.get(id);
+    if (!notification) throw new Error(`No notification with id ${id} is scheduled`);
+    this.notificationsById.delete(id);
+    this.tapListeners.forEach((listener) => listener(notification.url));
+  }
+}
+
+export class FakeBackgroundTasks implements BackgroundTasks {
+  runTask: () => Promise<void> = () => Promise.reject(new Error('No task is registered'));
+
+  async registerPeriodicTask(runTask: () => Promise<void>): Promise<void> {
+    this.runTask = runTask;
+  }
+}
 
 export function createReminderStandIns(): ReminderServices {
-  return { pushGateway: { requestPermission: async () => true } };
+  globalThis.sorrelReminders = {
+    pushGateway: new FakePushGateway(globalThis.sorrelNotificationPermission),
+    backgroundTasks: new FakeBackgroundTasks(),
+  };
+  return globalThis.sorrelReminders;
 }

@@ -1,9 +1,12 @@
-import { localPushGateway, type PushGateway } from './pushGateway';
+import { type BackgroundTasks, systemBackgroundTasks } from './backgroundTasks';
+import { createLocalPushGateway } from './localPushGateway';
+import type { PushGateway } from './pushGateway';
 
 export interface ReminderServices {
   pushGateway: PushGateway;
+  backgroundTasks: BackgroundTasks;
 }
 
 export function createReminderServices(): ReminderServices {
-  return { pushGateway: localPushGateway };
+  return { pushGateway: createLocalPushGateway(), backgroundTasks: systemBackgroundTasks };
 }
