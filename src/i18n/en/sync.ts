@@ -14,6 +14,17 @@ export const sync = {
   discard: 'Discard',
   discardTitle: 'Discard this entry?',
   discardMessage: "It's removed from this phone, along with unsent changes that depend on it.",
+  importHidden: 'Hidden. Find it under Connected devices.',
+  sources: {
+    appleHealth: 'Apple Health',
+    healthConnect: 'Health Connect',
+    healthHub: 'Phone health app',
+    watchA: 'Polar',
+    bandB: 'Fitbit',
+    foodApp: 'FatSecret',
+    scaleC: 'Withings',
+    watch: 'Sorrel watch',
+  },
   collections: {
     planAssignments: 'Plan',
     scheduledWorkouts: 'Planned workout',

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function IntakeSummaryLine(_props: { memberId: string }): ReactNode {
+  return null;
+}
