@@ -1,1 +1,22 @@
-export const training = {};
+export const training = {
+  seconds: '%{count} s',
+  minutes: '%{count} min',
+  restSeconds: 'rest %{count} s',
+  perSide: '%{volume} each side',
+  effortValue: 'effort %{rpe}',
+  repCount: { one: '1 rep', other: '%{count} reps' },
+  exerciseCount: { one: '1 exercise', other: '%{count} exercises' },
+  exercises: 'Exercises',
+  target: 'Target %{target}',
+  replaces: 'Instead of %{name}',
+  unknownExercise: 'Exercise',
+  personalBest: 'Personal best',
+  stats: { minutes: 'Minutes', sets: 'Sets', effort: 'Effort' },
+  log: {
+    pain: 'Something hurt during this workout.',
+    note: 'Note',
+    added: 'Added to this workout',
+    omitted: 'Not done',
+    setProgress: '%{done} of %{total} sets',
+  },
+};
