@@ -1,8 +1,11 @@
 import type { Transaction } from '../db/database';
+import { chatThreads } from './tables';
 
-/** Runs in the transaction that assigns the coach. */
+/** Runs in the transaction that assigns the coach. A returning coach resumes her earlier thread. */
 export async function openCoachThread(
-  _database: Transaction,
-  _memberId: string,
-  _coachId: string,
-): Promise<void> {}
+  database: Transaction,
+  memberId: string,
+  coachId: string,
+): Promise<void> {
+  await database.insert(chatThreads).values({ memberId, coachId }).onConflictDoNothing();
+}
