@@ -1,9 +1,20 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { EQUIPMENT_TYPES } from '@core/exercises/schemas';
 import { CYCLE_SYMPTOMS, type Intake, type Pause } from '@core/wellbeing/schemas';
 
+import { users } from '../accounts/tables';
+import { isoTimestamp } from '../db/columns';
 import { createRecordIndexes, recordColumns } from '../sync/recordColumns';
 
 export const pauses = pgTable(
@@ -45,6 +56,19 @@ export const checkIns = pgTable(
     note: text().notNull(),
   },
   createRecordIndexes,
+);
+
+/** The check-in that each coach last read of each member. */
+export const checkInReads = pgTable(
+  'check_in_reads',
+  {
+    memberId: recordColumns.memberId,
+    coachId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    checkInUpdatedAt: isoTimestamp().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.memberId, table.coachId] })],
 );
 
 export const cycleEntries = pgTable(
