@@ -1,0 +1,107 @@
+import { scaleLinear, scaleUtc } from 'd3-scale';
+import dayjs from 'dayjs';
+
+import { countDaysBetween, type DateRange, getUtcDate, type IsoDate } from '@core/common/dates';
+import type { SeriesPoint } from '@core/progress/trend';
+
+import { formatNumber } from '../formatNumber';
+
+export const CHART_HEIGHT = 190;
+const MARGINS = { top: 18, right: 8, bottom: 28 };
+const AXIS_CHARACTER_WIDTH = 7;
+const AXIS_GAP = 12;
+const MIN_DATE_TICK_SPACING = 44;
+/** Keeps a change of a few tenths from filling the whole height. */
+const MIN_VALUE_SPAN = 2;
+
+interface AxisTick {
+  position: number;
+  label: string;
+}
+
+export interface ChartLayout {
+  plot: { left: number; right: number; top: number; bottom: number };
+  dayWidth: number;
+  getX: (date: IsoDate) => number;
+  getY: (value: number) => number;
+  dateTicks: AxisTick[];
+  valueTicks: AxisTick[];
+}
+
+function getValueDomain(values: readonly number[]): [min: number, max: number] {
+  if (values.length === 0) return [0, MIN_VALUE_SPAN];
+  const [min, max] = [Math.min(...values), Math.max(...values)];
+  const padding = Math.max(0, MIN_VALUE_SPAN - (max - min)) / 2;
+  return [Math.max(0, min - padding), max + padding];
+}
+
+function formatDateTick(date: IsoDate, tickDates: readonly IsoDate[], dayCount: number): string {
+  if (!tickDates.every((tickDate) => tickDate.endsWith('-01'))) return dayjs(date).format('D MMM');
+  return dayjs(date).format(dayCount >= 365 && date.endsWith('-01-01') ? 'YYYY' : 'MMM');
+}
+
+/** Keeps every n-th date, including the first of January when it is one of `dates`. */
+function limitTickDates(dates: readonly IsoDate[], maxCount: number): IsoDate[] {
+  const stride = Math.ceil(dates.length / Math.max(1, maxCount));
+  const anchorIndex = Math.max(
+    0,
+    dates.findIndex((date) => date.endsWith('-01-01')),
+  );
+  return dates.filter((_date, index) => (index - anchorIndex) % stride === 0);
+}
+
+/** Returns the scales and ticks that fit `range` and the non-negative `values` into `width`. */
+export function createChartLayout(
+  values: readonly number[],
+  range: DateRange,
+  width: number,
+): ChartLayout {
+  const { top } = MARGINS;
+  const bottom = CHART_HEIGHT - MARGINS.bottom;
+  const valueScale = scaleLinear(getValueDomain(values), [bottom, top]).nice(3);
+  const valueTicks = valueScale.ticks(3).map((value) => ({
+    position: valueScale(value),
+    label: values.length === 0 ? '' : formatNumber(value),
+  }));
+
+  const left =
+    Math.max(...valueTicks.map(({ label }) => label.length)) * AXIS_CHARACTER_WIDTH + AXIS_GAP;
+  const right = width - MARGINS.right;
+  const dayCount = countDaysBetween(range.from, range.to);
+  const dateScale = scaleUtc([Date.parse(range.from), Date.parse(range.to)], [left, right]);
+  const getX = (date: IsoDate): number => dateScale(Date.parse(date));
+  const tickDates = [...new Set(dateScale.ticks(4).map((tick) => getUtcDate(tick.getTime())))];
+  const dateTicks = limitTickDates(
+    tickDates,
+    Math.floor((right - left) / MIN_DATE_TICK_SPACING),
+  ).map((date) => ({
+    position: getX(date),
+    label: formatDateTick(date, tickDates, dayCount),
+  }));
+
+  return {
+    plot: { left, right, top, bottom },
+    dayWidth: (right - left) / Math.max(1, dayCount),
+    getX,
+    getY: valueScale,
+    dateTicks,
+    valueTicks,
+  };
+}
+
+/** Returns the point nearest to the coordinate `x` by binary search. `points` is oldest first. */
+export function findNearestPoint(
+  points: readonly SeriesPoint[],
+  { getX }: ChartLayout,
+  x: number,
+): SeriesPoint | undefined {
+  const getDistance = (point: SeriesPoint | undefined): number =>
+    point ? Math.abs(getX(point.date) - x) : Infinity;
+  let [lowIndex, highIndex] = [0, points.length - 1];
+  while (lowIndex < highIndex) {
+    const index = Math.floor((lowIndex + highIndex) / 2);
+    if (getDistance(points[index]) <= getDistance(points[index + 1])) highIndex = index;
+    else lowIndex = index + 1;
+  }
+  return points[lowIndex];
+}
