@@ -1,0 +1,152 @@
+import type { CatalogEntry } from './CatalogEntry';
+
+export const LEG_EXERCISES: CatalogEntry[] = [
+  {
+    id: 'bodyweight-squat',
+    name: 'Bodyweight squat',
+    muscleGroup: 'quads',
+    equipment: 'bodyweight',
+    cues: [
+      'Stand with feet about shoulder width',
+      'Sit down between your heels',
+      'Push the floor away to stand',
+    ],
+  },
+  {
+    id: 'goblet-squat',
+    name: 'Goblet squat',
+    muscleGroup: 'quads',
+    equipment: 'dumbbell',
+    cues: [
+      'Hold the weight close to your chest',
+      'Let your knees follow your toes',
+      'Stand up through your whole foot',
+    ],
+  },
+  {
+    id: 'back-squat',
+    name: 'Back squat',
+    muscleGroup: 'quads',
+    equipment: 'barbell',
+    cues: [
+      'Rest the bar on your upper back',
+      'Breathe in and brace before you lower',
+      'Lift hips and chest together',
+    ],
+  },
+  {
+    id: 'front-squat',
+    name: 'Front squat',
+    muscleGroup: 'quads',
+    equipment: 'barbell',
+    cues: [
+      'Rest the bar on the front of your shoulders',
+      'Keep your elbows high',
+      'Sit straight down and stay tall',
+    ],
+  },
+  {
+    id: 'box-squat',
+    name: 'Box squat',
+    muscleGroup: 'quads',
+    equipment: 'bench',
+    cues: ['Reach your hips back to the seat', 'Touch down lightly', 'Stand without rocking'],
+  },
+  {
+    id: 'wall-sit',
+    name: 'Wall sit',
+    muscleGroup: 'quads',
+    equipment: 'bodyweight',
+    trackingType: 'duration',
+    cues: [
+      'Press your back into the wall',
+      'Keep your knees over your ankles',
+      'Breathe steadily as you hold',
+    ],
+  },
+  {
+    id: 'leg-press',
+    name: 'Leg press',
+    muscleGroup: 'quads',
+    equipment: 'machine',
+    cues: [
+      'Keep your hips against the seat',
+      'Lower until your knees make a right angle',
+      'Press without locking your knees',
+    ],
+  },
+  {
+    id: 'leg-extension',
+    name: 'Leg extension',
+    muscleGroup: 'quads',
+    equipment: 'machine',
+    cues: ['Line your knees up with the pivot', 'Straighten your legs and pause', 'Lower slowly'],
+  },
+  {
+    id: 'reverse-lunge',
+    name: 'Reverse lunge',
+    muscleGroup: 'quads',
+    equipment: 'dumbbell',
+    isPerSide: true,
+    cues: [
+      'Take a long step back',
+      'Lower your back knee toward the floor',
+      'Push through your front foot to return',
+    ],
+  },
+  {
+    id: 'forward-lunge',
+    name: 'Forward lunge',
+    muscleGroup: 'quads',
+    equipment: 'bodyweight',
+    isPerSide: true,
+    cues: [
+      'Step forward and land softly',
+      'Bend both knees, chest tall',
+      'Push back to where you started',
+    ],
+  },
+  {
+    id: 'split-squat',
+    name: 'Split squat',
+    muscleGroup: 'quads',
+    equipment: 'bodyweight',
+    isPerSide: true,
+    cues: [
+      'Set your feet hip width, one far behind',
+      'Lower straight down',
+      'Keep your front heel on the floor',
+    ],
+  },
+  {
+    id: 'bulgarian-split-squat',
+    name: 'Bulgarian split squat',
+    muscleGroup: 'quads',
+    equipment: 'dumbbell',
+    isPerSide: true,
+    cues: [
+      'Rest your back foot on the bench',
+      'Lean slightly forward as you lower',
+      'Let your front leg do the work',
+    ],
+  },
+  {
+    id: 'step-up',
+    name: 'Step-up',
+    muscleGroup: 'quads',
+    equipment: 'bench',
+    isPerSide: true,
+    cues: [
+      'Put your whole foot on the step',
+      'Rise without pushing off the back leg',
+      'Step down slowly',
+    ],
+  },
+  {
+    id: 'calf-raise',
+    name: 'Calf raise',
+    muscleGroup: 'calves',
+    equipment: 'dumbbell',
+    cues: ['Rise onto the balls of your feet', 'Pause at the top', 'Lower your heels slowly'],
+  },
+];
