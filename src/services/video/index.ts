@@ -1,5 +1,9 @@
-export type VideoServices = object;
+import { type ClipStore, fileSystemClipStore } from './clipStore';
+
+export interface VideoServices {
+  clipStore: ClipStore;
+}
 
 export function createVideoServices(): VideoServices {
-  return {};
+  return { clipStore: fileSystemClipStore };
 }

@@ -1,0 +1,36 @@
+import { useLocalSearchParams } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/EmptyState';
+import { ExerciseDetail } from '@/components/exercises/ExerciseDetail';
+import { NavigationHeader } from '@/components/NavigationHeader';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { useExercise, useExercisesQuery } from '@/hooks/exercises/useExercises';
+import { t } from '@/i18n';
+import { closeScreen } from '@/lib/navigation';
+
+export default function ExerciseScreen(): ReactNode {
+  const { exerciseId } = useLocalSearchParams<{ exerciseId: string }>();
+  const query = useExercisesQuery();
+  const exercise = useExercise(exerciseId);
+  return (
+    <Screen header={<NavigationHeader title={t('exercises.title')} />}>
+      <QueryView query={query}>
+        {() =>
+          exercise ? (
+            <ExerciseDetail exercise={exercise} />
+          ) : (
+            <EmptyState
+              icon={SearchX}
+              title={t('exercises.notFound')}
+              message={t('common.notFound.message')}
+              action={{ label: t('exercises.goBack'), variant: 'secondary', onPress: closeScreen }}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
