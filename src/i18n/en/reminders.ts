@@ -10,6 +10,7 @@ export const reminders = {
   due: '%{time} reminder: %{title}',
   open: 'Open',
   next: 'Next reminder',
+  nextFor: 'For %{title}',
   nextAt: '%{date} at %{time}',
   settings: {
     title: 'Reminders',

@@ -1,0 +1,95 @@
+import { afterEach, describe, expect, vi } from 'vitest';
+
+import { createMutation } from '@dev/testing/fixtures';
+import { it } from '@dev/testing/serverFixture';
+
+import { toNotification } from '../reminderNotifications';
+
+const DAILY_HABIT = createMutation('habits', { id: 'habit', reminderTime: '20:00' });
+
+async function saveAndListScheduled(device, ...edits) {
+  await device.account.sync.saveEdits(edits);
+  await device.account.reminders.refresh();
+  return device.services.pushGateway.listScheduled();
+}
+
+afterEach(() => vi.unstubAllEnvs());
+
+describe('the reminders module', () => {
+  it('schedules the nearest 60 reminders', async ({ device }) => {
+    expect(
+      await saveAndListScheduled(
+        device,
+        DAILY_HABIT,
+        createMutation('habits', { reminderTime: '07:00' }),
+      ),
+    ).toHaveLength(60);
+  });
+
+  it('reconciles by itself after an edit', async ({ device }) => {
+    await saveAndListScheduled(device, DAILY_HABIT);
+
+    await device.account.sync.saveEdits([
+      { collection: 'habits', record: { id: 'habit', reminderTime: null } },
+    ]);
+
+    await expect.poll(() => device.services.pushGateway.listScheduled()).toEqual([]);
+  });
+
+  it('leaves unchanged notifications alone', async ({ device }) => {
+    await saveAndListScheduled(device, DAILY_HABIT);
+
+    await device.account.reminders.refresh();
+
+    expect(device.services.pushGateway.calls).toHaveLength(60);
+  });
+
+  it('schedules nothing without permission', async ({ device }) => {
+    device.services.pushGateway.permission = 'denied';
+
+    expect(await saveAndListScheduled(device, DAILY_HABIT)).toEqual([]);
+  });
+
+  it('keeps 20:00 local time after a flight', async ({ device }) => {
+    vi.stubEnv('TZ', 'Europe/London');
+    await saveAndListScheduled(device, DAILY_HABIT);
+
+    vi.stubEnv('TZ', 'Asia/Tokyo');
+    const notifications = await saveAndListScheduled(device);
+
+    expect(new Set(notifications.map(({ fireAtMs }) => new Date(fireAtMs).getUTCHours()))).toEqual(
+      new Set([11]),
+    );
+  });
+
+  it('cancels every notification on sign-out', async ({ device }) => {
+    await saveAndListScheduled(device, DAILY_HABIT);
+
+    await device.session.signOut();
+
+    expect(await device.services.pushGateway.listScheduled()).toEqual([]);
+  });
+});
+
+describe('toNotification', () => {
+  it.each([
+    ['2027-03-13', '2027-03-14T04:00:00.000Z'],
+    ['2027-03-14', '2027-03-15T03:00:00.000Z'],
+  ])(
+    'fires at 20:00 in Los Angeles on %s, across the daylight-saving change',
+    (date, expectedInstant) => {
+      vi.stubEnv('TZ', 'America/Los_Angeles');
+
+      const { fireAtMs } = toNotification({
+        id: 'id',
+        kind: 'habit',
+        refId: 'habit',
+        title: 'Walk',
+        date,
+        fireAt: `${date}T20:00`,
+      });
+
+      expect(new Date(fireAtMs).toISOString()).toBe(expectedInstant);
+    },
+  );
+});
