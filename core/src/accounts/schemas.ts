@@ -77,7 +77,7 @@ export type Credentials = z.infer<typeof signInRequestSchema>;
 
 export const linkRequestSchema = z.object({
   email: emailSchema,
-  purpose: z.enum(['signIn', 'resetPassword']).default('signIn'),
+  purpose: z.enum(['signIn', 'resetPassword', 'verifyEmail']).default('signIn'),
 });
 export type LinkRequest = z.infer<typeof linkRequestSchema>;
 

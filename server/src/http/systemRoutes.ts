@@ -1,10 +1,12 @@
 import * as z from 'zod';
 
+import { operatorSchema } from '@core/accounts/operator';
+
 import type { ServerContext } from '../context';
 import type { App } from './createApp';
 import { RequestError } from './RequestError';
 
-export function registerSystemRoutes(app: App, { database }: ServerContext): void {
+export function registerSystemRoutes(app: App, { configuration, database }: ServerContext): void {
   app.get(
     '/health',
     {
@@ -23,6 +25,18 @@ export function registerSystemRoutes(app: App, { database }: ServerContext): voi
       });
       return { status: 'ok' as const };
     },
+  );
+
+  app.get(
+    '/operator',
+    {
+      config: { access: 'public' },
+      schema: { summary: "Read the operator's contact details", response: { 200: operatorSchema } },
+    },
+    () => ({
+      supportEmail: configuration.supportEmail,
+      privacyPolicyUrl: configuration.privacyPolicyUrl,
+    }),
   );
 
   app.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () =>

@@ -2,22 +2,21 @@ import type { ReactNode } from 'react';
 
 import { UNIT_SYSTEMS } from '@core/common/units';
 
-import { useUnits, useUpdateProfile } from '@/hooks/useAccount';
-import { useShowError } from '@/hooks/useShowError';
+import { useSavePreference } from '@/hooks/settings/useSavePreference';
+import { useUnits } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 
 import { SegmentedTabs } from '../SegmentedTabs';
 
 /** Saves the choice to the profile at once. */
 export function UnitsPicker(): ReactNode {
-  const updateProfile = useUpdateProfile();
-  const showError = useShowError();
+  const savePreference = useSavePreference();
   const options = UNIT_SYSTEMS.map((value) => ({ value, label: t(`accounts.units.${value}`) }));
   return (
     <SegmentedTabs
       options={options}
       value={useUnits()}
-      onChange={(units) => updateProfile({ units }).catch(showError)}
+      onChange={(units) => savePreference({ units })}
     />
   );
 }

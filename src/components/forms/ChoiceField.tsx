@@ -35,13 +35,14 @@ export function ChoiceField<Values extends FieldValues>({
   );
 }
 
+export const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
+  value: weekday,
+  label: formatWeekday(weekday, 'short'),
+}));
+
 /** Edits an array of ISO weekdays. */
 export function WeekdaysField<Values extends FieldValues>(
   fieldProps: FieldProps<Values>,
 ): ReactNode {
-  const options = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
-    value: weekday,
-    label: formatWeekday(weekday, 'short'),
-  }));
-  return <ChoiceField {...fieldProps} isMultiple options={options} />;
+  return <ChoiceField {...fieldProps} isMultiple options={WEEKDAY_OPTIONS} />;
 }

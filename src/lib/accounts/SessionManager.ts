@@ -99,6 +99,17 @@ export class SessionManager {
     });
   }
 
+  /** Deletes the account on the server, then clears its data from the phone. */
+  deleteAccount(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const account = this.getAccount();
+      if (!account) return;
+      await account.api.delete('/account');
+      await this.deactivateAccount(account, null);
+      await account.clearData();
+    });
+  }
+
   private createStorage(userId: string): JsonStorage {
     return new JsonStorage(this.services.keyValueStore, userId);
   }

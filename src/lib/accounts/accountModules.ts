@@ -4,7 +4,7 @@ import { createExercisesModule, type ExercisesModule } from '../exercises/exerci
 import { createMediaModule, type MediaModule } from '../media/mediaModule';
 import { createRemindersModule, type RemindersModule } from '../reminders/remindersModule';
 import { createTrainingModule, type TrainingModule } from '../training/trainingModule';
-import type { AccountContext } from './AccountContext';
+import type { AccountContext, AccountModule } from './AccountContext';
 
 export type AccountModules = {
   media: MediaModule;
@@ -13,6 +13,7 @@ export type AccountModules = {
   training: TrainingModule;
   devices: DevicesModule;
   reminders: RemindersModule;
+  dataExport: AccountModule;
 };
 
 export function createAccountModules(context: AccountContext): AccountModules {
@@ -24,5 +25,6 @@ export function createAccountModules(context: AccountContext): AccountModules {
     training: createTrainingModule(context),
     devices: createDevicesModule(context),
     reminders: createRemindersModule(context),
+    dataExport: { clear: context.services.archiveSharing.removeArchives },
   };
 }

@@ -5,8 +5,8 @@ import type { Identity } from '@core/accounts/onboarding';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/i18n';
 
-import { TextField } from '../../forms/TextField';
 import { BirthDateField } from '../BirthDateField';
+import { NameField } from '../NameField';
 import { FormStep, type StepProps } from './StepScreen';
 
 export function IdentityStep({
@@ -20,14 +20,7 @@ export function IdentityStep({
       title={t('accounts.onboarding.identity.title')}
       message={t('accounts.onboarding.identity.message')}
     >
-      <TextField
-        control={form.control}
-        name="name"
-        label={t('accounts.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
+      <NameField control={form.control} name="name" />
       <BirthDateField
         control={form.control}
         name="birthDate"

@@ -1,0 +1,42 @@
+import { createTestMember } from '@dev/testing/testUsers';
+
+import { captureScreen, getSeededLogin } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { getButton, getField } from '../support/phone';
+import { denyNotifications } from '../support/reminders';
+
+test("a member's settings", async ({ openPhone, server }) => {
+  const member = await createTestMember(server, {
+    email: 'maya.torres@example.com',
+    isEmailVerified: false,
+    measurementReminderTime: '08:00',
+    isWeightHidden: true,
+  });
+  const page = await openPhone(member, { preparePage: denyNotifications });
+  await getButton(page, 'Settings').click();
+  await captureScreen(page, 'settings/index', { includesSmallPhone: true });
+
+  for (const [rowName, fileName] of [
+    ['Edit profile', 'profile'],
+    ['Reminders', 'reminders'],
+    ['Privacy', 'privacy'],
+    ['Delete account', 'delete-account'],
+  ]) {
+    await getButton(page, rowName).click();
+    await captureScreen(page, `settings/${fileName}`);
+    await getButton(page, /^(Back|Close)$/).click();
+  }
+
+  await getButton(page, 'Change password').click();
+  await getField(page, 'Current password').fill('wrong-password');
+  await getField(page, 'New password').fill('another-password');
+  await getButton(page, 'Save').click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'settings/password-refused');
+});
+
+test("a coach's settings", async ({ openPhone }) => {
+  const page = await openPhone(getSeededLogin('dana', 'coach'));
+  await getButton(page, 'Settings').click();
+  await captureScreen(page, 'settings/coach');
+});
