@@ -11,7 +11,7 @@ import {
 import { MEDIA_PURPOSES } from '@core/media/schemas';
 
 import { users } from '../accounts/tables';
-import { creationColumns } from '../db/columns';
+import { creationColumns, isoTimestamp } from '../db/columns';
 
 export const mediaFiles = pgTable(
   'media_files',
@@ -21,6 +21,10 @@ export const mediaFiles = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     purpose: text({ enum: MEDIA_PURPOSES }).notNull(),
+    /** When the cleanup job first found no live row that references the upload. */
+    unreferencedSince: isoTimestamp(),
+    /** When the files were removed. The row stays, because tombstones still reference it. */
+    purgedAt: isoTimestamp(),
     ...creationColumns,
   },
   (table) => [unique('media_files_owner_path_unique').on(table.ownerId, table.path)],

@@ -1,0 +1,70 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { t } from '@/i18n';
+import { RADII } from '@/theme';
+
+import { Button } from '../Button';
+import { FieldFrame, type FieldProps } from '../forms/FieldFrame';
+import { IconButton } from '../IconButton';
+import { Row } from '../Layout';
+import { Touchable } from '../Touchable';
+import { ImageSourceSheet } from './ImageSourceSheet';
+import { ImageViewer } from './ImageViewer';
+import { MediaImage } from './MediaImage';
+
+/** Edits a nullable image path. */
+export function PhotoField<Values extends FieldValues>({
+  control,
+  name,
+  ...frameProps
+}: FieldProps<Values>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const [overlay, setOverlay] = useState<'source' | 'viewer' | null>(null);
+  const path: string | null = field.value ?? null;
+  const closeOverlay = (): void => setOverlay(null);
+
+  function openSourceSheet(): void {
+    Keyboard.dismiss();
+    setOverlay('source');
+  }
+
+  return (
+    <FieldFrame {...frameProps} error={fieldState.error?.message}>
+      <Row>
+        {path !== null && (
+          <Touchable aria-label={t('media.viewPhoto')} onPress={() => setOverlay('viewer')}>
+            <MediaImage path={path} label={frameProps.label} style={styles.preview} />
+          </Touchable>
+        )}
+        <Button
+          fill
+          variant="secondary"
+          icon={Camera}
+          label={t(path === null ? 'media.addPhoto' : 'media.changePhoto')}
+          onPress={openSourceSheet}
+        />
+        {path !== null && (
+          <IconButton
+            icon={Trash}
+            label={t('media.removePhoto')}
+            onPress={() => field.onChange(null)}
+          />
+        )}
+      </Row>
+      <ImageSourceSheet
+        isVisible={overlay === 'source'}
+        onClose={closeOverlay}
+        onPicked={field.onChange}
+      />
+      <ImageViewer path={overlay === 'viewer' ? path : null} onClose={closeOverlay} />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { width: 72, height: 72, borderRadius: RADII.control },
+});
