@@ -1,7 +1,7 @@
 import { awardBadge } from '../progress/badges';
 import type { Change } from '../sync/collections';
 import type { RecordReader } from '../sync/RecordSet';
-import { findBestSet, improvesOnBest, isEligibleLog } from './personalBests';
+import { findBestSet, getBestBadgeId, improvesOnBest, isEligibleLog } from './personalBests';
 import type { WorkoutLog } from './schemas';
 
 function derivePersonalBest(records: RecordReader, log: WorkoutLog, exerciseId: string): Change[] {
@@ -32,7 +32,7 @@ function derivePersonalBest(records: RecordReader, log: WorkoutLog, exerciseId: 
   const earnsBadge =
     otherBest && storedBest && improvesOnBest(record.best1RmKg, storedBest.best1RmKg);
   const badge = {
-    id: `pb:${log.id}:${exerciseId}`,
+    id: getBestBadgeId(log.id, exerciseId),
     kind: 'pb',
     refId: exerciseId,
     valueKg: record.best1RmKg,

@@ -3,6 +3,7 @@ import { roundToDecimals } from '../common/numbers';
 import type { LoggedSet, PersonalBest, WorkoutLog } from './schemas';
 
 const MIN_IMPROVEMENT_KG = 0.01;
+const MAX_PLAUSIBLE_LOAD_RATIO = 2;
 
 export type BestSet = Pick<
   PersonalBest,
@@ -16,6 +17,11 @@ export function estimateOneRepMax({ reps, loadKg }: Pick<LoggedSet, 'reps' | 'lo
 
 export function improvesOnBest(estimateKg: number, bestKg: number): boolean {
   return roundToDecimals(estimateKg - bestKg, 3) >= MIN_IMPROVEMENT_KG;
+}
+
+/** A load over twice the member's best needs her confirmation, because its badge is permanent. */
+export function isImplausibleLoad(loadKg: number, best: PersonalBest | undefined): boolean {
+  return best !== undefined && loadKg > MAX_PLAUSIBLE_LOAD_RATIO * best.best1RmKg;
 }
 
 /** Imported workouts count toward neither personal bests nor badges. */
@@ -44,4 +50,8 @@ export function findBestSet(logs: readonly WorkoutLog[], exerciseId: string): Be
     }
   }
   return bestSet;
+}
+
+export function getBestBadgeId(workoutLogId: string, exerciseId: string): string {
+  return `pb:${workoutLogId}:${exerciseId}`;
 }

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+
+import type { WorkoutLog } from '@core/training/schemas';
+
+import { t } from '@/i18n';
+import { createStyles } from '@/theme';
+
+import { Card } from '../Card';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+
+/** Minutes, sets and effort. Omits a figure that the log lacks. */
+export function WorkoutStats({ log }: { log: WorkoutLog }): ReactNode {
+  const styles = useStyles();
+  const stats = [
+    { label: t('training.stats.minutes'), value: log.durationMin },
+    { label: t('training.stats.sets'), value: log.sets.length || null },
+    { label: t('training.stats.effort'), value: log.rpe },
+  ].filter(({ value }) => value !== null);
+  return (
+    <Card>
+      <Row gap="none">
+        {stats.map(({ label, value }, index) => (
+          <Column key={label} accessible fill gap="xs" style={index > 0 && styles.divided}>
+            <Text variant="numberMedium" align="center">
+              {value}
+            </Text>
+            <Text variant="label" color="tertiary" align="center">
+              {label}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  divided: { borderLeftWidth: 1, borderLeftColor: palette.border },
+}));
