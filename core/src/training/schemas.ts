@@ -14,12 +14,15 @@ import {
 import { QUANTITIES } from '../common/quantities';
 import { baseRecordSchema, importFields } from '../sync/recordFields';
 
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_LOGGED_SET_COUNT = 600;
+
 const repsSchema = createQuantitySchema(QUANTITIES.reps);
 const loadSchema = createQuantitySchema(QUANTITIES.load);
 const setDurationSchema = createQuantitySchema(QUANTITIES.setDuration);
 
 export const weekSchema = createQuantitySchema(QUANTITIES.planWeeks);
-export const titleSchema = createTextSchema(1, 80);
+export const titleSchema = createTextSchema(1, MAX_TITLE_LENGTH);
 
 export const workoutItemSchema = z
   .object({
@@ -92,7 +95,7 @@ export const workoutLogSchema = baseRecordSchema.extend({
   title: defaultToNull(titleSchema),
   date: dateSchema,
   startedAt: defaultToNull(timestampSchema),
-  sets: z.array(loggedSetSchema).max(600),
+  sets: z.array(loggedSetSchema).max(MAX_LOGGED_SET_COUNT),
   rpe: defaultToNull(createQuantitySchema(QUANTITIES.rpe)),
   durationMin: createQuantitySchema(QUANTITIES.workoutDuration),
   note: defaultToNull(createTextSchema(0, 1000)),

@@ -12,6 +12,10 @@ export const training = {
   unknownExercise: 'Exercise',
   personalBest: 'Personal best',
   stats: { minutes: 'Minutes', sets: 'Sets', effort: 'Effort' },
+  timer: {
+    rest: { endTitle: 'Rest is over', endMessage: 'Your next set is ready.' },
+    timedSet: { endTitle: "Time's up", endMessage: 'Tick the set when you are ready.' },
+  },
   log: {
     pain: 'Something hurt during this workout.',
     note: 'Note',

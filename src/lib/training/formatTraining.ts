@@ -1,14 +1,13 @@
 import { roundToDecimals } from '@core/common/numbers';
 import { getUnitSymbol, QUANTITIES, toDisplayValue } from '@core/common/quantities';
 import type { UnitSystem } from '@core/common/units';
+import type { SetValues } from '@core/training/draft/draftSet';
 import { estimateDurationMin } from '@core/training/estimateDuration';
-import type { LoggedSet, WorkoutItem, WorkoutLog } from '@core/training/schemas';
+import type { WorkoutItem, WorkoutLog } from '@core/training/schemas';
 
 import { t } from '@/i18n';
 
 import { appendUnit, formatNumber, formatQuantity, formatQuantityValue } from '../formatNumber';
-
-type SetValues = Pick<LoggedSet, 'reps' | 'loadKg' | 'durationSec'>;
 
 /** Joins the non-empty parts with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {

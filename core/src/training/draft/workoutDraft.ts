@@ -1,0 +1,139 @@
+import { HOUR_MS, type IsoDate } from '../../common/dates';
+import { clampValue } from '../../common/numbers';
+import type { UnitSystem } from '../../common/units';
+import { findSuperset } from '../supersets';
+import {
+  type DraftExercise,
+  type ExerciseUpdate,
+  hasIncompleteSets,
+  toggleSet,
+} from './draftExercise';
+import { isSetCompleted } from './draftSet';
+import type { WorkoutDetails } from './workoutDetails';
+
+/** A longer gap between two sets is an interruption, which the duration excludes. */
+const IDLE_THRESHOLD_MS = 2 * HOUR_MS;
+
+export interface DraftTimer {
+  kind: 'rest' | 'timedSet';
+  endsAtMs: number;
+}
+
+/** A workout in progress. Every update keeps the identity of the sets that it does not change. */
+export interface WorkoutDraft {
+  /** Fixed at the start, so that a repeated save writes the same log. */
+  logId: string;
+  /** Null for an unplanned workout. */
+  workoutId: string | null;
+  date: IsoDate;
+  startedAtMs: number;
+  lastActiveAtMs: number;
+  idleDurationMs: number;
+  exercises: DraftExercise[];
+  activeIndex: number;
+  timer: DraftTimer | null;
+  /** The title, and the fields that the member has edited on the finish form. */
+  details: Partial<WorkoutDetails>;
+}
+
+export type DraftUpdate = (draft: WorkoutDraft) => WorkoutDraft;
+
+function recordActivity(draft: WorkoutDraft, nowMs: number): WorkoutDraft {
+  const gapMs = nowMs - draft.lastActiveAtMs;
+  const idleDurationMs = draft.idleDurationMs + (gapMs > IDLE_THRESHOLD_MS ? gapMs : 0);
+  return { ...draft, lastActiveAtMs: nowMs, idleDurationMs };
+}
+
+export function getElapsedMs(draft: WorkoutDraft, nowMs: number): number {
+  return Math.max(0, nowMs - draft.startedAtMs - recordActivity(draft, nowMs).idleDurationMs);
+}
+
+export function getRemainingSec(endsAtMs: number, nowMs: number): number {
+  return Math.max(0, Math.ceil((endsAtMs - nowMs) / 1000));
+}
+
+export function updateActiveExercise(draft: WorkoutDraft, update: ExerciseUpdate): WorkoutDraft {
+  const exercises = draft.exercises.map((exercise, index) =>
+    index === draft.activeIndex ? update(exercise) : exercise,
+  );
+  return { ...draft, exercises };
+}
+
+/** Returns the items after `item`, followed by those before it. */
+function listOthersCyclically<Item>(items: readonly Item[], item: Item): Item[] {
+  const index = items.indexOf(item);
+  return [...items.slice(index + 1), ...items.slice(0, index)];
+}
+
+/** Returns the next incomplete exercise other than the active one, its superset partners first. */
+export function findUpcomingExercise(draft: WorkoutDraft): DraftExercise | undefined {
+  const active = draft.exercises[draft.activeIndex];
+  if (!active) return undefined;
+  return [findSuperset(draft.exercises, active), draft.exercises]
+    .flatMap((exercises) => listOthersCyclically(exercises, active))
+    .find(hasIncompleteSets);
+}
+
+/** Activates the exercise of the next set, and starts the rest unless a superset round continues. */
+function advanceToNextSet(draft: WorkoutDraft, active: DraftExercise, nowMs: number): WorkoutDraft {
+  const superset = findSuperset(draft.exercises, active);
+  const upcoming = findUpcomingExercise(draft) ?? active;
+  const next = hasIncompleteSets(active) && !superset.includes(upcoming) ? active : upcoming;
+
+  const isRoundInProgress = superset.indexOf(next) > superset.indexOf(active);
+  const isPrescriptionComplete = draft.workoutId !== null && !hasIncompleteSets(next);
+  const restSec = isRoundInProgress || isPrescriptionComplete ? 0 : superset.at(-1)?.restSec;
+  return {
+    ...draft,
+    activeIndex: draft.exercises.indexOf(next),
+    timer: restSec ? { kind: 'rest', endsAtMs: nowMs + restSec * 1000 } : null,
+  };
+}
+
+export function toggleActiveSet(
+  draft: WorkoutDraft,
+  setIndex: number,
+  { units, nowMs }: { units: UnitSystem; nowMs: number },
+): WorkoutDraft {
+  const toggled = updateActiveExercise(draft, (exercise) => toggleSet(exercise, setIndex, units));
+  const active = toggled.exercises[toggled.activeIndex];
+  if (active?.sets[setIndex]?.status !== 'completed') return toggled;
+  return advanceToNextSet(recordActivity(toggled, nowMs), active, nowMs);
+}
+
+/** Activates the first of `added`, unless the active exercise still has sets to do. */
+export function addExercises(draft: WorkoutDraft, added: readonly DraftExercise[]): WorkoutDraft {
+  const active = draft.exercises[draft.activeIndex];
+  const keepsActive = added.length === 0 || (active !== undefined && hasIncompleteSets(active));
+  return {
+    ...draft,
+    exercises: [...draft.exercises, ...added],
+    activeIndex: keepsActive ? draft.activeIndex : draft.exercises.length,
+  };
+}
+
+export function removeActiveExercise(draft: WorkoutDraft): WorkoutDraft {
+  const { activeIndex } = draft;
+  const endsSuperset = !draft.exercises[activeIndex]?.isSupersetWithNext;
+  const exercises = draft.exercises
+    .map((exercise, index) =>
+      endsSuperset && index === activeIndex - 1
+        ? { ...exercise, isSupersetWithNext: false }
+        : exercise,
+    )
+    .filter((_, index) => index !== activeIndex);
+  const lastIndex = Math.max(exercises.length - 1, 0);
+  return { ...draft, exercises, activeIndex: clampValue(activeIndex, 0, lastIndex) };
+}
+
+/** The completed sets stay with the original exercise. */
+export function swapActiveExercise(draft: WorkoutDraft, replacement: DraftExercise): WorkoutDraft {
+  const exercises = draft.exercises.flatMap((exercise, index) => {
+    if (index !== draft.activeIndex) return [exercise];
+    const sets = exercise.sets.filter(isSetCompleted);
+    if (sets.length === 0) return [replacement];
+    const isSupersetWithNext = findSuperset(draft.exercises, exercise).length > 1;
+    return [{ ...exercise, sets, isSupersetWithNext }, replacement];
+  });
+  return { ...draft, exercises, activeIndex: exercises.indexOf(replacement) };
+}
