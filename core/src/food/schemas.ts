@@ -38,3 +38,23 @@ export const nutritionTargetSchema = baseRecordSchema.extend({
   ...macronutrientFields,
 });
 export type NutritionTarget = z.infer<typeof nutritionTargetSchema>;
+
+const optionalGramsSchema = gramsSchema.nullable().transform((grams) => grams ?? 0);
+
+/** The fields that a member edits. An unknown macronutrient adds nothing to her totals. */
+export const mealFormSchema = mealEntrySchema
+  .pick({ date: true, slot: true, name: true, portion: true, kcal: true, photoUrl: true })
+  .extend({
+    proteinG: optionalGramsSchema,
+    carbsG: optionalGramsSchema,
+    fatG: optionalGramsSchema,
+  });
+export type MealFormInput = z.input<typeof mealFormSchema>;
+export type MealFormValues = z.output<typeof mealFormSchema>;
+
+export const targetFormSchema = nutritionTargetSchema.pick({
+  kcal: true,
+  proteinG: true,
+  carbsG: true,
+  fatG: true,
+});

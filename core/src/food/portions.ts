@@ -1,0 +1,26 @@
+import { parseQuantity } from '../common/parseQuantity';
+import type { Quantity } from '../common/quantities';
+
+export const PORTION_AMOUNT: Quantity = { min: 0.01, max: 5000, decimalCount: 2 };
+
+/** Captures the amount, an optional denominator, and the unit without a plural ending. */
+const PORTION_PATTERN = /^([\d.,]+)(?:\/([1-9]\d*))?\s*(?:[×x]\s)?(.*?)e?s?$/;
+
+function parsePortion(portion: string): { amount: number; unit: string } | null {
+  const [, amountText = '', denominator = '1', unit = ''] =
+    PORTION_PATTERN.exec(portion.trim().toLowerCase()) ?? [];
+  const parsed = parseQuantity(amountText, PORTION_AMOUNT, 'metric');
+  if (parsed.error || parsed.value === null) return null;
+  return { amount: parsed.value / Number(denominator), unit };
+}
+
+/** Returns 2 for "1 bowl" and "2 bowls". Returns null unless both are amounts of one unit. */
+export function calculatePortionRatio(originalPortion: string, newPortion: string): number | null {
+  const original = parsePortion(originalPortion);
+  const edited = parsePortion(newPortion);
+  return original && edited?.unit === original.unit ? edited.amount / original.amount : null;
+}
+
+export function isScalablePortion(portion: string): boolean {
+  return parsePortion(portion) !== null;
+}
