@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { MealEntry } from '@core/food/schemas';
+
+import { useUser } from '@/hooks/useAccount';
+import { t } from '@/i18n';
+import { formatProtein, joinDetails } from '@/lib/food/formatFood';
+import { formatNumber } from '@/lib/formatNumber';
+import { RADII, SPACING } from '@/theme';
+
+import { Row } from '../Layout';
+import { ListRow } from '../ListRow';
+import { MediaImage } from '../media/MediaImage';
+import { ImportSourceTag } from '../sync/ImportSourceTag';
+import { SyncTag } from '../sync/SyncTag';
+import { Text } from '../Text';
+
+export function MealRow({ entry }: { entry: MealEntry }): ReactNode {
+  const { areCaloriesHidden } = useUser();
+  const details = joinDetails(entry.portion, formatProtein(entry.proteinG));
+  return (
+    <ListRow
+      title={entry.name}
+      titleVariant="bodyMedium"
+      leading={
+        entry.photoUrl && (
+          <MediaImage
+            path={entry.photoUrl}
+            label={t('food.day.photoOf', { name: entry.name })}
+            variant="thumbnail"
+            style={styles.photo}
+          />
+        )
+      }
+      trailing={
+        !areCaloriesHidden && (
+          <Text variant="numberSmall" isTabular style={styles.kcal}>
+            {formatNumber(entry.kcal)}
+          </Text>
+        )
+      }
+    >
+      <Row wrap gap="none" style={styles.details}>
+        {details ? (
+          <Text variant="caption" color="tertiary">
+            {details}
+          </Text>
+        ) : null}
+        {entry.provider && <ImportSourceTag provider={entry.provider} />}
+        <SyncTag collection="mealEntries" id={entry.id} />
+      </Row>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 44, height: 44, borderRadius: RADII.control },
+  kcal: { flexShrink: 0 },
+  details: { columnGap: SPACING.sm },
+});

@@ -1,0 +1,58 @@
+import { QUANTITIES } from '@core/common/quantities';
+import {
+  calculateServingNutrients,
+  type Food,
+  isWeightUnit,
+  type Serving,
+} from '@core/food/catalog';
+import type { MealContent } from '@core/food/meals';
+import type { Macronutrient } from '@core/food/nutrients';
+import { MEAL_SLOTS, type MealSlot } from '@core/food/schemas';
+
+import { t } from '@/i18n';
+import type { Tone } from '@/theme';
+
+import { appendUnit, formatNumber } from '../formatNumber';
+
+export const MACRONUTRIENT_TONES: Record<Macronutrient, Tone> = {
+  proteinG: 'training',
+  carbsG: 'nutrition',
+  fatG: 'habit',
+};
+
+export function formatKcal(kcal: number): string {
+  return appendUnit(formatNumber(kcal), QUANTITIES.mealEnergy.symbol);
+}
+
+/** Rounds to whole grams: "31 g". */
+export function formatGrams(grams: number): string {
+  return appendUnit(formatNumber(Math.round(grams)), QUANTITIES.macronutrient.symbol);
+}
+
+/** Joins the non-empty `details`: "1 bowl · 31 g protein". */
+export function joinDetails(...details: (string | null)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** Returns null below 1 g, where the value is negligible or unknown. */
+export function formatProtein(proteinG: number): string | null {
+  return proteinG < 1 ? null : t('food.proteinAmount', { grams: formatGrams(proteinG) });
+}
+
+/** "150 g", "1 cup" or "2 × cup". The amount has no grouping, so that it parses unambiguously. */
+function formatServing({ amount, portion }: Serving): string {
+  if (isWeightUnit(portion)) return `${amount} ${portion.label}`;
+  return amount === 1 ? portion.label : `${amount} × ${portion.label.replace(/^1 /, '')}`;
+}
+
+export function convertServingToMeal(food: Food, serving: Serving): MealContent {
+  return {
+    name: food.name,
+    portion: formatServing(serving),
+    ...calculateServingNutrients(food, serving),
+  };
+}
+
+export function listSlotOptions(): { value: MealSlot; label: string }[] {
+  return MEAL_SLOTS.map((slot) => ({ value: slot, label: t(`food.slots.${slot}`) }));
+}
