@@ -1,4 +1,88 @@
+import * as z from 'zod';
+
+import {
+  messageSchema,
+  sequenceSchema,
+  threadReferenceSchema,
+  threadSchema,
+  workoutSummarySchema,
+} from '@core/chat/schemas';
+import { createListSchema } from '@core/common/api';
+import { recordIdSchema } from '@core/common/fields';
+
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { registerJob } from '../jobs/jobQueue';
+import { registerChatEvents } from './socketEvents';
+import { getWorkoutSummary, listMessages, listThreads } from './threadQueries';
+import { renderOpenChatPage, sendUnreadEmails } from './unreadEmails';
 
-export async function registerChat(_app: App, _context: ServerContext): Promise<void> {}
+function registerThreadRoutes(app: App, { database }: ServerContext): void {
+  const config = { access: ['member', 'coach'] } as const;
+
+  app.get(
+    '/threads',
+    {
+      config,
+      schema: {
+        summary: "List the caller's chat threads",
+        response: { 200: createListSchema(threadSchema) },
+      },
+    },
+    async ({ principal }) => ({ items: await listThreads(database, principal.userId) }),
+  );
+
+  app.get(
+    '/threads/:threadId/messages',
+    {
+      config,
+      schema: {
+        summary: "List a thread's messages, newest first",
+        params: threadReferenceSchema,
+        querystring: z.object({ cursor: z.coerce.number().pipe(sequenceSchema).optional() }),
+        response: { 200: createListSchema(messageSchema) },
+      },
+    },
+    ({ principal, params, query }) =>
+      listMessages(database, principal.userId, params.threadId, query.cursor),
+  );
+
+  app.get(
+    '/threads/:threadId/workouts/:workoutLogId',
+    {
+      config,
+      schema: {
+        summary: 'Preview a workout that a message can refer to',
+        params: threadReferenceSchema.extend({ workoutLogId: recordIdSchema }),
+        response: { 200: z.object({ workout: workoutSummarySchema }) },
+      },
+    },
+    async ({ principal, params: { threadId, workoutLogId } }) => ({
+      workout: await getWorkoutSummary(database, principal.userId, threadId, workoutLogId),
+    }),
+  );
+}
+
+export async function registerChat(app: App, context: ServerContext): Promise<void> {
+  registerThreadRoutes(app, context);
+  registerChatEvents(context);
+
+  app.get(
+    '/open-chat/:role',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Show the page that opens chat in the app',
+        params: z.object({ role: z.enum(['member', 'coach']) }),
+      },
+    },
+    ({ params }, reply) =>
+      reply.type('text/html; charset=utf-8').send(renderOpenChatPage(params.role)),
+  );
+
+  await registerJob(context, {
+    name: 'send-unread-emails',
+    cron: '*/5 * * * *',
+    runJob: () => sendUnreadEmails(context),
+  });
+}

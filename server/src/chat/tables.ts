@@ -14,6 +14,8 @@ import { users } from '../accounts/tables';
 import { creationColumns, isoTimestamp } from '../db/columns';
 import { referenceOwnUpload } from '../media/tables';
 
+export const CLIENT_ID_CONSTRAINT = 'chat_messages_client_id_unique';
+
 /** Each `…Sequence` column is the sequence of a message, or 0, and never decreases. */
 export const chatThreads = pgTable(
   'chat_threads',
@@ -66,7 +68,7 @@ export const chatMessages = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.threadId, table.sequence] }),
-    unique('chat_messages_client_id_unique').on(table.threadId, table.senderId, table.clientId),
+    unique(CLIENT_ID_CONSTRAINT).on(table.threadId, table.senderId, table.clientId),
     index()
       .on(table.imagePath)
       .where(sql`${table.imagePath} is not null`),
