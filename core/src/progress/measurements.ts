@@ -1,16 +1,42 @@
-import { type IsoDate, sortByDate } from '../common/dates';
+import { compareStrings, type IsoDate } from '../common/dates';
+import { QUANTITIES, type Quantity } from '../common/quantities';
+import type { RecordReader } from '../sync/RecordSet';
 import type { Measurement, MeasurementField } from './schemas';
+import type { SeriesPoint } from './trend';
 
-export interface MeasurementPoint {
-  date: IsoDate;
-  value: number;
+export const MEASUREMENT_QUANTITIES: Record<MeasurementField, Quantity> = {
+  weightKg: QUANTITIES.bodyWeight,
+  bodyFatPct: QUANTITIES.bodyFat,
+  waistCm: QUANTITIES.circumference,
+  hipsCm: QUANTITIES.circumference,
+  chestCm: QUANTITIES.circumference,
+};
+
+export interface MeasurementPoint extends SeriesPoint {
   measurement: Measurement;
 }
 
-function takesPrecedence(candidate: Measurement, current: Measurement): boolean {
-  if (candidate.source !== current.source) return candidate.source === 'app';
-  if (candidate.updatedAt !== current.updatedAt) return candidate.updatedAt > current.updatedAt;
-  return candidate.id > current.id;
+/** Orders by date, and within a date by precedence: manual after imported, then by last edit. */
+function compareMeasurements(left: Measurement, right: Measurement): number {
+  return (
+    compareStrings(left.date, right.date) ||
+    Number(left.source === 'app') - Number(right.source === 'app') ||
+    compareStrings(left.updatedAt, right.updatedAt) ||
+    compareStrings(left.id, right.id)
+  );
+}
+
+/** Returns every visible value of `field`, newest first. A date's first entry is the one that counts. */
+export function listMeasurementHistory(
+  measurements: readonly Measurement[],
+  field: MeasurementField,
+): MeasurementPoint[] {
+  return measurements
+    .flatMap((measurement) => {
+      const { date, [field]: value, isHidden } = measurement;
+      return value === null || isHidden ? [] : [{ date, value, measurement }];
+    })
+    .sort((left, right) => compareMeasurements(right.measurement, left.measurement));
 }
 
 /** Returns one value of `field` per date, oldest first. Manual wins over imported, then the latest. */
@@ -18,14 +44,41 @@ export function getMeasurementSeries(
   measurements: readonly Measurement[],
   field: MeasurementField,
 ): MeasurementPoint[] {
-  const pointsByDate = new Map<IsoDate, MeasurementPoint>();
-  for (const measurement of measurements) {
-    const { date, [field]: value } = measurement;
-    if (value === null || measurement.isHidden) continue;
-    const point = pointsByDate.get(date);
-    if (!point || takesPrecedence(measurement, point.measurement)) {
-      pointsByDate.set(date, { date, value, measurement });
-    }
-  }
-  return sortByDate([...pointsByDate.values()]);
+  return listMeasurementHistory(measurements, field)
+    .filter(({ date }, index, history) => date !== history[index - 1]?.date)
+    .reverse();
+}
+
+function listEntriesOn(
+  records: RecordReader,
+  field: MeasurementField,
+  date: IsoDate,
+): MeasurementPoint[] {
+  return listMeasurementHistory(
+    records.listInRange('measurements', { from: date, to: date }),
+    field,
+  );
+}
+
+/** Returns the manual values of `field` on `date`, or the imported ones if none is manual. */
+export function listEffectiveValues(
+  records: RecordReader,
+  field: MeasurementField,
+  date: IsoDate,
+): number[] {
+  const entries = listEntriesOn(records, field, date);
+  return entries
+    .filter(({ measurement }) => measurement.source === entries[0]?.measurement.source)
+    .map(({ value }) => value);
+}
+
+export function findLatestPoint(
+  records: RecordReader,
+  field: MeasurementField,
+): MeasurementPoint | null {
+  const latest = records.findLatest(
+    'measurements',
+    (measurement) => measurement[field] !== null && !measurement.isHidden,
+  );
+  return (latest && listEntriesOn(records, field, latest.date)[0]) ?? null;
 }

@@ -1,0 +1,69 @@
+import { resolveGoalStatus } from '@core/progress/goalSummaries';
+import type { Goal } from '@core/progress/schemas';
+
+import { PersistedValue } from '@/storage/PersistedValue';
+
+import type { AccountContext, AccountModule } from '../accounts/AccountContext';
+import { getToday } from '../clock';
+
+export interface ProgressModule extends AccountModule {
+  /** Returns an achieved goal that this device has not celebrated. */
+  findUncelebratedGoal: () => Goal | undefined;
+  markGoalCelebrated: (goal: Goal) => Promise<void>;
+}
+
+/** Includes the target, so that reaching a raised target is a new achievement. */
+function getAchievementKey({ id, target }: Goal): string {
+  return `${id}:${target}`;
+}
+
+function isAchieved(goal: Goal): boolean {
+  return goal.status === 'achieved';
+}
+
+export function createProgressModule({
+  records,
+  storage,
+  sync,
+  reportError,
+}: AccountContext): ProgressModule {
+  // Null until the first records have arrived on this device.
+  const celebratedKeys = new PersistedValue<string[] | null>(storage, 'celebratedGoals', null);
+  let unsubscribeFromRecords: (() => void) | undefined;
+
+  /** Counts the goals that were achieved before this device signed in as celebrated. */
+  function initializeKeys(): void {
+    if (celebratedKeys.get() !== null || !records.state.getState().hasRecentRecords) return;
+    celebratedKeys
+      .set(records.visible.list('goals').filter(isAchieved).map(getAchievementKey))
+      .catch(reportError);
+  }
+
+  return {
+    async load() {
+      await celebratedKeys.load();
+      initializeKeys();
+      unsubscribeFromRecords = records.state.subscribe(initializeKeys);
+    },
+    stop: () => unsubscribeFromRecords?.(),
+
+    findUncelebratedGoal() {
+      const keys = celebratedKeys.get();
+      if (keys === null) return undefined;
+      return records.visible
+        .list('goals')
+        .filter((goal) => !keys.includes(getAchievementKey(goal)))
+        .map((goal) => resolveGoalStatus(records.visible, goal, getToday()))
+        .find(isAchieved);
+    },
+
+    async markGoalCelebrated(goal) {
+      const { id, status, achievedOn } = goal;
+      await celebratedKeys.set([...(celebratedKeys.get() ?? []), getAchievementKey(goal)]);
+      // A status that follows from the date alone must be stored to outlast its 7-day window.
+      if (records.visible.get('goals', id)?.status === 'active') {
+        await sync.saveEdits([{ collection: 'goals', record: { id, status, achievedOn } }]);
+      }
+    },
+  };
+}
