@@ -2,6 +2,7 @@ import { type ChatModule, createChatModule } from '../chat/chatModule';
 import { createDevicesModule, type DevicesModule } from '../devices/devicesModule';
 import { createExercisesModule, type ExercisesModule } from '../exercises/exercisesModule';
 import { createMediaModule, type MediaModule } from '../media/mediaModule';
+import { PlansModule } from '../plans/plansModule';
 import { createRemindersModule, type RemindersModule } from '../reminders/remindersModule';
 import { createTrainingModule, type TrainingModule } from '../training/trainingModule';
 import type { AccountContext, AccountModule } from './AccountContext';
@@ -12,6 +13,7 @@ export type AccountModules = {
   exercises: ExercisesModule;
   training: TrainingModule;
   devices: DevicesModule;
+  plans: PlansModule;
   reminders: RemindersModule;
   dataExport: AccountModule;
 };
@@ -24,6 +26,7 @@ export function createAccountModules(context: AccountContext): AccountModules {
     exercises: createExercisesModule(context),
     training: createTrainingModule(context),
     devices: createDevicesModule(context),
+    plans: new PlansModule(context),
     reminders: createRemindersModule(context),
     dataExport: { clear: context.services.archiveSharing.removeArchives },
   };
