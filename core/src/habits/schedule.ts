@@ -13,12 +13,16 @@ export function appendScheduleVersion(habit: Habit, today: IsoDate): Habit {
   };
 }
 
-export function getHabitCreationDate(habit: Habit): IsoDate | undefined {
+export function getHabitCreationDate(habit: Pick<Habit, 'scheduleVersions'>): IsoDate | undefined {
   return habit.scheduleVersions[0]?.effectiveFrom;
 }
 
 /** The first version also covers the days before the habit's creation. */
-export function isHabitScheduled(habit: Habit, date: IsoDate, pauses: readonly Pause[]): boolean {
+export function isHabitScheduled(
+  habit: Pick<Habit, 'scheduleVersions'>,
+  date: IsoDate,
+  pauses: readonly Pause[],
+): boolean {
   const { scheduleVersions } = habit;
   const version =
     scheduleVersions.findLast(({ effectiveFrom }) => effectiveFrom <= date) ?? scheduleVersions[0];

@@ -26,6 +26,13 @@ export const habitSchema = baseRecordSchema.extend({
 });
 export type Habit = z.infer<typeof habitSchema>;
 
+export const habitInputSchema = habitSchema.pick({
+  title: true,
+  schedule: true,
+  reminderTime: true,
+  active: true,
+});
+
 export const habitCheckSchema = baseRecordSchema.extend({
   habitId: recordIdSchema,
   date: dateSchema,

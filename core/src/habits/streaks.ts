@@ -1,4 +1,4 @@
-import { addDays, type IsoDate } from '../common/dates';
+import { addDays, type IsoDate, listDates } from '../common/dates';
 import { awardBadge } from '../progress/badges';
 import type { Change } from '../sync/collections';
 import type { RecordReader } from '../sync/RecordSet';
@@ -50,6 +50,34 @@ export function calculateCurrentStreak(
   return countAdjacentChecks(records, habit, today, -1) + (includesToday ? 1 : 0);
 }
 
+/** Returns the longest streak up to `today`. */
+export function calculateBestStreak(records: RecordReader, habit: Habit, today: IsoDate): number {
+  const pauses = records.list('pauses');
+  const firstCheckDate = records
+    .list('habitChecks')
+    .filter((check) => check.habitId === habit.id)
+    .reduce((earliest, { date }) => (date < earliest ? date : earliest), today);
+  let streak = 0;
+  let bestStreak = 0;
+  for (const date of listDates({ from: firstCheckDate, to: today })) {
+    if (!isHabitScheduled(habit, date, pauses)) continue;
+    streak = isHabitDone(records, habit.id, date) ? streak + 1 : 0;
+    bestStreak = Math.max(bestStreak, streak);
+  }
+  return bestStreak;
+}
+
+function getStreakBadgeId(habitId: string, level: number): string {
+  return `streak${level}:${habitId}`;
+}
+
+/** Returns the lowest level whose badge the habit has not earned. */
+export function findNextBadgeLevel(records: RecordReader, habitId: string): number | undefined {
+  return STREAK_BADGE_LEVELS.find(
+    (level) => !records.get('badges', getStreakBadgeId(habitId, level)),
+  );
+}
+
 /** Returns the badges that `check` earns. A check on a past day can join two streaks. */
 export function deriveStreakBadges(records: RecordReader, check: HabitCheck): Change[] {
   const habit = records.get('habits', check.habitId);
@@ -60,7 +88,7 @@ export function deriveStreakBadges(records: RecordReader, check: HabitCheck): Ch
   return STREAK_BADGE_LEVELS.filter((level) => streak >= level).flatMap((level) =>
     awardBadge(
       records,
-      { id: `streak${level}:${habit.id}`, kind: `streak${level}`, refId: habit.id },
+      { id: getStreakBadgeId(habit.id, level), kind: `streak${level}`, refId: habit.id },
       check,
     ),
   );

@@ -1,0 +1,27 @@
+import type { IsoDate } from '../common/dates';
+import type { RecordReader } from '../sync/RecordSet';
+import { isHabitScheduled } from './schedule';
+import type { Habit } from './schemas';
+import { isHabitDone } from './streaks';
+
+export type HabitDayStatus = 'checked' | 'unchecked' | 'unscheduled';
+
+export function getHabitDayStatus(
+  records: RecordReader,
+  habit: Habit,
+  date: IsoDate,
+): HabitDayStatus {
+  if (isHabitDone(records, habit.id, date)) return 'checked';
+  return isHabitScheduled(habit, date, records.list('pauses')) ? 'unchecked' : 'unscheduled';
+}
+
+/** Orders by title, so that checking or syncing never moves a row. */
+export function listHabitsByTitle(records: RecordReader): Habit[] {
+  return [...records.list('habits')].sort((left, right) => left.title.localeCompare(right.title));
+}
+
+export function listScheduledHabits(records: RecordReader, date: IsoDate): Habit[] {
+  return listHabitsByTitle(records).filter((habit) =>
+    isHabitScheduled(habit, date, records.list('pauses')),
+  );
+}

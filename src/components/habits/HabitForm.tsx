@@ -1,0 +1,94 @@
+import { type ReactNode, useState } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+
+import { type Habit, habitInputSchema } from '@core/habits/schemas';
+import type { Edit } from '@core/sync/collections';
+
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { t } from '@/i18n';
+import { createId } from '@/lib/ids';
+
+import { ListCard } from '../Card';
+import { type Option, SingleChoiceChips } from '../Chips';
+import { WeekdaysField } from '../forms/ChoiceField';
+import { DateTimeField } from '../forms/DateTimeField';
+import { FormScreen } from '../forms/FormScreen';
+import { TextField } from '../forms/TextField';
+import { SwitchRow } from '../SwitchRow';
+
+const NEW_HABIT = { title: '', schedule: [1, 2, 3, 4, 5, 6, 7], reminderTime: null, active: true };
+
+interface HabitFormProps {
+  habit?: Habit;
+  onSave: (edits: Edit[]) => Promise<unknown>;
+}
+
+function listSuggestedTitles(): Option<string>[] {
+  return (['water', 'walk', 'protein', 'sleep'] as const)
+    .map((key) => t(`habits.form.suggestions.${key}`))
+    .map((title) => ({ value: title, label: title }));
+}
+
+export function HabitForm({ habit, onSave }: HabitFormProps): ReactNode {
+  // Created once, so that a save repeated after a lost response cannot add a second habit.
+  const [id] = useState(() => habit?.id ?? createId());
+  const form = useSchemaForm(habitInputSchema, habit ? habitInputSchema.parse(habit) : NEW_HABIT);
+  const { control } = form;
+  const title = useWatch({ control, name: 'title' });
+
+  return (
+    <FormScreen
+      title={t(habit ? 'habits.edit' : 'habits.add')}
+      form={form}
+      onSave={(values) => onSave([{ collection: 'habits', record: { id, ...values } }])}
+    >
+      <TextField
+        control={control}
+        name="title"
+        label={t('habits.form.title')}
+        placeholder={t('habits.form.titlePlaceholder')}
+        returnKeyType="done"
+      />
+      {!habit && (
+        <SingleChoiceChips
+          label={t('habits.form.suggestionsLabel')}
+          options={listSuggestedTitles()}
+          value={title}
+          onChange={(value) =>
+            form.setValue('title', value, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      )}
+      <WeekdaysField
+        control={control}
+        name="schedule"
+        label={t('habits.form.schedule')}
+        hint={habit && t('habits.form.scheduleHint')}
+      />
+      <DateTimeField
+        control={control}
+        name="reminderTime"
+        mode="time"
+        isClearable
+        label={t('habits.form.reminderTime')}
+        hint={t('habits.form.reminderHint')}
+      />
+      {habit && (
+        <Controller
+          control={control}
+          name="active"
+          render={({ field }) => (
+            <ListCard>
+              <SwitchRow
+                title={t('habits.form.active')}
+                subtitle={t('habits.form.activeHint')}
+                value={field.value ?? true}
+                onChange={field.onChange}
+              />
+            </ListCard>
+          )}
+        />
+      )}
+    </FormScreen>
+  );
+}
