@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+import Eye from 'lucide-react-native/icons/eye';
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+
+import type { ProgressPhoto } from '@core/progress/schemas';
+
+import { useRecords } from '@/hooks/useRecords';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { t } from '@/i18n';
+
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { SyncTag } from '../sync/SyncTag';
+import { Tag } from '../Tag';
+import { PhotoGallery } from './PhotoGallery';
+
+function PhotoStatusTag({ photo }: { photo: ProgressPhoto }): ReactNode {
+  const syncStatus = useSyncStatus('progressPhotos', photo.id);
+  if (syncStatus !== 'synced') return <SyncTag collection="progressPhotos" id={photo.id} />;
+  return photo.sharedWithCoach ? (
+    <Tag icon={Eye} tone="body" label={t('media.photos.shared')} />
+  ) : (
+    <Tag icon={Lock} label={t('media.photos.private')} />
+  );
+}
+
+export function AddPhotosButton(): ReactNode {
+  return (
+    <Button icon={Plus} label={t('media.photos.add')} onPress={() => router.push('/add-photos')} />
+  );
+}
+
+export function PhotosPanel(): ReactNode {
+  const photos = useRecords('progressPhotos');
+  if (photos.length === 0)
+    return (
+      <EmptyState
+        icon={Camera}
+        tone="body"
+        title={t('media.photos.emptyTitle')}
+        message={t('media.photos.emptyMessage')}
+      />
+    );
+  return (
+    <PhotoGallery
+      photos={photos}
+      onOpenPhoto={({ id }) =>
+        router.push({ pathname: '/photo/[photoId]', params: { photoId: id } })
+      }
+      onAddPhoto={(date) => router.push({ pathname: '/add-photos', params: { date } })}
+      renderStatus={(photo) => <PhotoStatusTag photo={photo} />}
+    />
+  );
+}
