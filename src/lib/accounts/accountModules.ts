@@ -3,6 +3,7 @@ import { createDevicesModule, type DevicesModule } from '../devices/devicesModul
 import { createExercisesModule, type ExercisesModule } from '../exercises/exercisesModule';
 import { createMediaModule, type MediaModule } from '../media/mediaModule';
 import { PlansModule } from '../plans/plansModule';
+import { createProgressModule, type ProgressModule } from '../progress/progressModule';
 import { createRemindersModule, type RemindersModule } from '../reminders/remindersModule';
 import { createTrainingModule, type TrainingModule } from '../training/trainingModule';
 import type { AccountContext, AccountModule } from './AccountContext';
@@ -14,6 +15,7 @@ export type AccountModules = {
   training: TrainingModule;
   devices: DevicesModule;
   plans: PlansModule;
+  progress: ProgressModule;
   reminders: RemindersModule;
   dataExport: AccountModule;
 };
@@ -27,6 +29,7 @@ export function createAccountModules(context: AccountContext): AccountModules {
     training: createTrainingModule(context),
     devices: createDevicesModule(context),
     plans: new PlansModule(context),
+    progress: createProgressModule(context),
     reminders: createRemindersModule(context),
     dataExport: { clear: context.services.archiveSharing.removeArchives },
   };
