@@ -32,6 +32,8 @@ export interface CalendarDay {
 interface MonthCalendarProps {
   /** A date in the month that is shown first. The default is today. */
   initialDate?: IsoDate;
+  /** The date with a ring. The default is today. */
+  selectedDate?: IsoDate;
   tone: Tone;
   /** Not called for a future date. */
   getDay: (date: IsoDate) => CalendarDay;
@@ -41,7 +43,7 @@ interface MonthCalendarProps {
 interface DayCellProps extends CalendarDay {
   date: IsoDate;
   tone: Tone;
-  isToday: boolean;
+  hasRing: boolean;
   onPress: () => void;
 }
 
@@ -55,7 +57,7 @@ function listWeeks(month: string): IsoDate[][] {
     .map((monday) => listDates(getWeekRange(monday)));
 }
 
-function DayCell({ date, tone, isToday, onPress, marker, ...day }: DayCellProps): ReactNode {
+function DayCell({ date, tone, hasRing, onPress, marker, ...day }: DayCellProps): ReactNode {
   const palette = usePalette();
   const backgroundColor = {
     filled: palette[tone].text,
@@ -72,7 +74,7 @@ function DayCell({ date, tone, isToday, onPress, marker, ...day }: DayCellProps)
       onPress={onPress}
       style={styles.cell}
     >
-      <View style={[styles.ring, isToday && { borderColor: palette.text.primary }]}>
+      <View style={[styles.ring, hasRing && { borderColor: palette.text.primary }]}>
         <View style={[styles.marker, { backgroundColor }]}>
           <Text variant="numberSmall" color={textColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {dayjs(date).date()}
@@ -86,6 +88,7 @@ function DayCell({ date, tone, isToday, onPress, marker, ...day }: DayCellProps)
 /** A month of days that can be pressed up to today, with buttons to change the month. */
 export function MonthCalendar({
   initialDate,
+  selectedDate,
   tone,
   getDay,
   onPressDate,
@@ -103,7 +106,7 @@ export function MonthCalendar({
         {...(date > today ? FUTURE_DAY : getDay(date))}
         date={date}
         tone={tone}
-        isToday={date === today}
+        hasRing={date === (selectedDate ?? today)}
         onPress={() => onPressDate(date)}
       />
     );
