@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { createStyles, RADII, SPACING } from '@/theme';
+import { createStyles, RADII, SIZES, SPACING } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,14 +15,17 @@ interface ChipProps {
   label: string;
   role: 'radio' | 'checkbox';
   isSelected: boolean;
+  isCompact?: boolean;
   onPress: () => void;
 }
 
-function Chip({ label, role, isSelected, onPress }: ChipProps): ReactNode {
+function Chip({ label, role, isSelected, isCompact, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable role={role} aria-checked={isSelected} aria-label={label} onPress={onPress}>
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <View
+        style={[styles.chip, isCompact && styles.compactChip, isSelected && styles.selectedChip]}
+      >
         <Text variant="captionMedium" color={isSelected ? 'inverse' : 'primary'}>
           {label}
         </Text>
@@ -36,6 +39,8 @@ interface ChipGroupProps<Value, Selection> {
   label: string;
   options: readonly Option<Value>[];
   onChange: (selection: Selection) => void;
+  /** Fits seven short labels, such as weekdays, in one line. */
+  isCompact?: boolean;
 }
 
 interface SingleChoiceChipsProps<Value> extends ChipGroupProps<Value, Value> {
@@ -49,6 +54,7 @@ export function SingleChoiceChips<Value>({
   options,
   value,
   onChange,
+  isCompact,
   isScrollable,
 }: SingleChoiceChipsProps<Value>): ReactNode {
   const styles = useStyles();
@@ -56,13 +62,18 @@ export function SingleChoiceChips<Value>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, isScrollable && styles.scrollingGroup]}
+      style={[
+        styles.group,
+        isCompact && styles.compactGroup,
+        isScrollable && styles.scrollingGroup,
+      ]}
     >
       {options.map((option) => (
         <Chip
           key={option.label}
           role="radio"
           label={option.label}
+          isCompact={isCompact}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -87,6 +98,7 @@ export function MultiChoiceChips<Value>({
   options,
   values,
   onChange,
+  isCompact,
 }: ChipGroupProps<Value, Value[]> & { values: readonly Value[] }): ReactNode {
   const styles = useStyles();
 
@@ -97,12 +109,13 @@ export function MultiChoiceChips<Value>({
   }
 
   return (
-    <View role="group" aria-label={label} style={styles.group}>
+    <View role="group" aria-label={label} style={[styles.group, isCompact && styles.compactGroup]}>
       {options.map((option) => (
         <Chip
           key={option.label}
           role="checkbox"
           label={option.label}
+          isCompact={isCompact}
           isSelected={values.includes(option.value)}
           onPress={() => toggleValue(option.value)}
         />
@@ -124,6 +137,19 @@ const useStyles = createStyles((palette) => ({
     borderColor: palette.border,
     borderRadius: RADII.round,
     backgroundColor: palette.surface,
+  },
+  compactGroup: {
+    columnGap: 0,
+    justifyContent: 'space-between',
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: 7 * SIZES.touchTarget,
+  },
+  compactChip: {
+    marginHorizontal: 1,
+    marginVertical: 1,
+    paddingHorizontal: 2,
+    paddingVertical: 11,
   },
   selectedChip: { borderColor: palette.text.primary, backgroundColor: palette.text.primary },
 }));

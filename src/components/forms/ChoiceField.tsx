@@ -10,6 +10,7 @@ interface ChoiceFieldProps<Values extends FieldValues> extends FieldProps<Values
   options: readonly Option<unknown>[];
   /** Makes the value an array. */
   isMultiple?: boolean;
+  isCompact?: boolean;
 }
 
 export function ChoiceField<Values extends FieldValues>({
@@ -17,13 +18,14 @@ export function ChoiceField<Values extends FieldValues>({
   name,
   options,
   isMultiple,
+  isCompact,
   ...frameProps
 }: ChoiceFieldProps<Values>): ReactNode {
   const {
     field: { value, onChange },
     fieldState,
   } = useController({ control, name });
-  const chipProps = { label: frameProps.label, options, onChange };
+  const chipProps = { label: frameProps.label, options, onChange, isCompact };
   return (
     <FieldFrame {...frameProps} error={fieldState.error?.message}>
       {isMultiple ? (
@@ -44,5 +46,5 @@ export const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
 export function WeekdaysField<Values extends FieldValues>(
   fieldProps: FieldProps<Values>,
 ): ReactNode {
-  return <ChoiceField {...fieldProps} isMultiple options={WEEKDAY_OPTIONS} />;
+  return <ChoiceField {...fieldProps} isMultiple isCompact options={WEEKDAY_OPTIONS} />;
 }

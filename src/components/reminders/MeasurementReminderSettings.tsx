@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useSavePreference } from '@/hooks/settings/useSavePreference';
 import { useUser } from '@/hooks/useAccount';
 import { t } from '@/i18n';
-import { SPACING } from '@/theme';
 
 import { ListCard } from '../Card';
 import { SingleChoiceChips } from '../Chips';
@@ -29,18 +27,6 @@ export function MeasurementReminderSettings(): ReactNode {
           }
         />
         {time !== null && (
-          <View style={styles.weekdays}>
-            <SingleChoiceChips
-              label={t('reminders.settings.measurementDay')}
-              options={WEEKDAY_OPTIONS}
-              value={weekday}
-              onChange={(measurementReminderWeekday) =>
-                savePreference({ measurementReminderWeekday })
-              }
-            />
-          </View>
-        )}
-        {time !== null && (
           <TimeRow
             title={t('reminders.settings.measurementTime')}
             time={time}
@@ -48,10 +34,15 @@ export function MeasurementReminderSettings(): ReactNode {
           />
         )}
       </ListCard>
+      {time !== null && (
+        <SingleChoiceChips
+          isCompact
+          label={t('reminders.settings.measurementDay')}
+          options={WEEKDAY_OPTIONS}
+          value={weekday}
+          onChange={(measurementReminderWeekday) => savePreference({ measurementReminderWeekday })}
+        />
+      )}
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  weekdays: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-});
