@@ -1,4 +1,25 @@
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { createExportArchive } from './exportArchive';
 
-export async function registerDataExport(_app: App, _context: ServerContext): Promise<void> {}
+export function registerDataExport(app: App, context: ServerContext): void {
+  app.get(
+    '/account/export',
+    {
+      config: { access: ['member'] },
+      schema: { summary: "Download all of the member's data as a ZIP" },
+    },
+    async ({ principal: { userId }, ip }, reply) => {
+      await context.attemptLimiter.countAttempt({
+        action: 'export',
+        ipAddress: ip,
+        account: userId,
+      });
+      const archive = await createExportArchive(context, userId);
+      return reply
+        .type('application/zip')
+        .header('content-disposition', 'attachment; filename="sorrel-export.zip"')
+        .send(archive);
+    },
+  );
+}

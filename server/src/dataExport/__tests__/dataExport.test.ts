@@ -1,0 +1,86 @@
+import { strFromU8, unzipSync } from 'fflate';
+import { describe, expect } from 'vitest';
+
+import { COLLECTION_NAMES } from '@core/sync/collections';
+import { createMutation } from '@dev/testing/fixtures';
+import { it } from '@dev/testing/serverFixture';
+import { uploadTestImage } from '@dev/testing/testImages';
+import { connectSocket, createTestMember, pushMutations } from '@dev/testing/testUsers';
+
+async function downloadExport(member) {
+  const { data } = await member.api.get('/account/export', { responseType: 'arraybuffer' });
+  return Object.fromEntries(
+    Object.entries(unzipSync(data)).map(([name, bytes]) => [name, strFromU8(bytes)]),
+  );
+}
+
+async function sendMessage(server, sender, text) {
+  const socket = await connectSocket(server, sender);
+  const [thread] = (await sender.api.get('/threads')).data.items;
+  await socket.emitWithAck('message:send', {
+    threadId: thread.id,
+    clientId: crypto.randomUUID(),
+    text,
+  });
+  socket.disconnect();
+}
+
+describe('GET /account/export', () => {
+  it('holds every collection as JSON and CSV', async ({ member }) => {
+    const expectedNames = COLLECTION_NAMES.flatMap((name) => [
+      `json/${name}.json`,
+      `csv/${name}.csv`,
+    ]);
+
+    expect(Object.keys(await downloadExport(member))).toEqual(
+      expect.arrayContaining(expectedNames),
+    );
+  });
+
+  it('holds her private cycle log', async ({ member }) => {
+    await pushMutations(member, [createMutation('cycleEntries', { symptoms: ['cramps'] })]);
+
+    expect(JSON.parse((await downloadExport(member))['json/cycleEntries.json'])).toMatchObject([
+      { symptoms: ['cramps'] },
+    ]);
+  });
+
+  it('holds her photos', async ({ member }) => {
+    const storagePath = await uploadTestImage(member, 'progress');
+    await pushMutations(member, [createMutation('progressPhotos', { storagePath })]);
+
+    expect(Object.keys(await downloadExport(member))).toContain(`photos/progress/${storagePath}`);
+  });
+
+  it('holds her messages', async ({ server, member }) => {
+    await sendMessage(server, member, 'Can we move Saturday?');
+
+    expect(JSON.parse((await downloadExport(member))['json/messages.json'])).toMatchObject([
+      { sender: 'member', text: 'Can we move Saturday?' },
+    ]);
+  });
+
+  it.for(['=1+1', '+1', '-1', '@SUM(A1)'])(
+    'keeps the food name %s as text in CSV',
+    async (name, { member }) => {
+      await pushMutations(member, [createMutation('mealEntries', { name })]);
+
+      expect((await downloadExport(member))['csv/mealEntries.csv']).toContain(`"'${name}"`);
+    },
+  );
+
+  it("holds nobody else's private data", async ({ server, member, coach }) => {
+    const otherMember = await createTestMember(server, { coachId: coach.id });
+    await pushMutations(otherMember, [createMutation('mealEntries', { name: 'Private meal' })]);
+    await sendMessage(server, otherMember, 'Private message');
+    const otherPhotoPath = await uploadTestImage(otherMember, 'progress');
+
+    const exportText = JSON.stringify(await downloadExport(member));
+
+    expect(
+      ['Private meal', 'Private message', otherMember.id, otherPhotoPath, coach.email].filter(
+        (text) => exportText.includes(text),
+      ),
+    ).toEqual([]);
+  });
+});

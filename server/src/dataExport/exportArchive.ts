@@ -1,0 +1,46 @@
+import { PassThrough, type Readable } from 'node:stream';
+
+import archiver, { type ZipEntryData } from 'archiver';
+import { type Options, stringify } from 'csv-stringify/sync';
+import { and, eq, isNull } from 'drizzle-orm';
+
+import type { ServerContext } from '../context';
+import { getMediaFilePath } from '../media/mediaPaths';
+import { mediaFiles } from '../media/tables';
+import { readExportTables } from './exportTables';
+
+/** The byte order mark makes Excel read UTF-8, and the escaping keeps a formula as text. */
+const CSV_OPTIONS: Options = {
+  header: true,
+  bom: true,
+  escape_formulas: true,
+  quoted_string: true,
+  cast: { boolean: String },
+};
+
+/** Returns a ZIP stream. Photos are read from disk one at a time, as the client consumes it. */
+export async function createExportArchive(
+  { configuration, database }: ServerContext,
+  memberId: string,
+): Promise<Readable> {
+  const archive = archiver('zip');
+  for await (const { name, rows } of readExportTables(database, memberId)) {
+    archive.append(JSON.stringify(rows, null, 2), { name: `json/${name}.json` });
+    archive.append(stringify(rows, CSV_OPTIONS), { name: `csv/${name}.csv` });
+  }
+
+  const uploads = await database
+    .select()
+    .from(mediaFiles)
+    .where(and(eq(mediaFiles.ownerId, memberId), isNull(mediaFiles.purgedAt)));
+  for (const { path, purpose } of uploads) {
+    const entry: ZipEntryData = { name: `photos/${purpose}/${path}`, store: true };
+    archive.file(getMediaFilePath(configuration, memberId, path), entry);
+  }
+
+  const output = archive.pipe(new PassThrough());
+  // After a cancelled download, draining lets the archiver close the photo that it is reading.
+  output.once('close', () => archive.abort().resume());
+  archive.finalize().catch((error: Error) => output.destroy(error));
+  return output;
+}
