@@ -1,3 +1,5 @@
+import { getEmailedLink } from '@dev/testing/testServer';
+
 import { expect, test } from './support/fixtures';
 import {
   acceptNextConfirmation,
@@ -107,4 +109,17 @@ test('deletes the account and clears the phone', async ({ openPhone, member }) =
   await getText(page, 'Your account is deleted.').waitFor();
 
   expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+test('deletes an account on the web, through an emailed link', async ({ page, server, member }) => {
+  await page.goto(`${server.url}/account/delete`);
+  await getField(page, 'Email').fill(member.email);
+  await getButton(page, 'Email me a link').click();
+  await getText(page, 'Check your email').waitFor();
+  await page.goto(getEmailedLink(server, member.email).href);
+
+  await getButton(page, 'Delete my account').click();
+  await getText(page, 'Your account is deleted').waitFor();
+
+  expect((await member.api.get('/me')).status).toBe(401);
 });

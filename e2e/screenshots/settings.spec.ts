@@ -40,3 +40,10 @@ test("a coach's settings", async ({ openPhone }) => {
   await getButton(page, 'Settings').click();
   await captureScreen(page, 'settings/coach');
 });
+
+test("the server's pages", async ({ page, server }) => {
+  await page.goto(`${server.url}/account/delete`);
+  await captureScreen(page, 'pages/delete-account');
+  await page.goto(`${server.url}/auth/link?code=example`);
+  await captureScreen(page, 'pages/open-link');
+});

@@ -1,6 +1,6 @@
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
-import { composeEmail } from '../mail/composeEmail';
+import { sendEmailInBackground } from '../mail/composeEmail';
 import { createLinkCode, LINK_LIFETIME_MIN } from './linkCodes';
 
 const LINK_EMAILS = {
@@ -41,7 +41,6 @@ export async function assertMailAvailable({ mailer, logger }: ServerContext): Pr
   });
 }
 
-/** Does not wait for delivery, whose duration would reveal that the account exists. */
 export async function sendSignInLink(
   context: ServerContext,
   user: { id: string; email: string },
@@ -49,14 +48,11 @@ export async function sendSignInLink(
 ): Promise<void> {
   const { subject, introduction, label } = LINK_EMAILS[purpose];
   const code = await createLinkCode(context.database, user.id, purpose);
-  const email = composeEmail({
+  sendEmailInBackground(context, {
     to: user.email,
     subject,
     introduction,
     action: { label, url: `${context.configuration.publicUrl}/auth/link?code=${code}` },
     footnote: `The link works once, for ${LINK_LIFETIME_MIN} minutes. If you weren't expecting it, you can ignore this email.`,
   });
-  context.mailer
-    .sendEmail(email)
-    .catch((err: Error) => context.logger.error({ err, purpose }, 'Link email failed'));
 }

@@ -15,6 +15,7 @@ import {
 
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { sendHtml } from '../http/htmlPage';
 import { renderLinkPage } from './linkPage';
 import { requestSignInLink, signInWithLink } from './linkSignIn';
 import { changePassword, signInWithPassword, signUpMember } from './passwordSignIn';
@@ -94,7 +95,7 @@ function registerSignInRoutes(app: App, context: ServerContext): void {
         querystring: linkVerificationSchema,
       },
     },
-    ({ query }, reply) => reply.type('text/html; charset=utf-8').send(renderLinkPage(query.code)),
+    ({ query }, reply) => sendHtml(reply, renderLinkPage(query.code)),
   );
 
   app.post(

@@ -32,12 +32,22 @@ function toRequestError(error: FastifyError | RequestError): RequestError {
       });
 }
 
+/** Also logs a failure that is the server's fault. */
+export function classifyError(
+  error: FastifyError | RequestError,
+  request: FastifyRequest,
+): RequestError {
+  const requestError = toRequestError(error);
+  if (requestError.statusCode >= 500)
+    request.log.error({ err: error, req: request }, 'Request failed');
+  return requestError;
+}
+
 export function handleError(
   error: FastifyError | RequestError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, body } = toRequestError(error);
-  if (statusCode >= 500) request.log.error({ err: error, req: request }, 'Request failed');
+  const { statusCode, body } = classifyError(error, request);
   void reply.status(statusCode).type('application/json').send({ error: body });
 }

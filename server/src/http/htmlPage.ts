@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import type { FastifyReply } from 'fastify';
 
 const STYLES = `
 body { margin: 0; background: #E8ECE9; color: #0F1618; font: 16px/1.5 system-ui, sans-serif; }
@@ -33,4 +34,8 @@ export function renderParagraph(text: string): string {
 
 export function renderLinkButton(label: string, url: string): string {
   return `<a class="button" href="${escapeHtml(url)}">${escapeHtml(label)}</a>`;
+}
+
+export function sendHtml(reply: FastifyReply, html: string): FastifyReply {
+  return reply.type('text/html; charset=utf-8').send(html);
 }

@@ -1,3 +1,4 @@
+import type { ServerContext } from '../context';
 import { renderHtmlPage, renderLinkButton, renderParagraph } from '../http/htmlPage';
 import type { Email } from './mailer';
 
@@ -21,4 +22,14 @@ export function composeEmail({ to, subject, introduction, action, footnote }: Em
     text: [introduction, `${action.label}: ${action.url}`, footnote].join('\n\n'),
     html: renderHtmlPage(subject, bodyHtml),
   };
+}
+
+/** Does not wait for delivery, whose duration would reveal that an account exists. */
+export function sendEmailInBackground(
+  { mailer, logger }: ServerContext,
+  content: EmailContent,
+): void {
+  mailer
+    .sendEmail(composeEmail(content))
+    .catch((err: Error) => logger.error({ err }, 'Email delivery failed'));
 }
