@@ -1,4 +1,39 @@
+import * as z from 'zod';
+
+import { createListSchema } from '@core/common/api';
+import { foodSchema, MAX_FOOD_QUERY_LENGTH } from '@core/food/catalog';
+
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { getFood, searchFoods } from './foodQueries';
+import { storeEverydayFoods } from './storeFoods';
 
-export async function registerFood(_app: App, _context: ServerContext): Promise<void> {}
+export async function registerFood(app: App, { database }: ServerContext): Promise<void> {
+  await storeEverydayFoods(database);
+
+  app.get(
+    '/foods',
+    {
+      config: { access: ['member', 'coach'] },
+      schema: {
+        summary: 'Search the food catalog, best match first',
+        querystring: z.object({ query: z.string().max(MAX_FOOD_QUERY_LENGTH) }),
+        response: { 200: createListSchema(foodSchema) },
+      },
+    },
+    async ({ query }) => ({ items: await searchFoods(database, query.query) }),
+  );
+
+  app.get(
+    '/foods/:foodId',
+    {
+      config: { access: ['member', 'coach'] },
+      schema: {
+        summary: 'Read a food',
+        params: z.object({ foodId: z.coerce.number().pipe(z.int32()) }),
+        response: { 200: foodSchema },
+      },
+    },
+    ({ params }) => getFood(database, params.foodId),
+  );
+}

@@ -16,6 +16,7 @@ import { QuickAddList, type QuickAddProps } from './QuickAddList';
 
 /** Online, her own foods leave room for the catalog's above the keyboard. */
 const MAX_OWN_RESULT_COUNTS = { online: 3, offline: 20 };
+const MIN_CATALOG_QUERY_LENGTH = 2;
 
 interface FoodSearchResultsProps extends QuickAddProps {
   query: string;
@@ -41,7 +42,9 @@ export function FoodSearchResults({
         )}
         {...listProps}
       />
-      {isOnline && <CatalogResults query={query} destination={destination} />}
+      {isOnline && query.length >= MIN_CATALOG_QUERY_LENGTH && (
+        <CatalogResults query={query} destination={destination} />
+      )}
       <Button
         variant="secondary"
         icon={PencilLine}
