@@ -137,7 +137,8 @@ export const progress = {
   badges: {
     earned: 'Earned',
     locked: 'Locked',
-    showAll: 'Show all %{count}',
+    showAll: 'Show all %{total}',
+    showFewer: 'Show fewer',
     emptyTitle: 'No badges yet',
     emptyMessage: 'Workouts, personal bests and habit streaks earn them, and they stay yours.',
     kinds: {
@@ -150,9 +151,13 @@ export const progress = {
     daysLeft: { one: '1 day to go', other: '%{count} days to go' },
     requirements: { firstWorkout: '1 workout to go', pb: 'Beat any lift' },
     earnedOn: 'Earned %{date}',
-    pbMessage: 'A personal best: an estimated one-rep max of %{value}.',
-    firstWorkoutMessage: 'You started. Everything else builds on this.',
-    streakMessage: '%{habit}, %{count} scheduled days in a row.',
+    messages: {
+      pb: 'A personal best, with an estimated one-rep max of %{value}.',
+      firstWorkout: 'You started. Everything else builds on this.',
+      streak7: '%{habit}, seven times in a row.',
+      streak30: '%{habit}, thirty times in a row.',
+      streak100: '%{habit}, a hundred times in a row.',
+    },
     removedHabit: 'A past habit',
   },
   errors: {

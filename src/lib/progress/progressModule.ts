@@ -1,14 +1,18 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { IsoDate } from '@core/common/dates';
 import { resolveGoalStatus } from '@core/progress/goalSummaries';
 import type { Goal } from '@core/progress/schemas';
 
 import { PersistedValue } from '@/storage/PersistedValue';
 
 import type { AccountContext, AccountModule } from '../accounts/AccountContext';
-import { getToday } from '../clock';
 
 export interface ProgressModule extends AccountModule {
+  /** Null until the first records have arrived on this device. */
+  celebratedKeys: StoreApi<string[] | null>;
   /** Returns an achieved goal that this device has not celebrated. */
-  findUncelebratedGoal: () => Goal | undefined;
+  findUncelebratedGoal: (today: IsoDate) => Goal | undefined;
   markGoalCelebrated: (goal: Goal) => Promise<void>;
 }
 
@@ -27,7 +31,6 @@ export function createProgressModule({
   sync,
   reportError,
 }: AccountContext): ProgressModule {
-  // Null until the first records have arrived on this device.
   const celebratedKeys = new PersistedValue<string[] | null>(storage, 'celebratedGoals', null);
   let unsubscribeFromRecords: (() => void) | undefined;
 
@@ -40,6 +43,8 @@ export function createProgressModule({
   }
 
   return {
+    celebratedKeys: celebratedKeys.store,
+
     async load() {
       await celebratedKeys.load();
       initializeKeys();
@@ -47,13 +52,13 @@ export function createProgressModule({
     },
     stop: () => unsubscribeFromRecords?.(),
 
-    findUncelebratedGoal() {
+    findUncelebratedGoal(today) {
       const keys = celebratedKeys.get();
       if (keys === null) return undefined;
       return records.visible
         .list('goals')
         .filter((goal) => !keys.includes(getAchievementKey(goal)))
-        .map((goal) => resolveGoalStatus(records.visible, goal, getToday()))
+        .map((goal) => resolveGoalStatus(records.visible, goal, today))
         .find(isAchieved);
     },
 

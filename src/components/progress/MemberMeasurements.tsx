@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { type ReactNode, useCallback, useState } from 'react';
+
+import type { Measurement, MeasurementField } from '@core/progress/schemas';
+
+import { useRecordReader } from '@/hooks/progress/useRecordReader';
+import { useHideImport } from '@/hooks/useHideImport';
+import { t } from '@/i18n';
+
+import { ActionSheet } from '../ActionSheet';
+import { MeasurementsPanel } from './MeasurementsPanel';
+
+interface MemberMeasurementsProps {
+  field: MeasurementField;
+  onFieldChange: (field: MeasurementField) => void;
+}
+
+export function MemberMeasurements({ field, onFieldChange }: MemberMeasurementsProps): ReactNode {
+  const records = useRecordReader(['measurements', 'goals', 'intakes', 'cycleEntries']);
+  const hideImport = useHideImport();
+  const [openImport, setOpenImport] = useState<Measurement | null>(null);
+
+  const openMeasurement = useCallback(
+    (measurement: Measurement) => {
+      if (measurement.source === 'import') setOpenImport(measurement);
+      else
+        router.push({
+          pathname: '/edit-measurement',
+          params: { measurementId: measurement.id, field },
+        });
+    },
+    [field],
+  );
+
+  return (
+    <>
+      <MeasurementsPanel
+        records={records}
+        initialField={field}
+        onFieldChange={onFieldChange}
+        onOpenMeasurement={openMeasurement}
+      />
+      <ActionSheet
+        title={t('progress.measurements.importTitle')}
+        isVisible={openImport !== null}
+        onClose={() => setOpenImport(null)}
+        actions={[
+          {
+            label: t('progress.measurements.hideImport'),
+            icon: EyeOff,
+            onPress: () => openImport && hideImport('measurements', openImport.id),
+          },
+        ]}
+      />
+    </>
+  );
+}
