@@ -57,6 +57,7 @@ interface MeasurementsPanelProps {
   /** Must include measurements, goals, intakes and cycle entries. */
   records: RecordReader;
   onOpenMeasurement?: (measurement: Measurement) => void;
+  initialField?: MeasurementField;
   onFieldChange?: (field: MeasurementField) => void;
 }
 
@@ -64,12 +65,13 @@ interface MeasurementsPanelProps {
 export function MeasurementsPanel({
   records,
   onOpenMeasurement,
+  initialField = 'weightKg',
   onFieldChange,
 }: MeasurementsPanelProps): ReactNode {
   const today = useToday();
   const { units } = useUser();
   const [refreshAccount, isRefreshing] = useAction(useAccount().refresh);
-  const [field, setField] = useState<MeasurementField>('weightKg');
+  const [field, setField] = useState(initialField);
   const isHidden = useIsWeightHidden() && field === 'weightKg';
   const measurements = records.list('measurements');
   const history = useMemo(() => listMeasurementHistory(measurements, field), [measurements, field]);

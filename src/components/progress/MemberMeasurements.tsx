@@ -8,7 +8,9 @@ import { useRecordReader } from '@/hooks/progress/useRecordReader';
 import { useHideImport } from '@/hooks/useHideImport';
 import { t } from '@/i18n';
 
-import { ActionSheet } from '../ActionSheet';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 import { MeasurementsPanel } from './MeasurementsPanel';
 
 interface MemberMeasurementsProps {
@@ -33,6 +35,11 @@ export function MemberMeasurements({ field, onFieldChange }: MemberMeasurementsP
     [field],
   );
 
+  function hideMeasurement({ id }: Measurement): void {
+    setOpenImport(null);
+    void hideImport('measurements', id);
+  }
+
   return (
     <>
       <MeasurementsPanel
@@ -41,18 +48,21 @@ export function MemberMeasurements({ field, onFieldChange }: MemberMeasurementsP
         onFieldChange={onFieldChange}
         onOpenMeasurement={openMeasurement}
       />
-      <ActionSheet
-        title={t('progress.measurements.importTitle')}
-        isVisible={openImport !== null}
-        onClose={() => setOpenImport(null)}
-        actions={[
-          {
-            label: t('progress.measurements.hideImport'),
-            icon: EyeOff,
-            onPress: () => openImport && hideImport('measurements', openImport.id),
-          },
-        ]}
-      />
+      {openImport && (
+        <Sheet
+          isVisible
+          title={t('progress.measurements.importTitle')}
+          onClose={() => setOpenImport(null)}
+        >
+          <Text color="secondary">{t('progress.measurements.importMessage')}</Text>
+          <Button
+            variant="secondary"
+            icon={EyeOff}
+            label={t('progress.measurements.hideImport')}
+            onPress={() => hideMeasurement(openImport)}
+          />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -1,10 +1,9 @@
-import { QUANTITIES } from '@core/common/quantities';
 import type { Badge } from '@core/progress/schemas';
 
 import { t } from '@/i18n';
 import { getLocalDate } from '@/lib/clock';
 import { formatShortDate } from '@/lib/formatDate';
-import { formatQuantity } from '@/lib/formatNumber';
+import { formatEstimate } from '@/lib/training/formatTraining';
 
 import { useExercise } from '../exercises/useExercises';
 import { useUnits } from '../useAccount';
@@ -22,8 +21,7 @@ export function useBadgeText({ kind, refId, valueKg, earnedAt }: Badge): BadgeTe
   const habit = useRecord('habits', refId);
   const title = t(`progress.badges.kinds.${kind}`);
   const dateText = formatShortDate(getLocalDate(earnedAt));
-  const detail =
-    valueKg === null ? (habit?.title ?? dateText) : formatQuantity(valueKg, QUANTITIES.load, units);
+  const detail = valueKg === null ? (habit?.title ?? dateText) : formatEstimate(valueKg, units);
   return {
     title: kind === 'pb' && exercise ? exercise.name : title,
     detail,

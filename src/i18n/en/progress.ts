@@ -58,6 +58,8 @@ export const progress = {
     months: '%{count} months',
     years: '%{count} years',
     importTitle: 'Imported entry',
+    importMessage:
+      "It came from a connected device, so it can't be edited here. Hiding it takes it out of your charts and goals.",
     hideImport: 'Hide this entry',
   },
   goals: {

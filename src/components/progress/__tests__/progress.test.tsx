@@ -1,0 +1,156 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { createChange } from '@dev/testing/fixtures';
+import { renderApp } from '@dev/testing/renderApp';
+
+const BODY_URL = '/progress?section=body';
+const weighIn = createChange('measurements', { id: 'weigh-in', weightKg: 65 });
+const weightGoal = createChange('goals', { id: 'goal', start: 70, target: 60 });
+
+async function pressControl(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+async function saveFields(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    fireEvent.changeText(await screen.findByLabelText(label), text);
+  }
+  await pressControl('Save');
+}
+
+describe('Goals', () => {
+  it.each([
+    ['Weight', { Target: '62' }, 'Reach 62 kg'],
+    ['Body fat', { Start: '30', Target: '26' }, 'Reach 26% body fat'],
+    ['Tape measure', { Start: '80', Target: '74' }, 'Waist to 74 cm'],
+    ['Daily steps', { Target: '900' }, '900 steps a day'],
+    ['Workouts a week', { Target: '3' }, 'Train 3 times a week'],
+    ['Something else', { Name: 'Run 5 km', Target: '5' }, 'Run 5 km'],
+  ])('adds a goal of the type %s', async (type, fields, expectedTitle) => {
+    await renderApp({ url: '/progress', changes: [weighIn] });
+    await pressControl('Add goal');
+    await pressControl(type, 'radio');
+
+    await saveFields(fields);
+
+    expect(await screen.findByText(expectedTitle)).toBeVisible();
+  });
+
+  it('abandons a goal', async () => {
+    await renderApp({ url: '/progress', changes: [weightGoal] });
+
+    await pressControl(/Reach 60 kg/);
+    await pressControl('Abandon goal');
+
+    expect(await screen.findByText('Abandoned')).toBeVisible();
+  });
+
+  it('resumes an abandoned goal', async () => {
+    await renderApp({
+      url: '/progress',
+      changes: [weighIn, createChange('goals', { status: 'abandoned' })],
+    });
+
+    await pressControl(/Reach 60 kg/);
+    await pressControl('Resume goal');
+
+    expect(await screen.findByText('50%')).toBeVisible();
+  });
+
+  it('updates the value of a custom goal', async () => {
+    const goal = createChange('goals', { type: 'custom', title: 'Run', start: 0, target: 5 });
+    await renderApp({ url: '/progress', changes: [goal] });
+
+    await pressControl(/Run/);
+    await saveFields({ Now: '2' });
+
+    expect(await screen.findByText('40%')).toBeVisible();
+  });
+});
+
+describe('Measurements', () => {
+  it("speaks a summary of the chart in the member's unit", async () => {
+    const changes = [
+      createChange('measurements', { date: '2025-01-06', weightKg: 68.9 }),
+      createChange('measurements', { date: '2025-01-20', weightKg: 68 }),
+      createChange('goals', { target: 63.5 }),
+    ];
+
+    await renderApp({ url: BODY_URL, user: { units: 'imperial' }, changes });
+
+    expect(await screen.findByLabelText(/^Weight chart/)).toHaveAccessibleName(
+      'Weight chart. 2 entries, from 152 lb on 6 January 2025 to 150 lb on 20 January 2025. Lowest 150 lb, highest 152 lb. Goal 140 lb.',
+    );
+  });
+
+  it.each([
+    [true, 1],
+    [false, 0],
+  ])(
+    'with isCycleLogEnabled %s shows %d legends for period days',
+    async (isCycleLogEnabled, expectedCount) => {
+      await renderApp({
+        url: BODY_URL,
+        user: { isCycleLogEnabled },
+        changes: [weighIn, createChange('cycleEntries')],
+      });
+      await screen.findByLabelText(/^Weight chart/);
+
+      expect(screen.queryAllByText('Period days')).toHaveLength(expectedCount);
+    },
+  );
+
+  it('hides an imported entry', async () => {
+    const changes = [
+      createChange('measurements', {
+        id: 'scaleC:1',
+        source: 'import',
+        provider: 'scaleC',
+        externalId: '1',
+      }),
+    ];
+    await renderApp({ url: BODY_URL, changes });
+
+    await pressControl(/Mon 6 Jan/);
+    await pressControl('Hide this entry');
+
+    expect(await screen.findByText('No weigh-ins yet')).toBeVisible();
+  });
+});
+
+describe('Hidden weight', () => {
+  const options = { user: { isWeightHidden: true }, changes: [weighIn, weightGoal] };
+
+  it.each([
+    ['/progress', 'Weight goal'],
+    [BODY_URL, 'Your weight is hidden'],
+    ['/log-weight', 'Save'],
+    ['/edit-measurement?measurementId=weigh-in', 'Save'],
+    ['/edit-goal?goalId=goal', 'Save'],
+  ])('shows no weight on %s', async (url, expectedText) => {
+    const weightPattern = /\b(60|65|70)\b/;
+    await renderApp({ url, ...options });
+    await screen.findByText(expectedText);
+
+    expect([
+      ...screen.queryAllByText(weightPattern),
+      ...screen.queryAllByLabelText(weightPattern),
+      ...screen.queryAllByDisplayValue(weightPattern),
+    ]).toHaveLength(0);
+  });
+
+  it('keeps the weight when another field of the entry is edited', async () => {
+    const { session } = await renderApp({
+      url: '/edit-measurement?measurementId=weigh-in',
+      ...options,
+    });
+
+    await saveFields({ Waist: '75' });
+
+    expect(session.getAccount().records.visible.get('measurements', 'weigh-in')).toMatchObject({
+      weightKg: 65,
+      waistCm: 75,
+    });
+  });
+});
