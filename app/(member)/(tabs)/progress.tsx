@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import type { MeasurementField } from '@core/progress/schemas';
 
 import { Button } from '@/components/Button';
+import { AddPhotosButton, PhotosPanel } from '@/components/photos/PhotosPanel';
 import { BadgesPanel } from '@/components/progress/BadgesPanel';
 import { MemberGoals } from '@/components/progress/MemberGoals';
 import { MemberMeasurements } from '@/components/progress/MemberMeasurements';
@@ -40,7 +41,7 @@ export default function ProgressScreen(): ReactNode {
         href={{ pathname: '/log-weight', params: { field } }}
       />
     ),
-    photos: null,
+    photos: <AddPhotosButton />,
     badges: null,
   };
 
@@ -69,6 +70,7 @@ export default function ProgressScreen(): ReactNode {
       <InitialSyncGate>
         {section === 'goals' && <MemberGoals />}
         {section === 'body' && <MemberMeasurements field={field} onFieldChange={setField} />}
+        {section === 'photos' && <PhotosPanel />}
         {section === 'badges' && <BadgesPanel />}
       </InitialSyncGate>
     </Screen>
