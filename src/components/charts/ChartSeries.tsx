@@ -1,4 +1,3 @@
-import { area, curveLinear, curveMonotoneX, line } from 'd3-shape';
 import { memo, type ReactNode, useId } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
@@ -25,19 +24,15 @@ export const ChartSeries = memo(function ChartSeries({
 }: ChartSeriesProps): ReactNode {
   const colors = usePalette()[tone];
   const gradientId = useId();
-  const getX = ({ date }: SeriesPoint): number => layout.getX(date);
-  const getY = ({ value }: SeriesPoint): number => layout.getY(value);
+  const [firstPoint] = points;
+  if (!firstPoint) return null;
 
-  const linePoints = hasTrend ? calculateTrend(points) : points;
-  const curve = hasTrend ? curveMonotoneX : curveLinear;
-  const linePath = line(getX, getY).curve(curve)(linePoints);
-  const areaPath = area(getX, layout.plot.bottom, getY).curve(curve)(linePoints);
-  if (!linePath || !areaPath) return null;
-
+  const formatPosition = ({ date, value }: SeriesPoint): string =>
+    `${layout.getX(date).toFixed(1)} ${layout.getY(value).toFixed(1)}`;
+  const linePath = `M${(hasTrend ? calculateTrend(points) : points).map(formatPosition).join('L')}`;
+  const areaPath = `${linePath}V${layout.plot.bottom}H${layout.getX(firstPoint.date)}Z`;
   // Round caps draw each short segment as a dot, so any number of points is one native view.
-  const dotsPath = points
-    .map((point) => `M${getX(point).toFixed(1)} ${getY(point).toFixed(1)}h0.01`)
-    .join('');
+  const dotsPath = points.map((point) => `M${formatPosition(point)}h0.01`).join('');
   const isDense = points.length > DENSE_POINT_COUNT;
 
   return (
