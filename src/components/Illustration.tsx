@@ -1,15 +1,13 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 
-import splashIcon from '../../assets/splash-icon.png';
+import deadlift from '../../assets/illustrations/deadlift.png';
+import lunge from '../../assets/illustrations/lunge.png';
+import plank from '../../assets/illustrations/plank.png';
+import squat from '../../assets/illustrations/squat.png';
+import stretch from '../../assets/illustrations/stretch.png';
 
-const ILLUSTRATIONS = {
-  lunge: splashIcon,
-  plank: splashIcon,
-  squat: splashIcon,
-  deadlift: splashIcon,
-  stretch: splashIcon,
-};
+const ILLUSTRATIONS = { lunge, plank, squat, deadlift, stretch };
 
 export type IllustrationName = keyof typeof ILLUSTRATIONS;
 
