@@ -48,7 +48,8 @@ function interpolateNumbers(values: readonly number[], progress: number): number
 /** Interpolates each number in `values`, which all have the same structure. */
 function interpolateValues<Value>(values: readonly Value[], progress: number): Value {
   const first = values[0] as Value;
-  if (typeof first === 'number') return interpolateNumbers(values as number[], progress) as Value;
+  if (typeof first === 'number')
+    return interpolateNumbers(values as readonly number[], progress) as Value;
   if (typeof first !== 'object') return first;
   const result = structuredClone(first);
   for (const key in result) {

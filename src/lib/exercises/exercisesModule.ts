@@ -33,11 +33,10 @@ export function createExercisesModule(context: AccountContext): ExercisesModule 
 
   async function downloadRequiredFiles(): Promise<void> {
     requiredUrls = listRequiredUrls();
-    // A reconnection calls `refresh`.
     if (!connection.getState().isOnline) return;
     const failureCount = await clipCache.storeFiles(requiredUrls);
     if (failureCount > 0)
-      throw new AppError({ code: 'offline', message: `${failureCount} downloads failed` });
+      throw new AppError({ code: 'download_failed', message: `${failureCount} downloads failed` });
   }
 
   function downloadIfChanged(): void {
@@ -52,6 +51,9 @@ export function createExercisesModule(context: AccountContext): ExercisesModule 
         // The observer keeps the query active, so each invalidation refetches it without a screen.
         new QueryObserver(queryClient, query).subscribe(downloadIfChanged),
         records.state.subscribe(downloadIfChanged),
+        connection.subscribe(({ isOnline }, previous) => {
+          if (isOnline && !previous.isOnline) void downloadTask.run();
+        }),
       ];
     },
     // Not awaited, so that pull-to-refresh does not wait for video.

@@ -1,0 +1,51 @@
+import { describe, expect, it } from 'vitest';
+
+import { createExercise } from '@dev/testing/exerciseFixtures';
+
+import { EMPTY_EXERCISE_FILTER, type ExerciseFilter, filterExercises } from '../filterExercises';
+
+const EXERCISES = [
+  createExercise({ name: 'Bent-over row', muscleGroup: 'back' }),
+  createExercise({ name: 'Back squat' }),
+  createExercise({ name: "Child's pose", muscleGroup: 'mobility', equipment: 'bodyweight' }),
+  createExercise({ name: 'Hack squat', isArchived: true }),
+  createExercise({ name: 'Plié squat', equipment: 'dumbbell' }),
+  createExercise({ name: 'Push-up', muscleGroup: 'chest', equipment: 'bodyweight' }),
+];
+
+function listMatchingNames(filter: Partial<ExerciseFilter>) {
+  return filterExercises(EXERCISES, { ...EMPTY_EXERCISE_FILTER, ...filter }).map(
+    ({ name }) => name,
+  );
+}
+
+describe('filterExercises', () => {
+  it.each([
+    ['pushup', 'Push-up'],
+    [' PUSH ups ', 'Push-up'],
+    ['squat back', 'Back squat'],
+    ['plie', 'Plié squat'],
+    ['child’s', "Child's pose"],
+    ['dumbbell squats', 'Plié squat'],
+  ])('matches "%s" to %s', (searchText, expectedName) => {
+    expect(listMatchingNames({ searchText })).toEqual([expectedName]);
+  });
+
+  it('omits archived exercises', () => {
+    expect(listMatchingNames({ searchText: 'squat' })).toEqual(['Back squat', 'Plié squat']);
+  });
+
+  it('orders a match by name before a match by muscle group', () => {
+    expect(listMatchingNames({ searchText: 'back' })).toEqual(['Back squat', 'Bent-over row']);
+  });
+
+  it('combines the muscle group and equipment filters', () => {
+    expect(listMatchingNames({ muscleGroup: 'quads', equipment: 'barbell' })).toEqual([
+      'Back squat',
+    ]);
+  });
+
+  it('treats pattern syntax as literal text', () => {
+    expect(listMatchingNames({ searchText: '.*(' })).toEqual([]);
+  });
+});
