@@ -7,7 +7,6 @@ import { deriveChanges } from '@core/sync/deriveChanges';
 import { mergeRecord } from '@core/sync/mergeRecord';
 import { createUpdateStamp } from '@core/sync/protocol';
 import { RecordSet } from '@core/sync/RecordSet';
-import { canWriteCollection } from '@core/sync/registry';
 
 import type { JsonStorage } from '@/storage/JsonStorage';
 import { Outbox, type OutboxEntry } from '@/storage/Outbox';
@@ -15,6 +14,7 @@ import { RecordCache } from '@/storage/RecordCache';
 
 import { getToday } from '../clock';
 import { AppError } from '../errors';
+import { listLostChanges } from './lostChanges';
 import { isEntryOf, restampFutureEntries } from './outboxEntries';
 
 /** The days before today that Today needs. Older records load after the first render. */
@@ -136,13 +136,8 @@ export class RecordStore {
   /** Adopts the records of a restored server, and queues the member's writes that the backup lacks. */
   replaceRecords(changes: readonly Change[], cursor: string): Promise<void> {
     return this.writeMutex.runExclusive(async () => {
-      const restoredRecords = new RecordSet(changes);
       const cachedChanges = this.cache.listChanges();
-      const lostChanges = cachedChanges.filter(({ collection, record }) => {
-        const restoredStamp =
-          restoredRecords.getIncludingDeleted(collection, record.id)?.updatedAt ?? '';
-        return canWriteCollection('member', collection) && record.updatedAt > restoredStamp;
-      });
+      const lostChanges = listLostChanges(cachedChanges, changes);
       await this.outbox.putEntries(
         lostChanges.map((change) => ({
           sequence: this.outbox.allocateSequence(),
