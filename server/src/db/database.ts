@@ -26,6 +26,8 @@ export async function openDatabase(
     connectionString: databaseUrl,
     max: 10,
     connectionTimeoutMillis: 10_000,
+    // JIT compilation takes longer than any of the server's statements runs.
+    options: '-c jit=off',
   });
   const logConnectionError = (err: Error): void => logger.warn({ err }, 'Database connection lost');
   // Without these listeners, a dropped connection is an uncaught exception.
