@@ -9,6 +9,7 @@ import { seedCommunity } from './community';
 import { seedDevices } from './devices';
 import { seedFood } from './food';
 import { seedHabits } from './habits';
+import { seedPhotos } from './photos';
 import { seedPlans } from './plans';
 import { seedProgress } from './progress';
 import { seedTraining } from './training';
@@ -21,6 +22,7 @@ const FEATURE_SEEDS = [
   seedHabits,
   seedFood,
   seedProgress,
+  seedPhotos,
   seedDevices,
   seedWellbeing,
   seedChat,

@@ -14,12 +14,14 @@ import { TodayWorkout } from '@/components/training/TodayWorkout';
 import { IntakeInvitation } from '@/components/wellbeing/IntakeInvitation';
 import { TodayPause } from '@/components/wellbeing/TodayPause';
 import { TodayWellbeing } from '@/components/wellbeing/TodayWellbeing';
+import { useGoalCelebration } from '@/hooks/progress/useGoalCelebration';
 import { useAccount, useUser } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 
 export default function TodayScreen(): ReactNode {
   const { refresh } = useAccount();
   const { coachId } = useUser();
+  useGoalCelebration();
   return (
     <Screen header={<TodayHeader />} footer={<LogButtons />} onRefresh={refresh}>
       <InitialSyncGate>
