@@ -36,11 +36,11 @@ export function findPreviousSets(records: RecordReader, exerciseId: string): Log
   return latestLog ? listExerciseSets(latestLog, exerciseId) : [];
 }
 
-/** `logs` must be ordered oldest first. Returns null when no set has a positive value. */
+/** `logs` must be ordered oldest first. */
 export function createStrengthSeries(
   logs: readonly WorkoutLog[],
   exerciseId: string,
-): StrengthSeries | null {
+): StrengthSeries {
   for (const metric of STRENGTH_METRICS) {
     const valuesByDate = new Map<IsoDate, number>();
     for (const log of logs) {
@@ -50,5 +50,5 @@ export function createStrengthSeries(
     const points = [...valuesByDate].map(([date, value]) => ({ date, value }));
     if (points.length > 0) return { metric, points };
   }
-  return null;
+  return { metric: 'reps', points: [] };
 }

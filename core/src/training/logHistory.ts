@@ -1,10 +1,11 @@
-import { addDays } from '../common/dates';
+import { addDays, type DateRange, type IsoDate } from '../common/dates';
 import { listDistinctWorkouts } from '../devices/distinctWorkouts';
 import type { RecordReader } from '../sync/RecordSet';
 import type { WorkoutLog } from './schemas';
 
 const PAGE_DAY_COUNT = 120;
-const MAX_DATE = '2999-12-31';
+
+export const ALL_DATES: DateRange = { from: '1900-01-01', to: '2999-12-31' };
 
 export interface LogHistory {
   /** Newest first. */
@@ -14,15 +15,15 @@ export interface LogHistory {
 
 /** Reads the newest `pageCount` pages. Each page ends on a log, so a gap yields no empty page. */
 export function readLogHistory(records: RecordReader, pageCount: number): LogHistory {
-  const findLogBefore = (date: string): WorkoutLog | undefined =>
+  const findLogBefore = (date: IsoDate): WorkoutLog | undefined =>
     records.findLatest('workoutLogs', (log) => log.date < date && !log.isHidden);
 
-  let from = MAX_DATE;
+  let from = ALL_DATES.to;
   let olderLog = findLogBefore(from);
   for (let pageIndex = 0; pageIndex < pageCount && olderLog; pageIndex += 1) {
     from = addDays(olderLog.date, -PAGE_DAY_COUNT);
     olderLog = findLogBefore(from);
   }
-  const logs = listDistinctWorkouts(records.listInRange('workoutLogs', { from, to: MAX_DATE }));
+  const logs = listDistinctWorkouts(records.listInRange('workoutLogs', { from, to: ALL_DATES.to }));
   return { logs: logs.reverse(), hasMore: olderLog !== undefined };
 }

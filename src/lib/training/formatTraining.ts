@@ -1,9 +1,11 @@
 import { roundToDecimals } from '@core/common/numbers';
 import { getUnitSymbol, QUANTITIES, toDisplayValue } from '@core/common/quantities';
 import type { UnitSystem } from '@core/common/units';
+import { countDoneEntries, type CurrentPlan } from '@core/training/currentPlan';
 import type { SetValues } from '@core/training/draft/draftSet';
 import { estimateDurationMin } from '@core/training/estimateDuration';
 import type { WorkoutItem, WorkoutLog } from '@core/training/schemas';
+import { findSuperset } from '@core/training/supersets';
 
 import { t } from '@/i18n';
 
@@ -19,9 +21,14 @@ export function formatLoad(loadKg: number, units: UnitSystem): string {
   return formatQuantity(loadKg, QUANTITIES.load, units);
 }
 
-/** Formats an estimated one-rep max to one decimal, without the unit: "87.5". */
+/** Rounds an estimate in `units` to one decimal. A smaller gain than that displays as 0.1. */
+export function toDisplayEstimate(estimateKg: number, units: UnitSystem): number {
+  return Math.max(0.1, roundToDecimals(toDisplayValue(estimateKg, QUANTITIES.load, units), 1));
+}
+
+/** Formats an estimated one-rep max without the unit: "87.5". */
 export function formatEstimateValue(estimateKg: number, units: UnitSystem): string {
-  return formatNumber(roundToDecimals(toDisplayValue(estimateKg, QUANTITIES.load, units), 1));
+  return formatNumber(toDisplayEstimate(estimateKg, units));
 }
 
 /** "87.5 kg" */
@@ -95,4 +102,23 @@ export function formatLogSummary({ durationMin, rpe }: WorkoutLog): string {
     t('training.minutes', { count: durationMin }),
     rpe !== null && t('training.effortValue', { rpe }),
   );
+}
+
+export function formatWorkoutTitle({ title }: { title?: string | null }): string {
+  return title?.trim() || t('training.untitled');
+}
+
+/** "Superset 1 of 2", or undefined when `item` is not part of a superset. */
+export function formatSupersetPosition<Item extends { isSupersetWithNext: boolean }>(
+  items: readonly Item[],
+  item: Item,
+): string | undefined {
+  const superset = findSuperset(items, item);
+  if (superset.length === 1) return undefined;
+  return t('training.superset', { position: superset.indexOf(item) + 1, count: superset.length });
+}
+
+/** "9 of 32 workouts done" */
+export function formatPlanProgress({ entries }: CurrentPlan): string {
+  return t('schedule.doneCount', { done: countDoneEntries(entries), total: entries.length });
 }

@@ -1,0 +1,110 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import type { FollowAlongStep } from '@core/training/followAlong';
+
+import { useExercise } from '@/hooks/exercises/useExercises';
+import { useExerciseName } from '@/hooks/training/useExerciseName';
+import { useUnits } from '@/hooks/useAccount';
+import { t } from '@/i18n';
+import { formatClock, formatTarget, joinDetails } from '@/lib/training/formatTraining';
+import { SPACING } from '@/theme';
+
+import { Card } from '../../Card';
+import { ExerciseClip } from '../../exercises/ExerciseClip';
+import { Column } from '../../Layout';
+import { ProgressRing } from '../../ProgressRing';
+import { Text } from '../../Text';
+
+/** The height of the header, the footer and the text. The clip and the ring share the rest. */
+const FIXED_CONTENT_HEIGHT = 380;
+const MIN_GRAPHIC_SIZE = 112;
+
+interface StepProps {
+  step: FollowAlongStep;
+  isPaused: boolean;
+}
+
+function isBetweenSets({ kind }: FollowAlongStep): boolean {
+  return kind === 'preparation' || kind === 'rest';
+}
+
+const StepCard = memo(function StepCard({
+  step,
+  isPaused,
+  clipHeight,
+}: StepProps & { clipHeight: number }): ReactNode {
+  const { item, setNumber } = step;
+  const cues = useExercise(item.exerciseId)?.cues ?? [];
+  const hint = item.note || cues[(setNumber - 1) % cues.length];
+  return (
+    <Card isFlush>
+      <ExerciseClip exerciseId={item.exerciseId} height={clipHeight} isPaused={isPaused} />
+      <Column aria-live="polite" gap="xs" style={styles.description}>
+        <Text variant="label" color="training">
+          {joinDetails(
+            isBetweenSets(step) && t('training.upNext'),
+            t('training.followAlong.setPosition', { number: setNumber, count: item.sets }),
+          )}
+        </Text>
+        <Text role="heading" variant="heading">
+          {useExerciseName(item.exerciseId)}
+        </Text>
+        <Text variant="bodyMedium">
+          {t('training.target', { target: formatTarget(item, useUnits()) })}
+        </Text>
+        {hint ? (
+          <Text variant="caption" color="tertiary">
+            {hint}
+          </Text>
+        ) : null}
+      </Column>
+    </Card>
+  );
+});
+
+export function FollowAlongStepView({
+  step,
+  isPaused,
+  remainingSec,
+}: StepProps & { remainingSec: number }): ReactNode {
+  const freeHeight = useWindowDimensions().height - FIXED_CONTENT_HEIGHT;
+  const ringSize = Math.max(MIN_GRAPHIC_SIZE, freeHeight * 0.42);
+  const stepName = t(`training.followAlong.steps.${step.kind}`);
+  const timeText = formatClock(remainingSec);
+  const tone = isBetweenSets(step) ? 'nutrition' : 'training';
+  return (
+    <>
+      <StepCard
+        step={step}
+        isPaused={isPaused}
+        clipHeight={Math.max(MIN_GRAPHIC_SIZE, freeHeight * 0.52)}
+      />
+      <Column align="center" justify="center" style={styles.countdown}>
+        <ProgressRing
+          fraction={remainingSec / step.durationSec}
+          label={joinDetails(stepName, timeText)}
+          size={ringSize}
+          strokeWidth={ringSize / 20}
+          tone={tone}
+        >
+          <Text
+            variant={ringSize > 150 ? 'numberLarge' : 'numberMedium'}
+            isTabular
+            maxFontSizeMultiplier={1.2}
+          >
+            {timeText}
+          </Text>
+          <Text variant="label" color={tone} maxFontSizeMultiplier={1.1}>
+            {stepName}
+          </Text>
+        </ProgressRing>
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { padding: SPACING.lg },
+  countdown: { flexGrow: 1 },
+});

@@ -1,0 +1,117 @@
+import Timer from 'lucide-react-native/icons/timer';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import {
+  type DraftExercise,
+  findNewBestIndex,
+  findNextSetIndex,
+} from '@core/training/draft/draftExercise';
+
+import { useExerciseName } from '@/hooks/training/useExerciseName';
+import { useLoggerActions } from '@/hooks/training/useLoggerActions';
+import { usePreviousSets } from '@/hooks/training/useLogHistory';
+import { useUnits } from '@/hooks/useAccount';
+import { useRecord } from '@/hooks/useRecords';
+import { t } from '@/i18n';
+import { formatTarget } from '@/lib/training/formatTraining';
+import { SPACING } from '@/theme';
+
+import { Button } from '../../Button';
+import { Card } from '../../Card';
+import { ExerciseClip } from '../../exercises/ExerciseClip';
+import { Column, Row } from '../../Layout';
+import { Text } from '../../Text';
+import { SetTable } from '../sets/SetTable';
+import { ExerciseActions } from './ExerciseActions';
+
+/** Leaves room for the sets on a small phone. */
+const CLIP_HEIGHT_RATIO = 0.18;
+
+const MemoizedClip = memo(ExerciseClip);
+
+interface ActiveExerciseCardProps {
+  exercise: DraftExercise;
+  overline: string | undefined;
+}
+
+function ExerciseHeading({ exercise, overline }: ActiveExerciseCardProps): ReactNode {
+  const { exerciseId, target, isPerSide } = exercise;
+  const units = useUnits();
+  const subtitle = target
+    ? t('training.target', { target: formatTarget(target, units) })
+    : isPerSide && t('training.logger.eachSide');
+  return (
+    <Column fill gap="none">
+      {overline ? (
+        <Text variant="label" color="training">
+          {overline}
+        </Text>
+      ) : null}
+      <Text role="heading" aria-live="polite" variant="subheading">
+        {useExerciseName(exerciseId)}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" color="tertiary">
+          {subtitle}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+function SetTimerButton({ exercise }: { exercise: DraftExercise }): ReactNode {
+  const { setTimer } = useLoggerActions();
+  const durationSec = exercise.sets[findNextSetIndex(exercise)]?.amount.value;
+  if (!durationSec) return null;
+  return (
+    <Button
+      isCompact
+      variant="secondary"
+      icon={Timer}
+      label={t('training.timer.start', { count: durationSec })}
+      onPress={() => setTimer({ kind: 'timedSet', endsAtMs: Date.now() + durationSec * 1000 })}
+    />
+  );
+}
+
+export function ActiveExerciseCard({ exercise, overline }: ActiveExerciseCardProps): ReactNode {
+  const { exerciseId, target } = exercise;
+  const units = useUnits();
+  const { updateExercise, toggleSet } = useLoggerActions();
+  const previousSets = usePreviousSets(exerciseId);
+  const best = useRecord('personalBests', exerciseId);
+  const clipHeight = Math.round(useWindowDimensions().height * CLIP_HEIGHT_RATIO);
+
+  return (
+    <Card isFlush>
+      <MemoizedClip exerciseId={exerciseId} height={clipHeight} />
+      <Column gap="sm" style={styles.introduction}>
+        <Row gap="none" style={styles.heading}>
+          <ExerciseHeading exercise={exercise} overline={overline} />
+          <ExerciseActions exercise={exercise} />
+        </Row>
+        {target?.note ? (
+          <Text variant="caption" color="secondary">
+            {target.note}
+          </Text>
+        ) : null}
+        {exercise.isTimed && <SetTimerButton exercise={exercise} />}
+      </Column>
+      <SetTable
+        key={exerciseId}
+        exercise={exercise}
+        previousSets={previousSets}
+        newBestIndex={best && findNewBestIndex(exercise, best.best1RmKg, units)}
+        addedSetStatus="incomplete"
+        onUpdate={updateExercise}
+        onToggle={toggleSet}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  heading: { marginRight: -SPACING.sm },
+});

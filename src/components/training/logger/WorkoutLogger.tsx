@@ -1,0 +1,69 @@
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import type { ReactNode } from 'react';
+
+import { findUpcomingExercise, type WorkoutDraft } from '@core/training/draft/workoutDraft';
+
+import { useLoggerActions } from '@/hooks/training/useLoggerActions';
+import { useWakeLock } from '@/hooks/training/useTimers';
+import { t } from '@/i18n';
+import { formatSupersetPosition } from '@/lib/training/formatTraining';
+
+import { ListCard } from '../../Card';
+import { EmptyState } from '../../EmptyState';
+import { Row } from '../../Layout';
+import { Screen } from '../../Screen';
+import { AddExerciseButton } from '../sets/AddExerciseButton';
+import { ActiveExerciseCard } from './ActiveExerciseCard';
+import { DiscardWorkoutButton } from './DiscardWorkoutButton';
+import { DraftExerciseRow } from './DraftExerciseRow';
+import { ExerciseOverview } from './ExerciseOverview';
+import { LoggerFooter } from './LoggerFooter';
+import { LoggerHeader } from './LoggerHeader';
+
+/** Shows one exercise at a time, and moves to the next one as its sets are completed. */
+export function WorkoutLogger({ draft }: { draft: WorkoutDraft }): ReactNode {
+  useWakeLock();
+  const { addExercises, selectExercise } = useLoggerActions();
+  const { exercises, activeIndex } = draft;
+  const active = exercises[activeIndex];
+  const upcoming = findUpcomingExercise(draft);
+
+  return (
+    <Screen
+      header={<LoggerHeader draft={draft} />}
+      footer={active && <LoggerFooter draft={draft} active={active} />}
+    >
+      {active ? (
+        <ActiveExerciseCard
+          exercise={active}
+          overline={formatSupersetPosition(exercises, active)}
+        />
+      ) : (
+        <EmptyState
+          icon={Dumbbell}
+          title={t('training.logger.emptyTitle')}
+          message={t('training.logger.emptyMessage')}
+        />
+      )}
+      {upcoming && (
+        <ListCard>
+          <DraftExerciseRow
+            exercise={upcoming}
+            overline={t('training.upNext')}
+            onPress={() => selectExercise(exercises.indexOf(upcoming))}
+          />
+        </ListCard>
+      )}
+      <Row gap="sm" align="stretch">
+        {exercises.length > 1 && <ExerciseOverview draft={draft} />}
+        <AddExerciseButton
+          fill
+          isCompact={active !== undefined}
+          variant={active ? 'secondary' : 'primary'}
+          onAdd={addExercises}
+        />
+      </Row>
+      <DiscardWorkoutButton draft={draft} />
+    </Screen>
+  );
+}

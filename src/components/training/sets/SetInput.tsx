@@ -1,0 +1,59 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { createStyles, FONTS, RADII, SIZES, usePalette } from '@/theme';
+
+import { setColumns } from './setColumns';
+
+interface SetInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  isCompleted: boolean;
+  isInvalid: boolean;
+}
+
+/** A cell of the set table. Focus selects its text, so typing replaces the prefilled value. */
+export function SetInput({ isCompleted, isInvalid, ...inputProps }: SetInputProps): ReactNode {
+  const styles = useStyles();
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={setColumns.field}>
+      <TextInput
+        selectTextOnFocus
+        placeholder="–"
+        placeholderTextColor={palette.text.tertiary}
+        selectionColor={palette.training.fill}
+        maxFontSizeMultiplier={1.3}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          styles.input,
+          !isCompleted && styles.incomplete,
+          isFocused && styles.focused,
+          isInvalid && styles.invalid,
+        ]}
+        {...inputProps}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  input: {
+    width: '100%',
+    minHeight: SIZES.touchTarget,
+    padding: 0,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: RADII.control,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    textAlign: 'center',
+    fontFamily: FONTS.number,
+    fontSize: 17,
+    color: palette.text.primary,
+  },
+  incomplete: { backgroundColor: palette.surfaceInset },
+  focused: { borderColor: palette.text.primary, backgroundColor: palette.surface },
+  invalid: { borderColor: palette.error.fill },
+}));

@@ -1,0 +1,108 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getUnitSymbol, QUANTITIES } from '@core/common/quantities';
+import { addSet, type DraftExercise, removeSet } from '@core/training/draft/draftExercise';
+import type { DraftSet } from '@core/training/draft/draftSet';
+import type { LoggedSet } from '@core/training/schemas';
+
+import { useExerciseName } from '@/hooks/training/useExerciseName';
+import { useUnits } from '@/hooks/useAccount';
+import { t } from '@/i18n';
+import { SPACING } from '@/theme';
+
+import { Button } from '../../Button';
+import { Row } from '../../Layout';
+import { Text, type TextProps } from '../../Text';
+import { setColumns } from './setColumns';
+import { SetRow, type SetRowCallbacks } from './SetRow';
+
+interface SetTableProps extends SetRowCallbacks {
+  exercise: DraftExercise;
+  previousSets?: readonly LoggedSet[];
+  /** The index of the set that gets a trophy. */
+  newBestIndex?: number;
+  addedSetStatus: DraftSet['status'];
+}
+
+function ColumnLabel(textProps: TextProps): ReactNode {
+  return <Text variant="label" color="tertiary" maxFontSizeMultiplier={1.2} {...textProps} />;
+}
+
+function ColumnLabels({
+  isTimed,
+  hasHistory,
+}: {
+  isTimed: boolean;
+  hasHistory: boolean;
+}): ReactNode {
+  return (
+    <Row aria-hidden align="flex-end" style={[setColumns.row, styles.labels]}>
+      <ColumnLabel style={setColumns.number}>{t('training.sets.set')}</ColumnLabel>
+      <ColumnLabel style={setColumns.previous}>
+        {hasHistory && t('training.sets.lastTime')}
+      </ColumnLabel>
+      <ColumnLabel align="center" style={setColumns.field}>
+        {t(isTimed ? 'training.sets.seconds' : 'training.sets.reps')}
+      </ColumnLabel>
+      <ColumnLabel align="center" style={setColumns.field}>
+        {getUnitSymbol(QUANTITIES.load, useUnits())}
+      </ColumnLabel>
+      <View style={setColumns.checkbox} />
+    </Row>
+  );
+}
+
+/** The editable sets of one exercise. A row renders again only when its own set changes. */
+export function SetTable({
+  exercise: { exerciseId, isTimed, sets },
+  previousSets = [],
+  newBestIndex,
+  addedSetStatus,
+  onUpdate,
+  onToggle,
+}: SetTableProps): ReactNode {
+  const exerciseName = useExerciseName(exerciseId);
+  return (
+    <View>
+      <ColumnLabels isTimed={isTimed} hasHistory={previousSets.length > 0} />
+      {sets.map((set, setIndex) => (
+        <SetRow
+          key={setIndex}
+          exerciseName={exerciseName}
+          isTimed={isTimed}
+          set={set}
+          setIndex={setIndex}
+          previousSet={previousSets[setIndex]}
+          isNewBest={setIndex === newBestIndex}
+          onUpdate={onUpdate}
+          onToggle={onToggle}
+        />
+      ))}
+      <Row gap="none">
+        <Button
+          fill
+          isCompact
+          variant="plain"
+          icon={Minus}
+          label={t('training.sets.remove')}
+          disabled={sets.length <= QUANTITIES.setCount.min}
+          onPress={() => onUpdate(removeSet)}
+        />
+        <Button
+          fill
+          isCompact
+          variant="plain"
+          icon={Plus}
+          label={t('training.sets.add')}
+          disabled={sets.length >= QUANTITIES.setCount.max}
+          onPress={() => onUpdate((exercise) => addSet(exercise, addedSetStatus))}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ labels: { paddingBottom: SPACING.xs } });

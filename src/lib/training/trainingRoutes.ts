@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+
+export function openLogger(): void {
+  router.navigate('/log-workout');
+}
+
+export function openWorkout(workoutId: string): void {
+  router.navigate({ pathname: '/workout/[workoutId]', params: { workoutId } });
+}
+
+export function openFollowAlong(workoutId: string): void {
+  router.navigate({ pathname: '/follow-along/[workoutId]', params: { workoutId } });
+}
+
+export function openWorkoutLog(logId: string): void {
+  router.navigate({ pathname: '/workout-log/[logId]', params: { logId } });
+}
+
+export function openExercise(exerciseId: string): void {
+  router.navigate({ pathname: '/exercise/[exerciseId]', params: { exerciseId } });
+}
+
+export function openExerciseHistory(exerciseId: string): void {
+  router.navigate({ pathname: '/exercise-history/[exerciseId]', params: { exerciseId } });
+}
+
+/** Returns to the tabs, and attaches the log to the chat's composer. */
+export function openChatWithLog(workoutLogId: string): void {
+  const href = { pathname: '/chat', params: { workoutLogId } };
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
+}
