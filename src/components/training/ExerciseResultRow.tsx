@@ -25,7 +25,7 @@ function ShortfallTag({ result: { sets, prescription } }: { result: ExerciseResu
   const label =
     sets.length === 0
       ? t('training.log.omitted')
-      : t('training.log.setProgress', { done: sets.length, total: prescription.sets });
+      : t('training.setProgress', { done: sets.length, total: prescription.sets });
   return <Tag tone="habit" label={label} />;
 }
 

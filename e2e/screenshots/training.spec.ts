@@ -1,0 +1,153 @@
+import { addDays, getWeekRange } from '@core/common/dates';
+import { createStrongStartPlan } from '@dev/seed/planTemplates';
+import { createMutation } from '@dev/testing/fixtures';
+import { assignTestPlan, saveTestPlan } from '@dev/testing/testPlans';
+import { pushMutations } from '@dev/testing/testUsers';
+
+import { getToday } from '@/lib/clock';
+
+import { captureScreen, getSeededLogin } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { getButton, getField, getText, goOffline, openTab } from '../support/phone';
+import { assignWorkout, getSetCheckbox, saveWorkout } from '../support/training';
+
+const WITH_SMALL_PHONE = { includesSmallPhone: true };
+
+test('plan, follow-along and history', async ({ openPhone }) => {
+  const page = await openPhone(getSeededLogin('maya'));
+  await getButton(page, 'Start').waitFor();
+  await captureScreen(page, 'training/today', WITH_SMALL_PHONE);
+
+  await openTab(page, 'Plan');
+  await captureScreen(page, 'training/plan', WITH_SMALL_PHONE);
+
+  await getButton(page, /Lower body strength/).click();
+  await getText(page, 'Videos saved').waitFor();
+  await captureScreen(page, 'training/workout', WITH_SMALL_PHONE);
+
+  await getButton(page, 'Play all').click();
+  await getButton(page, 'Next step').click();
+  await captureScreen(page, 'training/follow-along', WITH_SMALL_PHONE);
+
+  await page.goto('/workout-history');
+  await getButton(page, /Lower body strength/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'training/history');
+
+  await getButton(page, /Lower body strength/)
+    .first()
+    .click();
+  await captureScreen(page, 'training/log');
+
+  await getButton(page, 'Edit workout').click();
+  await captureScreen(page, 'training/edit-log');
+
+  await page.goto('/exercise-history/goblet-squat');
+  await getText(page, 'Estimated one-rep max').waitFor();
+  await captureScreen(page, 'training/strength-chart', WITH_SMALL_PHONE);
+});
+
+test('logger, finish and personal best', async ({ openPhone, coach, member }) => {
+  const today = getToday();
+  const plan = await saveTestPlan(coach, createStrongStartPlan(today));
+  await assignTestPlan(coach, plan, member, addDays(getWeekRange(today).from, -14));
+  const sets = [
+    ...[8, 8, 8, 7].map((reps) => ({ exerciseId: 'goblet-squat', reps, loadKg: 20 })),
+    { exerciseId: 'barbell-hip-thrust', reps: 10, loadKg: 65 },
+  ];
+  await pushMutations(member, [createMutation('workoutLogs', { date: addDays(today, -7), sets })]);
+  const page = await openPhone(member);
+
+  await getButton(page, 'Start').click();
+  await getSetCheckbox(page, 1, 'Goblet squat').click();
+  await getSetCheckbox(page, 2, 'Goblet squat').click();
+  await captureScreen(page, 'training/logger', WITH_SMALL_PHONE);
+
+  await getButton(page, 'Skip').click();
+  await getField(page, 'Goblet squat, set 3 load').fill('2200');
+  await captureScreen(page, 'training/logger-invalid');
+
+  await getField(page, 'Goblet squat, set 3 load').fill('22');
+  await getButton(page, 'All exercises').click();
+  await captureScreen(page, 'training/logger-exercises');
+
+  await getButton(page, /High plank/).click();
+  await getButton(page, 'Start 45 s timer').click();
+  await captureScreen(page, 'training/logger-timed');
+
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'training/today-resume');
+
+  await goOffline(page);
+  await getButton(page, 'Resume').click();
+  await getButton(page, 'Finish').click();
+  await page.getByRole('radio', { name: 'Effort 7' }).click();
+  await page.getByRole('radio', { name: 'Yes, log as shown' }).click();
+  await captureScreen(page, 'training/finish', WITH_SMALL_PHONE);
+
+  await getField(page, 'Duration').fill('44');
+  await getButton(page, 'Save workout').click();
+  await getText(page, 'New personal best').waitFor();
+  await captureScreen(page, 'training/personal-best', WITH_SMALL_PHONE);
+
+  await getButton(page, 'Done').click();
+  await captureScreen(page, 'training/today-pending');
+});
+
+test('no plan, and an unplanned workout', async ({ openPhone, member }) => {
+  const page = await openPhone(member);
+  await getText(page, 'No plan yet').click();
+  await captureScreen(page, 'training/plan-empty');
+
+  await getButton(page, /Workout history/).click();
+  await captureScreen(page, 'training/history-empty');
+
+  await getButton(page, 'Log a workout').click();
+  await captureScreen(page, 'training/logger-empty');
+});
+
+test('paused plan, superset and first workout', async ({ openPhone, coach, member }) => {
+  const items = [
+    {
+      exerciseId: 'split-squat',
+      sets: 1,
+      isPerSide: true,
+      isSupersetWithNext: true,
+      note: 'Keep your front heel down.',
+    },
+    { exerciseId: 'push-up', sets: 1, targetLoadKg: null },
+  ];
+  const startDate = addDays(getToday(), -1);
+  await assignWorkout(coach, member, { items, startDate });
+  await pushMutations(member, [createMutation('pauses', { startDate })]);
+  const page = await openPhone(member);
+  await getText(page, 'Your plan is paused').waitFor();
+  await captureScreen(page, 'training/today-paused');
+
+  await openTab(page, 'Plan');
+  await captureScreen(page, 'training/plan-paused');
+
+  await getButton(page, /Legs/).click();
+  await getButton(page, 'Move or skip').click();
+  await captureScreen(page, 'training/move-or-skip');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Play all').click();
+  for (let stepIndex = 0; stepIndex < 4; stepIndex += 1) await getButton(page, 'Next step').click();
+  await captureScreen(page, 'training/follow-along-end');
+
+  await getButton(page, 'Log this workout').click();
+  await captureScreen(page, 'training/logger-superset');
+
+  await saveWorkout(page);
+  await getText(page, 'First workout').waitFor();
+  await captureScreen(page, 'training/first-workout');
+});
+
+test('finished plan', async ({ openPhone, coach, member }) => {
+  await assignWorkout(coach, member, { startDate: addDays(getToday(), -8) });
+  const page = await openPhone(member);
+  await getText(page, 'Plan finished').click();
+  await captureScreen(page, 'training/plan-finished');
+});
