@@ -1,9 +1,12 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createLogPatch } from '@core/training/draft/convertDraft';
-import { createPrescribedExercise } from '@core/training/draft/createDraftExercise';
 import type { WorkoutDetails } from '@core/training/draft/workoutDetails';
-import type { DraftUpdate, WorkoutDraft } from '@core/training/draft/workoutDraft';
+import {
+  createWorkoutDraft,
+  type DraftUpdate,
+  type WorkoutDraft,
+} from '@core/training/draft/workoutDraft';
 import type { LoggedSet, ScheduledWorkout } from '@core/training/schemas';
 import { summarizeAwards, type WorkoutAwards } from '@core/training/workoutAwards';
 
@@ -51,19 +54,8 @@ export class TrainingModule implements AccountModule {
     startedAtMs: number,
   ): Promise<void> {
     await this.discardWorkout();
-    const records = this.context.records.visible;
-    await this.storeDraft({
-      logId,
-      workoutId: workout?.id ?? null,
-      date: getLocalDate(startedAtMs),
-      startedAtMs,
-      lastActiveAtMs: startedAtMs,
-      idleDurationMs: 0,
-      exercises: workout?.items.map((item) => createPrescribedExercise(records, item)) ?? [],
-      activeIndex: 0,
-      timer: null,
-      details: { title: workout?.title ?? null },
-    });
+    const identity = { logId, startedAtMs, date: getLocalDate(startedAtMs) };
+    await this.storeDraft(createWorkoutDraft(this.context.records.visible, workout, identity));
     if (workout) await this.saveStartTime(workout.id, new Date(startedAtMs).toISOString());
   }
 

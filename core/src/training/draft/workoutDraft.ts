@@ -1,7 +1,10 @@
 import { HOUR_MS, type IsoDate } from '../../common/dates';
 import { clampValue } from '../../common/numbers';
 import type { UnitSystem } from '../../common/units';
+import type { RecordReader } from '../../sync/RecordSet';
+import type { ScheduledWorkout } from '../schemas';
 import { findSuperset } from '../supersets';
+import { createPrescribedExercise } from './createDraftExercise';
 import {
   type DraftExercise,
   type ExerciseUpdate,
@@ -37,6 +40,23 @@ export interface WorkoutDraft {
 }
 
 export type DraftUpdate = (draft: WorkoutDraft) => WorkoutDraft;
+
+export function createWorkoutDraft(
+  records: RecordReader,
+  workout: ScheduledWorkout | null,
+  identity: Pick<WorkoutDraft, 'logId' | 'date' | 'startedAtMs'>,
+): WorkoutDraft {
+  return {
+    ...identity,
+    workoutId: workout?.id ?? null,
+    lastActiveAtMs: identity.startedAtMs,
+    idleDurationMs: 0,
+    exercises: workout?.items.map((item) => createPrescribedExercise(records, item)) ?? [],
+    activeIndex: 0,
+    timer: null,
+    details: { title: workout?.title ?? null },
+  };
+}
 
 function recordActivity(draft: WorkoutDraft, nowMs: number): WorkoutDraft {
   const gapMs = nowMs - draft.lastActiveAtMs;

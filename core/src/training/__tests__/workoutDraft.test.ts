@@ -1,0 +1,90 @@
+import { describe, expect, it } from 'vitest';
+
+import { createTestDraft } from '@dev/testing/trainingFixtures';
+
+import { HOUR_MS, MINUTE_MS } from '../../common/dates';
+import { RecordSet } from '../../sync/RecordSet';
+import { getDraftDetails, listLoggedSets } from '../draft/convertDraft';
+import { createReplacementExercise } from '../draft/createDraftExercise';
+import { completeAllSets, findNextSetIndex } from '../draft/draftExercise';
+import { removeActiveExercise, swapActiveExercise, toggleActiveSet } from '../draft/workoutDraft';
+
+const SUPERSET = [{ isSupersetWithNext: true }, { exerciseId: 'push-up', restSec: 60 }];
+
+function completeSets(draft, setCount, nowMs = 0) {
+  if (setCount === 0) return draft;
+  const setIndex = findNextSetIndex(draft.exercises[draft.activeIndex]);
+  return completeSets(
+    toggleActiveSet(draft, setIndex, { units: 'metric', nowMs }),
+    setCount - 1,
+    nowMs,
+  );
+}
+
+describe('completing a set', () => {
+  it('starts the prescribed rest', () => {
+    expect(completeSets(createTestDraft(), 1, 1000).timer).toEqual({
+      kind: 'rest',
+      endsAtMs: 91_000,
+    });
+  });
+
+  it('moves to the next exercise after the last set', () => {
+    expect(completeSets(createTestDraft([{}, { exerciseId: 'deadlift' }]), 3).activeIndex).toBe(1);
+  });
+
+  it('returns to an exercise that was passed over', () => {
+    const draft = { ...createTestDraft([{}, { exerciseId: 'deadlift' }]), activeIndex: 1 };
+
+    expect(completeSets(draft, 3).activeIndex).toBe(0);
+  });
+
+  it('starts no rest after the last set of the workout', () => {
+    expect(completeSets(createTestDraft(), 3).timer).toBeNull();
+  });
+
+  it('continues a superset round without rest', () => {
+    expect(completeSets(createTestDraft(SUPERSET), 1)).toMatchObject({
+      activeIndex: 1,
+      timer: null,
+    });
+  });
+
+  it('rests at the end of a superset round, and returns to its first exercise', () => {
+    expect(completeSets(createTestDraft(SUPERSET), 2)).toMatchObject({
+      activeIndex: 0,
+      timer: { endsAtMs: 60_000 },
+    });
+  });
+});
+
+it('keeps completed sets with the original exercise after a swap', () => {
+  const draft = completeSets(createTestDraft([{ sets: 2 }]), 1);
+  const replacement = createReplacementExercise(new RecordSet(), draft.exercises[0], {
+    id: 'goblet-squat',
+    trackingType: 'reps',
+    isPerSide: false,
+  });
+
+  const { exercises } = swapActiveExercise(draft, replacement);
+
+  expect(listLoggedSets(exercises.map(completeAllSets), 'metric')).toEqual([
+    { exerciseId: 'back-squat', reps: 8, loadKg: 40 },
+    { exerciseId: 'goblet-squat', reps: 8, loadKg: 0, replacedExerciseId: 'back-squat' },
+  ]);
+});
+
+it('ends a superset when its last exercise is removed', () => {
+  const draft = { ...createTestDraft([...SUPERSET, { exerciseId: 'deadlift' }]), activeIndex: 1 };
+
+  expect(removeActiveExercise(draft).exercises).toMatchObject([
+    { exerciseId: 'back-squat', isSupersetWithNext: false },
+    { exerciseId: 'deadlift' },
+  ]);
+});
+
+it('ends the duration at the last set when the workout is finished the next day', () => {
+  const draft = completeSets(createTestDraft(), 3, 40 * MINUTE_MS);
+
+  expect(getDraftDetails(draft, 20 * HOUR_MS).durationMin).toBe(40);
+});
