@@ -1,0 +1,62 @@
+import { drawProgressPhoto } from '@dev/seed/drawProgressPhoto';
+
+import { captureScreen, getSeededLogin } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { choosePhoto, expectImageLoaded, openProgressPhotos } from '../support/media';
+import { getButton, goOffline, openTab } from '../support/phone';
+
+test('progress photos', async ({ openPhone }) => {
+  const page = await openPhone(getSeededLogin('maya'));
+  await openProgressPhotos(page);
+  await expectImageLoaded(page, /^Front photo/);
+  await captureScreen(page, 'photos/timeline', { includesSmallPhone: true });
+
+  await page.getByRole('radio', { name: 'Compare' }).click();
+  await captureScreen(page, 'photos/compare', { includesSmallPhone: true });
+
+  await getButton(page, /^Front photo/)
+    .first()
+    .click();
+  await captureScreen(page, 'photos/detail', { includesSmallPhone: true });
+
+  await getButton(page, 'View photo').click();
+  await captureScreen(page, 'photos/viewer');
+});
+
+test('a first photo, added offline', async ({ openPhone, member }) => {
+  const page = await openPhone(member);
+  await page.evaluate("globalThis.sorrelDeniedImageSources = ['camera']");
+  await openProgressPhotos(page);
+  await captureScreen(page, 'photos/empty');
+
+  await goOffline(page);
+  await getButton(page, 'Add photos').click();
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Add photo: Front').click();
+  await captureScreen(page, 'photos/source');
+
+  await getButton(page, 'Take a photo').click();
+  await captureScreen(page, 'photos/camera-denied');
+
+  await getButton(page, 'Open settings').click();
+  await getButton(page, 'Add photo: Front').click();
+  await choosePhoto(
+    page,
+    await drawProgressPhoto('front', { waistRadius: 50, topColor: '#A07D42' }),
+  );
+  await captureScreen(page, 'photos/add', { includesSmallPhone: true });
+
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'photos/pending', { includesSmallPhone: true });
+
+  await getButton(page, /^Front photo/).click();
+  await captureScreen(page, 'photos/detail-offline');
+});
+
+test("a client's shared photos", async ({ openPhone }) => {
+  const page = await openPhone(getSeededLogin('dana', 'coach'));
+  await getButton(page, /Maya Torres/).click();
+  await openTab(page, 'Photos');
+  await expectImageLoaded(page, /^Front photo/);
+  await captureScreen(page, 'photos/client');
+});
