@@ -1,6 +1,8 @@
 import { createHabitHistory } from '@dev/testing/testHabits';
 import { insertRecords } from '@dev/testing/testUsers';
 
+import { getToday } from '@/lib/clock';
+
 import { captureScreen, getSeededLogin } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { getButton, getText, goOffline } from '../support/phone';
@@ -38,7 +40,14 @@ test('long, pending and inactive habits', async ({ openPhone, server, member }) 
   const title = 'Prepare tomorrow’s lunch and pack the gym bag before sitting down for dinner';
   await insertRecords(server, member.id, [
     ...createHabitHistory(120, { memberId: member.id, title, reminderTime: '19:00' }),
-    ...createHabitHistory(3, { memberId: member.id, active: false }),
+    ...createHabitHistory(3, {
+      memberId: member.id,
+      active: false,
+      scheduleVersions: [
+        { effectiveFrom: '2025-01-01', weekdays: [1, 2, 3, 4, 5, 6, 7] },
+        { effectiveFrom: getToday(), weekdays: [] },
+      ],
+    }),
   ]);
   const page = await openPhone(member);
   await getText(page, '120 days').waitFor();

@@ -49,10 +49,10 @@ function BadgeProgress({ streak, level }: { streak: number; level: number }): Re
 
 export function StreakSummary({ records, habit, today }: HabitHistoryProps): ReactNode {
   const streak = calculateCurrentStreak(records, habit, today);
-  const level = findNextBadgeLevel(records, habit.id);
+  const level = habit.active ? findNextBadgeLevel(records, habit.id) : undefined;
   return (
     <Card>
-      <Row align="flex-start">
+      <Row align="flex-end">
         <StreakStatistic label={t('habits.currentStreak')} count={streak} />
         <StreakStatistic
           label={t('habits.bestStreak')}

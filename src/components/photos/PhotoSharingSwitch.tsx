@@ -33,15 +33,16 @@ export function PhotoSharingSwitch({ photo }: { photo: ProgressPhoto }): ReactNo
   );
   const disabledReason = useDisabledReason(photo.id);
   const { sharedWithCoach } = photo;
+  const visibility = t(
+    sharedWithCoach ? 'media.photos.visibleToCoach' : 'media.photos.visibleToOwner',
+  );
 
   return (
     <>
       <ListCard>
         <SwitchRow
           title={name ? t('media.photos.shareWith', { name }) : t('media.photos.shareWithCoach')}
-          subtitle={t(
-            sharedWithCoach ? 'media.photos.visibleToCoach' : 'media.photos.visibleToOwner',
-          )}
+          subtitle={disabledReason ? undefined : visibility}
           leading={
             <IconAvatar
               icon={sharedWithCoach ? Eye : Lock}
@@ -55,7 +56,7 @@ export function PhotoSharingSwitch({ photo }: { photo: ProgressPhoto }): ReactNo
       </ListCard>
       {disabledReason && (
         <Text variant="caption" color="secondary" align="center">
-          {t(`media.photos.sharingUnavailable.${disabledReason}`)}
+          {visibility} {t(`media.photos.sharingUnavailable.${disabledReason}`)}
         </Text>
       )}
     </>

@@ -1,12 +1,15 @@
 import Camera from 'lucide-react-native/icons/camera';
+import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { PhotoPose } from '@core/media/progressPhotos';
 
 import { t } from '@/i18n';
 import { formatPose } from '@/lib/photos/formatPhoto';
+import { SPACING } from '@/theme';
 
-import { Button } from '../Button';
+import { IconButton } from '../IconButton';
 import { Column } from '../Layout';
 import { ImageSourceSheet } from '../media/ImageSourceSheet';
 import { MediaImage } from '../media/MediaImage';
@@ -38,12 +41,11 @@ export function PosePicker({ pose, path, onChange }: PosePickerProps): ReactNode
         )}
       </Touchable>
       {path !== null && (
-        <Button
-          variant="plain"
-          isCompact
-          label={t('media.photos.remove')}
-          aria-label={t('media.photos.removePose', { pose: poseLabel })}
+        <IconButton
+          icon={X}
+          label={t('media.photos.removePose', { pose: poseLabel })}
           onPress={() => onChange(null)}
+          style={styles.removeButton}
         />
       )}
       <ImageSourceSheet
@@ -54,3 +56,5 @@ export function PosePicker({ pose, path, onChange }: PosePickerProps): ReactNode
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ removeButton: { alignSelf: 'center', marginTop: -SPACING.md } });

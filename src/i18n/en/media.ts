@@ -24,7 +24,6 @@ export const media = {
     label: '%{pose} photo, %{date}',
     title: 'Photos',
     view: 'View',
-    remove: 'Remove',
     timeline: 'Timeline',
     compare: 'Compare',
     showEarlier: 'Show earlier photos',
@@ -51,7 +50,7 @@ export const media = {
     visibleToOwner: 'Only you can see this photo.',
     sharingUnavailable: {
       noCoach: 'You can share it once you have a coach.',
-      offline: "You're offline. Sharing needs a connection.",
+      offline: 'Changing that needs a connection.',
       unsynced: 'You can share it once it has synced.',
     },
     before: 'Before',

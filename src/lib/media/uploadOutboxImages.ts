@@ -24,11 +24,10 @@ export function isAwaitingUpload({ change, error }: OutboxEntry): boolean {
 }
 
 /** Each entry holds the complete record, so a later entry makes an earlier one redundant. */
-function isSuperseded({ change }: OutboxEntry, entries: readonly OutboxEntry[]): boolean {
-  return entries.some(
-    (other) =>
-      getChangeKey(other.change) === getChangeKey(change) &&
-      other.change.record.updatedAt > change.record.updatedAt,
+function isSupersededBy({ change }: OutboxEntry, other: OutboxEntry): boolean {
+  return (
+    getChangeKey(other.change) === getChangeKey(change) &&
+    other.change.record.updatedAt > change.record.updatedAt
   );
 }
 
@@ -53,10 +52,14 @@ async function resolveEntry(
   const localPath = getLocalMediaPath(entry.change);
   if (!media || !localPath) throw new Error(`${getChangeKey(entry.change)} has no local image`);
 
+  const outbox = records.getOutbox();
+  if (outbox.some((other) => isSupersededBy(entry, other))) return records.removeEntries([entry]);
   // A progress photo keeps its first image, so one with a local path is unknown to the server.
-  const isUnsentTombstone = record.deletedAt !== null && collection === 'progressPhotos';
-  if (isUnsentTombstone || isSuperseded(entry, records.getOutbox()))
-    return records.removeEntries([entry]);
+  if (record.deletedAt !== null && collection === 'progressPhotos')
+    return records.removeEntries([
+      entry,
+      ...outbox.filter((other) => isSupersededBy(other, entry)),
+    ]);
   if (record.deletedAt !== null)
     return records.updateEntries(() => [replaceRecordFields(entry, { [media.field]: null })]);
 
