@@ -7,6 +7,7 @@ import { createNotFoundError, RequestError } from '../http/RequestError';
 import { saveRecords } from '../sync/applyMutations';
 import { runMemberTransaction } from '../sync/memberTransaction';
 import { readActiveAssignment } from './activeAssignment';
+import { assertKnownExercises } from './assertKnownExercises';
 
 /** Replaces one upcoming workout of a client. Later edits of the plan leave it unchanged. */
 export function customizeWorkout(
@@ -26,6 +27,7 @@ export function customizeWorkout(
         message: `workoutId ${workoutId} is in the past, started or logged`,
       });
     }
+    await assertKnownExercises(transaction.database, content.items);
     await saveRecords(transaction, 'server', [
       {
         collection: 'scheduledWorkouts',

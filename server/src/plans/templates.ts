@@ -7,6 +7,7 @@ import type { ServerContext } from '../context';
 import { runTransaction, type Transaction } from '../db/database';
 import { RequestError } from '../http/RequestError';
 import { signalResourceChanged } from '../realtime/signals';
+import { assertKnownExercises } from './assertKnownExercises';
 import { getPlan, matchPlan, type PlanKey } from './planQueries';
 import { propagatePlan } from './propagatePlan';
 import { plans } from './tables';
@@ -40,6 +41,10 @@ export async function savePlan(
   key: PlanKey,
   request: SavePlanRequest,
 ): Promise<Plan> {
+  await assertKnownExercises(
+    context.database,
+    request.workouts.flatMap(({ items }) => items),
+  );
   const plan = await runTransaction(context.database, (database) =>
     upsertPlan(database, key, request),
   );

@@ -57,6 +57,14 @@ describe('saving a plan', () => {
     expect(data.error.code).toBe('validation_failed');
   });
 
+  it('refuses an exercise that is not in the library', async ({ coach }) => {
+    const workouts = [createPlanWorkout({ items: [createPlanItem({ exerciseId: 'unknown' })] })];
+
+    const { data } = await coach.api.put(`/plans/${randomUUID()}`, createPlanContent({ workouts }));
+
+    expect(data.error.code).toBe('unknown_exercise');
+  });
+
   it('is forbidden to a member', async ({ member }) => {
     const response = await member.api.put(`/plans/${randomUUID()}`, createPlanContent());
 
