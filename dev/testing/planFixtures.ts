@@ -1,3 +1,4 @@
+import type { PlanDraft } from '@core/plans/draft';
 import type { PlanContent, PlanWorkout } from '@core/plans/schemas';
 import type { WorkoutItem } from '@core/training/schemas';
 
@@ -25,4 +26,8 @@ export function createPlanWorkout(fields: Partial<PlanWorkout> = {}): PlanWorkou
 export function createPlanContent(fields: Partial<PlanContent> = {}): PlanContent {
   const workouts = [createPlanWorkout({ week: 1 }), createPlanWorkout({ week: 2 })];
   return { title: 'Strong Start', weeks: 2, workouts, ...fields };
+}
+
+export function createPlanDraft(fields: Partial<PlanDraft> = {}): PlanDraft {
+  return { id: crypto.randomUUID(), baseRevision: 0, ...createPlanContent(), ...fields };
 }

@@ -2,6 +2,7 @@ import type { WorkoutItem } from '../training/schemas';
 import type { Plan, PlanSlot, WorkoutContent } from './schemas';
 
 const DEFAULT_WEEK_COUNT = 4;
+const MAX_ITEM_COUNT = 30;
 
 export type TargetField = 'sets' | 'reps' | 'duration' | 'load' | 'rest';
 
@@ -36,6 +37,10 @@ export function hasInvalidTarget({ invalidTexts = {} }: DraftItem): boolean {
   return Object.keys(invalidTexts).length > 0;
 }
 
-export function isWorkoutComplete({ title, items }: DraftWorkoutContent): boolean {
-  return title.trim() !== '' && items.length > 0 && !items.some(hasInvalidTarget);
+/** Returns the error code of the first reason why `workout` cannot be saved. */
+export function findWorkoutProblem({ title, items }: DraftWorkoutContent): string | null {
+  if (items.length === 0) return 'workout_without_items';
+  if (items.length > MAX_ITEM_COUNT) return 'too_many_items';
+  if (items.some(hasInvalidTarget)) return 'invalid_target';
+  return title.trim() === '' ? 'workout_without_title' : null;
 }

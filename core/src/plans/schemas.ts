@@ -8,11 +8,21 @@ import {
   uuidSchema,
 } from '../common/fields';
 import { QUANTITIES } from '../common/quantities';
-import { prescriptionSchema, titleSchema, weekSchema } from '../training/schemas';
+import {
+  prescriptionSchema,
+  titleSchema,
+  weekSchema,
+  workoutItemSchema,
+} from '../training/schemas';
 
 export const PLAN_DAYS = [1, 2, 3, 4, 5, 6, 7];
 const MAX_WORKOUT_COUNT = QUANTITIES.planWeeks.max * PLAN_DAYS.length;
 const MAX_ASSIGNED_MEMBER_COUNT = 200;
+
+export const MAX_WORKOUT_NOTE_LENGTH =
+  prescriptionSchema.shape.note.unwrap().unwrap().maxLength ?? undefined;
+export const MAX_ITEM_NOTE_LENGTH =
+  workoutItemSchema.shape.note.unwrap().unwrap().maxLength ?? undefined;
 
 const planWorkoutSchema = prescriptionSchema.extend({
   items: prescriptionSchema.shape.items.min(1),
