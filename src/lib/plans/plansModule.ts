@@ -77,7 +77,7 @@ export class PlansModule implements AccountModule {
   private async storeSavedPlan(plan: Plan): Promise<void> {
     const { queryClient } = this.context;
     queryClient.setQueryData(getPlanQueryKey(plan.id), plan);
-    void queryClient.invalidateQueries({ queryKey: PLAN_LIST_QUERY_KEY });
     await this.cachePlan(plan);
+    await queryClient.invalidateQueries({ queryKey: PLAN_LIST_QUERY_KEY });
   }
 }
