@@ -11,8 +11,11 @@ import { t } from '@/i18n';
 
 export default function EditMealScreen(): ReactNode {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
-  // Read once, so that the form stays on screen while it closes after a deletion.
-  const [entry] = useState(useRecord('mealEntries', entryId));
+  const storedEntry = useRecord('mealEntries', entryId);
+  // The first version read is kept, so that the form stays on screen after a deletion.
+  const [entry, setEntry] = useState(storedEntry);
+  if (storedEntry && !entry) setEntry(storedEntry);
+
   if (entry?.source === 'app') return <MealForm entry={entry} />;
   return (
     <Screen header={<NavigationHeader title={t('food.form.editTitle')} dismissal="close" />}>

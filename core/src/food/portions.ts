@@ -1,17 +1,20 @@
 import { parseQuantity } from '../common/parseQuantity';
 import type { Quantity } from '../common/quantities';
+import type { MealContent } from './meals';
+import { type Nutrients, scaleNutrients } from './nutrients';
+import { extractSearchTerms } from './searchTerms';
 
 export const PORTION_AMOUNT: Quantity = { min: 0.01, max: 5000, decimalCount: 2 };
 
-/** Captures the amount, an optional denominator, and the unit without a plural ending. */
-const PORTION_PATTERN = /^([\d.,]+)(?:\/([1-9]\d*))?\s*(?:[×x]\s)?(.*?)e?s?$/;
+/** Captures the amount, an optional denominator, and the unit. */
+const PORTION_PATTERN = /^([\d.,]+)(?:\/([1-9]\d*))?\s*(?:[×x]\s)?(.*)$/;
 
 function parsePortion(portion: string): { amount: number; unit: string } | null {
   const [, amountText = '', denominator = '1', unit = ''] =
     PORTION_PATTERN.exec(portion.trim().toLowerCase()) ?? [];
   const parsed = parseQuantity(amountText, PORTION_AMOUNT, 'metric');
   if (parsed.error || parsed.value === null) return null;
-  return { amount: parsed.value / Number(denominator), unit };
+  return { amount: parsed.value / Number(denominator), unit: extractSearchTerms(unit).join(' ') };
 }
 
 /** Returns 2 for "1 bowl" and "2 bowls". Returns null unless both are amounts of one unit. */
@@ -23,4 +26,9 @@ export function calculatePortionRatio(originalPortion: string, newPortion: strin
 
 export function isScalablePortion(portion: string): boolean {
   return parsePortion(portion) !== null;
+}
+
+/** Returns the nutrients of `meal` at `portion`, unchanged if the portions are not comparable. */
+export function scaleMealToPortion(meal: MealContent, portion: string): Nutrients {
+  return scaleNutrients(meal, calculatePortionRatio(meal.portion, portion) ?? 1);
 }

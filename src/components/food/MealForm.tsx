@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { QUANTITIES } from '@core/common/quantities';
 import { adjustKcal } from '@core/food/nutrients';
-import { isScalablePortion } from '@core/food/portions';
+import { isScalablePortion, scaleMealToPortion } from '@core/food/portions';
 import {
   type MealEntry,
   type MealFormInput,
@@ -55,7 +55,9 @@ export function MealForm({ entry, defaultValues }: MealFormProps): ReactNode {
   usePortionScaling(form, entry);
 
   function saveMeal({ photoUrl, ...values }: MealFormValues): Promise<unknown> {
-    const meal = areCaloriesHidden ? { ...values, kcal: adjustKcal(values, entry) } : values;
+    const meal = areCaloriesHidden
+      ? { ...values, kcal: adjustKcal(values, entry && scaleMealToPortion(entry, values.portion)) }
+      : values;
     if (!entry) return addMeals([{ ...meal, photoUrl }]);
     // An upload can replace a local path while the form is open, so an unchanged photo is omitted.
     return saveRecord('mealEntries', {

@@ -56,9 +56,8 @@ export async function importFoods(
   reportProgress: ProgressReporter,
 ): Promise<void> {
   const foods = await readFoods(directory, reportProgress);
-  reportProgress(`Indexing ${foods.length} foods`);
+  reportProgress('Storing and indexing');
   const storedCount = await storeImportedFoods(database, foods);
-  reportProgress(
-    `Imported ${storedCount} foods. Skipped ${foods.length - storedCount} that repeat an everyday food or another name.`,
-  );
+  reportProgress(`  Imported: ${storedCount}`);
+  reportProgress(`  Skipped as duplicates: ${foods.length - storedCount}`);
 }

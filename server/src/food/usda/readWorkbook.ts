@@ -102,6 +102,6 @@ export async function readWorkbook<Row>(
   });
   if (rows.length === 0)
     throw new Error(`${fileName}: no data rows follow the header in row ${headerIndex + 1}`);
-  reportProgress(`  ${rows.length} rows`);
+  reportProgress(`  Rows: ${rows.length}`);
   return rows;
 }

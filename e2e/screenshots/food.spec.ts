@@ -1,0 +1,101 @@
+import { createMutation } from '@dev/testing/fixtures';
+import { createTestMember, insertRecords } from '@dev/testing/testUsers';
+
+import { getToday } from '@/lib/clock';
+
+import { captureScreen, getSeededLogin } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { searchFoods, swipeRowLeft } from '../support/food';
+import { choosePhoto } from '../support/media';
+import { getButton, getField, getText, goOffline, openTab } from '../support/phone';
+
+test('food log', async ({ openPhone }) => {
+  const page = await openPhone(getSeededLogin('maya'));
+  await getText(page, 'of 1,900 kcal').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'food/today-card');
+
+  await openTab(page, 'Food');
+  await captureScreen(page, 'food/day', { includesSmallPhone: true });
+
+  await getButton(page, /^Flat white/).click();
+  await captureScreen(page, 'food/imported-entry');
+  await getButton(page, 'Close').click();
+
+  await getButton(page, /^Chicken rice bowl/).click();
+  await captureScreen(page, 'food/edit-entry', { includesSmallPhone: true });
+  await getButton(page, 'Close').click();
+
+  await swipeRowLeft(page, 'Greek yogurt and oats');
+  await captureScreen(page, 'food/swipe');
+
+  await getButton(page, 'Add to dinner').click();
+  await searchFoods(page, 'chiken');
+  await getButton(page, /^Chicken breast, cooked/).waitFor();
+  await captureScreen(page, 'food/search');
+
+  await getButton(page, /^Chicken breast, cooked/).click();
+  await captureScreen(page, 'food/serving', { includesSmallPhone: true });
+  await getButton(page, 'Close').click();
+
+  await searchFoods(page, 'xylophone');
+  await getText(page, 'No match in our food list').waitFor();
+  await captureScreen(page, 'food/search-empty');
+
+  // The remaining changes stay on this phone, so the seeded account is unchanged.
+  await goOffline(page);
+  await searchFoods(page, 'lentil');
+  await captureScreen(page, 'food/search-offline');
+
+  await getButton(page, 'Clear').click();
+  await page.getByRole('checkbox', { name: 'Baked salmon' }).click();
+  await captureScreen(page, 'food/add', { includesSmallPhone: true });
+
+  await getButton(page, 'Copy a day').click();
+  await page.getByRole('checkbox', { name: 'Lunch' }).click();
+  await captureScreen(page, 'food/copy', { includesSmallPhone: true });
+});
+
+test('food log of a new member', async ({ openPhone, member }) => {
+  const page = await openPhone(member);
+  await openTab(page, 'Food');
+  await getButton(page, 'Add to lunch').waitFor();
+  await captureScreen(page, 'food/day-empty');
+
+  await getButton(page, 'Add to lunch').click();
+  await captureScreen(page, 'food/add-empty');
+
+  await getButton(page, 'Add photo').click();
+  await choosePhoto(page);
+  await getField(page, 'Calories').fill('9000');
+  await getField(page, 'Protein').fill('1.2.3');
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'food/entry-invalid');
+
+  await goOffline(page);
+  await getField(page, 'Name').fill(
+    "Abuela's slow-cooked black bean and sweet potato stew with lime",
+  );
+  await getField(page, 'Portion').fill('1 large bowl');
+  for (const [label, value] of Object.entries({
+    Calories: '540',
+    Protein: '21',
+    Carbs: '84',
+    Fat: '13',
+  }))
+    await getField(page, label).fill(value);
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Done').click();
+  await captureScreen(page, 'food/day-offline-without-target', { includesSmallPhone: true });
+});
+
+test('food log with calories hidden', async ({ openPhone, server }) => {
+  const member = await createTestMember(server, { areCaloriesHidden: true });
+  await insertRecords(server, member.id, [
+    createMutation('nutritionTargets'),
+    createMutation('mealEntries', { date: getToday() }),
+  ]);
+  const page = await openPhone(member);
+  await openTab(page, 'Food');
+  await getText(page, 'Lentil curry').waitFor();
+  await captureScreen(page, 'food/day-calories-hidden');
+});
