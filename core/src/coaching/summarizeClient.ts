@@ -1,4 +1,5 @@
 import type { IsoDate } from '../common/dates';
+import { hasPlanEnded } from '../plans/assignments';
 import { getPlanEndDate } from '../training/schedule';
 import type { PlanAssignment } from '../training/schemas';
 import { findUnfinishedPause, isPausedOn } from '../wellbeing/pauses';
@@ -21,9 +22,12 @@ function summarizePlan(
   assignment: ClientActivity['activeAssignment'],
   today: IsoDate,
 ): Pick<ClientSummary, 'planTitle' | 'planStartDate' | 'planEndDate'> {
-  const planEndDate = assignment && getPlanEndDate(assignment);
-  return assignment && planEndDate && planEndDate >= today
-    ? { planTitle: assignment.title, planStartDate: assignment.startDate, planEndDate }
+  return assignment && !hasPlanEnded(assignment, today)
+    ? {
+        planTitle: assignment.title,
+        planStartDate: assignment.startDate,
+        planEndDate: getPlanEndDate(assignment),
+      }
     : { planTitle: null, planStartDate: null, planEndDate: null };
 }
 

@@ -57,6 +57,7 @@ export const checkInInputSchema = z.object({
   soreness: ratingSchema,
   note: createTextSchema(0, 1000).default(''),
 });
+export type CheckInInput = z.input<typeof checkInInputSchema>;
 
 export const checkInSchema = baseRecordSchema.extend({
   date: dateSchema,

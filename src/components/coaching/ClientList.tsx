@@ -1,0 +1,78 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { filterClients } from '@core/coaching/filterClients';
+import type { ClientSummary } from '@core/coaching/schemas';
+
+import { useAction } from '@/hooks/useAction';
+import { t } from '@/i18n';
+import { buildClientListItems, type ClientListItem } from '@/lib/coaching/clientListItems';
+import { SPACING } from '@/theme';
+
+import { ListCardItem } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { SCREEN_CONTENT_STYLE } from '../Screen';
+import { Section } from '../Section';
+import { ClientRow } from './ClientRow';
+
+interface ClientListProps {
+  clients: readonly ClientSummary[];
+  searchText: string;
+  onRefresh: () => Promise<unknown>;
+}
+
+function renderItem({ item, index }: { item: ClientListItem; index: number }): ReactElement {
+  if (item.type === 'client') {
+    return (
+      <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
+        <ClientRow client={item.client} />
+      </ListCardItem>
+    );
+  }
+  return (
+    <View style={[styles.heading, index > 0 && styles.laterHeading]}>
+      <Section
+        title={t(`coaching.clients.sections.${item.key}`)}
+        detail={index === 0 ? t('coaching.clients.adherenceColumn') : String(item.clientCount)}
+      />
+    </View>
+  );
+}
+
+export function ClientList({ clients, searchText, onRefresh }: ClientListProps): ReactNode {
+  const [refreshList, isRefreshing] = useAction(() => onRefresh());
+  const items = useMemo(
+    () => buildClientListItems(filterClients(clients, searchText)),
+    [clients, searchText],
+  );
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      // A client who moves to the top of the list must appear, and not be inserted above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+      contentContainerStyle={SCREEN_CONTENT_STYLE}
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          tone="neutral"
+          title={t('coaching.clients.noMatchTitle')}
+          message={t('coaching.clients.noMatchMessage')}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: SPACING.sm },
+  laterHeading: { paddingTop: SPACING.md },
+});
