@@ -12,7 +12,7 @@ import { ChoiceField, WeekdaysField } from '@/components/forms/ChoiceField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
 import { Text } from '@/components/Text';
-import { PregnancyNotice } from '@/components/wellbeing/PregnancyNotice';
+import { IntakePregnancyNotice } from '@/components/wellbeing/IntakePregnancyNotice';
 import { useRecordActions } from '@/hooks/useRecordActions';
 import { useRecord } from '@/hooks/useRecords';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -84,7 +84,7 @@ export default function EditIntakeScreen(): ReactNode {
         ]}
       />
       {form.watch('lifeStage') === 'pregnant' && (
-        <PregnancyNotice
+        <IntakePregnancyNotice
           isSaved={intake?.lifeStage === 'pregnant'}
           onRemoved={() => form.resetField('lifeStage', { defaultValue: null })}
         />

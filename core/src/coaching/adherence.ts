@@ -10,7 +10,9 @@ export const ADHERENCE_DAY_COUNT = 7;
 /** A day with several workouts shows the first of these statuses that one of them has. */
 const STATUS_PRECEDENCE: readonly DayStatus[] = ['missed', 'due', 'done', 'paused'];
 
-type HabitActivity = Habit & { doneDates: readonly IsoDate[] };
+type HabitActivity = Pick<Habit, 'id' | 'title' | 'scheduleVersions'> & {
+  doneDates: readonly IsoDate[];
+};
 
 /** Items outside the adherence range are ignored. */
 export interface AdherenceInput {

@@ -24,7 +24,7 @@ const READ_MESSAGE_TIMEOUT_MS = 3 * DAY_MS;
 
 export interface AttentionSignals {
   /** Her latest workout log that reports pain. */
-  painReport: { date: IsoDate; reportedAtMs: number } | null;
+  painReport: { logId: string; date: IsoDate; reportedAtMs: number } | null;
   lastCoachMessageAtMs: number | null;
   /** The time of the thread's last message if the client sent it, otherwise null. */
   unansweredMessageAtMs: number | null;
@@ -51,8 +51,8 @@ function isAwaitingReply(
   { unansweredMessageAtMs, unreadCount }: AttentionInput,
   nowMs: number,
 ): boolean {
-  if (unreadCount > 0) return true;
-  return unansweredMessageAtMs !== null && nowMs - unansweredMessageAtMs < READ_MESSAGE_TIMEOUT_MS;
+  if (unansweredMessageAtMs === null) return false;
+  return unreadCount > 0 || nowMs - unansweredMessageAtMs < READ_MESSAGE_TIMEOUT_MS;
 }
 
 /** A log, a paused day and the coach's assignment each restart the count. */

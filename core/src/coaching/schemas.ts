@@ -62,5 +62,7 @@ export type ClientSummary = z.infer<typeof clientSummarySchema>;
 
 export const clientDetailSchema = clientSummarySchema.extend({
   adherenceGrid: adherenceGridSchema,
+  /** The workout log behind the reason `reportedPain`. */
+  painLogId: z.string().nullable(),
 });
 export type ClientDetail = z.infer<typeof clientDetailSchema>;

@@ -46,10 +46,16 @@ const ASSIGNMENT_SQL = `
   limit 1`;
 
 const PAIN_REPORT_SQL = `
-  select json_build_object('date', date, 'reportedAtMs', ${buildEpochMsSql('updated_at')})
+  select json_build_object(
+    'logId', id, 'date', date, 'reportedAtMs', ${buildEpochMsSql('updated_at')})
   from workout_logs
   where member_id = client.id and date between $2 and $3 and has_reported_pain and deleted_at is null
   order by date desc, updated_at desc limit 1`;
+
+const LAST_COACH_MESSAGE_SQL = `
+  select ${buildEpochMsSql('sent_at')} from chat_messages
+  where thread_id = thread.id and sender_id <> client.id
+  order by sequence desc limit 1`;
 
 const UNREAD_CHECK_IN_SQL = `
   select updated_at is distinct from (
@@ -77,8 +83,12 @@ const CLIENT_ACTIVITY_QUERY = {
       (${ASSIGNMENT_SQL}) as "activeAssignment",
       (${PAIN_REPORT_SQL}) as "painReport",
       coalesce((${UNREAD_CHECK_IN_SQL}), false) as "hasUnreadCheckIn",
-      0 as "unreadCount", null as "unansweredMessageAtMs", null as "lastCoachMessageAtMs"
+      coalesce(thread.unread_coach, 0) as "unreadCount",
+      case when thread.last_sender_id = client.id
+        then ${buildEpochMsSql('thread.last_message_at')} end as "unansweredMessageAtMs",
+      (${LAST_COACH_MESSAGE_SQL}) as "lastCoachMessageAtMs"
     from users client
+    left join chat_threads thread on thread.member_id = client.id and thread.coach_id = $1
     where client.coach_id = $1 and client.deleted_at is null
       and ($4::uuid is null or client.id = $4)`,
 };

@@ -5,12 +5,15 @@ import { compareClients } from '@core/coaching/attention';
 import { clientDetailSchema, clientSummarySchema } from '@core/coaching/schemas';
 import { summarizeClient } from '@core/coaching/summarizeClient';
 import { createListSchema } from '@core/common/api';
+import { recordIdSchema } from '@core/common/fields';
+import { changeSchema } from '@core/sync/protocol';
 
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
 import { createNotFoundError } from '../http/RequestError';
 import { readClientActivity } from './clientActivity';
-import { memberParamsSchema } from './memberAccess';
+import { getAccessibleMember, memberParamsSchema } from './memberAccess';
+import { readWorkoutLogRecords } from './workoutLogRecords';
 
 export async function registerCoaching(app: App, { database }: ServerContext): Promise<void> {
   app.get(
@@ -50,8 +53,28 @@ export async function registerCoaching(app: App, { database }: ServerContext): P
         client: {
           ...summarizeClient(activity, nowMs),
           adherenceGrid: buildAdherenceGrid(activity),
+          painLogId: activity.painReport?.logId ?? null,
         },
       };
+    },
+  );
+
+  app.get(
+    '/clients/:memberId/workout-log',
+    {
+      config: { access: ['coach'] },
+      schema: {
+        summary: "Read a client's workout log with its scheduled workout and badges",
+        params: memberParamsSchema,
+        querystring: z.object({
+          logId: recordIdSchema.optional().describe('Defaults to the latest log'),
+        }),
+        response: { 200: createListSchema(changeSchema) },
+      },
+    },
+    async ({ principal, params, query }) => {
+      const member = await getAccessibleMember(database, principal, params.memberId);
+      return { items: await readWorkoutLogRecords(database, member.id, query.logId) };
     },
   );
 }

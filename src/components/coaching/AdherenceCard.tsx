@@ -95,7 +95,7 @@ export function AdherenceCard({
           ))}
         </Row>
         <StatusRow
-          title={t('coaching.week.workouts')}
+          title={t('coaching.workouts.title')}
           tone="training"
           dates={dates}
           statuses={workouts}

@@ -13,12 +13,13 @@ import type { AttentionReason, ClientSummary } from '@core/coaching/schemas';
 
 import { t } from '@/i18n';
 import { formatPause } from '@/lib/wellbeing/formatWellbeing';
-import { SPACING } from '@/theme';
+import { SPACING, type Tone } from '@/theme';
 
+import type { LucideIcon } from '../Icon';
 import { Row } from '../Layout';
-import { Tag, type TagProps } from '../Tag';
+import { Tag } from '../Tag';
 
-const REASON_STYLES: Record<AttentionReason, Omit<TagProps, 'label'>> = {
+export const REASON_STYLES: Record<AttentionReason, { icon: LucideIcon; tone: Tone }> = {
   reportedPain: { icon: TriangleAlert, tone: 'training' },
   awaitingReply: { icon: MessageCircle, tone: 'nutrition' },
   inactive: { icon: Moon, tone: 'habit' },

@@ -12,6 +12,7 @@ import { SPACING } from '@/theme';
 
 import { EmptyState } from '../EmptyState';
 import { Column } from '../Layout';
+import { SCREEN_CONTENT_STYLE } from '../Screen';
 import { Section } from '../Section';
 import { CheckInCard } from './CheckInCard';
 import { CheckInTrend } from './CheckInTrend';
@@ -39,7 +40,7 @@ export function CheckInHistory({ checkIns }: { checkIns: readonly CheckIn[] }): 
       data={sortByDate(checkIns).reverse()}
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}
-      showsVerticalScrollIndicator={false}
+      contentContainerStyle={SCREEN_CONTENT_STYLE}
       renderItem={({ item, index }) => (
         <Column style={styles.item}>
           <CheckInCard checkIn={item} dateLabel={formatFullDate(item.date)} />

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
+import Droplet from 'lucide-react-native/icons/droplet';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 
@@ -40,7 +40,7 @@ export function TodayWellbeing(): ReactNode {
         )}
         {hasCyclePrompt && (
           <ListRow
-            leading={<IconAvatar icon={CalendarHeart} tone="body" />}
+            leading={<IconAvatar icon={Droplet} tone="training" />}
             title={t('wellbeing.cycle.title')}
             subtitle={t('wellbeing.cycle.todayDetail')}
             onPress={() => router.push('/cycle')}

@@ -34,7 +34,7 @@ export function formatPlanStatus({
   planStartDate,
   today,
 }: ClientSummary): string {
-  if (planStartDate === null) return t('coaching.program.assignPlan');
+  if (planStartDate === null) return t('common.notSet');
   if (planStartDate > today)
     return t('coaching.program.planStart', { title, date: formatShortDate(planStartDate) });
   return t('coaching.program.planWeek', {

@@ -1,18 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { findLatestCheckIn } from '@core/wellbeing/checkIns';
 
 import { ClientHeader } from '@/components/coaching/ClientHeader';
-import { Column } from '@/components/Layout';
-import { QueryView } from '@/components/QueryView';
+import { ListQueryView } from '@/components/coaching/ListQueryView';
 import { Screen } from '@/components/Screen';
 import { CheckInHistory } from '@/components/wellbeing/CheckInHistory';
 import { useClientRecords } from '@/hooks/useClientRecords';
 import { useMarkCheckInRead } from '@/hooks/wellbeing/useMarkCheckInRead';
 import { t } from '@/i18n';
-import { SPACING } from '@/theme';
 
 export default function ClientCheckInsScreen(): ReactNode {
   const { memberId } = useLocalSearchParams<{ memberId: string }>();
@@ -23,13 +20,9 @@ export default function ClientCheckInsScreen(): ReactNode {
       isScrollable={false}
       header={<ClientHeader memberId={memberId} title={t('wellbeing.checkIn.historyTitle')} />}
     >
-      <Column fill style={styles.content}>
-        <QueryView query={query}>
-          {(records) => <CheckInHistory checkIns={records.list('checkIns')} />}
-        </QueryView>
-      </Column>
+      <ListQueryView query={query}>
+        {(records) => <CheckInHistory checkIns={records.list('checkIns')} />}
+      </ListQueryView>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.xl } });

@@ -11,7 +11,7 @@ import { showToast } from '@/lib/toast';
 import { Notice } from '../Notice';
 
 /** A pregnancy can end in a loss, so removal takes one tap, asks nothing and is worded neutrally. */
-export function PregnancyNotice({
+export function IntakePregnancyNotice({
   isSaved,
   onRemoved,
 }: {
@@ -29,7 +29,7 @@ export function PregnancyNotice({
     <Notice
       tone="body"
       icon={Stethoscope}
-      message={t('wellbeing.intake.pregnancyNotice')}
+      message={t('progress.goals.pregnancyForMember')}
       action={isSaved ? removeAction : undefined}
     />
   );

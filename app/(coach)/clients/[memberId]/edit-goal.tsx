@@ -1,0 +1,20 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { FormQueryView } from '@/components/coaching/FormQueryView';
+import { GoalForm } from '@/components/progress/GoalForm';
+import { useClientGoalRecords } from '@/hooks/coaching/useClientGoalRecords';
+import { useSaveClientEdits } from '@/hooks/useClientRecords';
+
+export default function EditClientGoalScreen(): ReactNode {
+  const { memberId, goalId = '' } = useLocalSearchParams<{ memberId: string; goalId?: string }>();
+  const query = useClientGoalRecords(memberId);
+  const saveEdits = useSaveClientEdits(memberId);
+  return (
+    <FormQueryView query={query}>
+      {(records) => (
+        <GoalForm records={records} goal={records.get('goals', goalId)} onSave={saveEdits} />
+      )}
+    </FormQueryView>
+  );
+}

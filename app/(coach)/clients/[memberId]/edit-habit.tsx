@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { FormQueryView } from '@/components/coaching/FormQueryView';
+import { HabitForm } from '@/components/habits/HabitForm';
+import { useClientRecords, useSaveClientEdits } from '@/hooks/useClientRecords';
+
+export default function EditClientHabitScreen(): ReactNode {
+  const { memberId, habitId = '' } = useLocalSearchParams<{ memberId: string; habitId?: string }>();
+  const query = useClientRecords(memberId, { collections: ['habits'] });
+  const saveEdits = useSaveClientEdits(memberId);
+  return (
+    <FormQueryView query={query}>
+      {(records) => <HabitForm habit={records.get('habits', habitId)} onSave={saveEdits} />}
+    </FormQueryView>
+  );
+}

@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { FormQueryView } from '@/components/coaching/FormQueryView';
+import { NutritionTargetForm } from '@/components/food/NutritionTargetForm';
+import { useClientRecords, useSaveClientEdits } from '@/hooks/useClientRecords';
+
+export default function EditClientTargetsScreen(): ReactNode {
+  const { memberId } = useLocalSearchParams<{ memberId: string }>();
+  const query = useClientRecords(memberId, { collections: ['nutritionTargets'] });
+  const saveEdits = useSaveClientEdits(memberId);
+  return (
+    <FormQueryView query={query}>
+      {(records) => <NutritionTargetForm records={records} onSave={saveEdits} />}
+    </FormQueryView>
+  );
+}

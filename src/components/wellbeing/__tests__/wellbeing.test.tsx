@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { addDays } from '@core/common/dates';
+import { createChange } from '@dev/testing/fixtures';
+import { renderApp } from '@dev/testing/renderApp';
+
+import { getToday } from '@/lib/clock';
+
+const COACH_FIELDS = { coachId: '00000000-0000-4000-8000-000000000009', coachName: 'Dana Reyes' };
+
+async function openScreen(url, options) {
+  const { session } = await renderApp(options);
+  await screen.findByRole('tab', { name: 'Today' });
+  await act(async () => router.push(url));
+  return session.getAccount();
+}
+
+async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+describe('Intake', () => {
+  it('saves her answers', async () => {
+    const { records } = await openScreen('/edit-intake');
+
+    await pressControl('radio', 'New to training');
+    await pressControl('checkbox', 'Tue');
+    await pressControl('button', 'Save');
+
+    expect(records.visible.list('intakes')).toMatchObject([
+      { experience: 'beginner', availableWeekdays: [2], lifeStage: null },
+    ]);
+  });
+
+  it('removes a pregnancy in one tap', async () => {
+    const changes = [createChange('intakes', { lifeStage: 'pregnant' })];
+    const { records } = await openScreen('/edit-intake', { changes });
+
+    await pressControl('button', 'Clear stage');
+
+    expect(records.visible.list('intakes')).toMatchObject([{ lifeStage: null }]);
+  });
+});
+
+describe('Pause', () => {
+  it('ends yesterday when she resumes', async () => {
+    const { records } = await openScreen('/pause', { changes: [createChange('pauses')] });
+
+    await pressControl('button', 'Resume today');
+
+    expect(records.visible.list('pauses')).toMatchObject([{ endDate: addDays(getToday(), -1) }]);
+  });
+});
+
+describe('Cycle log', () => {
+  it('is absent from Today until she enables it', async () => {
+    await renderApp({ user: COACH_FIELDS });
+
+    await screen.findByText('Weekly check-in');
+
+    expect(screen.queryByText('Cycle log')).toBeNull();
+  });
+
+  it('stops being shared when she disables it', async () => {
+    const user = { ...COACH_FIELDS, isCycleLogEnabled: true, isCycleSharedWithCoach: true };
+    const { profile } = await openScreen('/cycle', { user });
+
+    await pressControl('button', /^Turn off cycle log/);
+
+    expect(profile.getUser()).toMatchObject({
+      isCycleLogEnabled: false,
+      isCycleSharedWithCoach: false,
+    });
+  });
+
+  it('cannot be shared offline', async () => {
+    const user = { ...COACH_FIELDS, isCycleLogEnabled: true };
+    const { connection } = await openScreen('/settings/coach-access', { user });
+    act(() => connection.setState({ isOnline: true }));
+    const sharingSwitch = screen.getByRole('switch', { name: 'Cycle log' });
+
+    act(() => connection.setState({ isOnline: false }));
+
+    expect(sharingSwitch).not.toBeOnTheScreen();
+  });
+});
