@@ -6,9 +6,11 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 
 import { TabNavigator } from '@/components/navigation/TabNavigator';
+import { useUnreadCount } from '@/hooks/chat/useThreads';
 import { t } from '@/i18n';
 
 export default function MemberTabs(): ReactNode {
+  const unreadCount = useUnreadCount();
   return (
     <TabNavigator
       tabs={[
@@ -16,7 +18,7 @@ export default function MemberTabs(): ReactNode {
         { name: 'plan', title: t('common.tabs.plan'), icon: Dumbbell },
         { name: 'food', title: t('common.tabs.food'), icon: Utensils },
         { name: 'progress', title: t('common.tabs.progress'), icon: TrendingUp },
-        { name: 'chat', title: t('common.tabs.chat'), icon: MessageCircle },
+        { name: 'chat', title: t('common.tabs.chat'), icon: MessageCircle, count: unreadCount },
       ]}
     />
   );

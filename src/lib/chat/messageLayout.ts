@@ -11,7 +11,8 @@ export type ListedMessage = Message | UnsentMessage;
 
 /** Holds only primitives, so that a memoized row renders again only when its own layout changes. */
 export interface MessageLayout {
-  state: MessageState;
+  /** Null for a received message, whose row does not depend on the reader's own receipts. */
+  state: MessageState | null;
   /** Set on the first message of a day. */
   separatorDate: IsoDate | null;
   /** The last message of a group shows the time and the state for the group. */
@@ -23,7 +24,12 @@ export function getMessageKey({ senderId, clientId }: ListedMessage): string {
   return `${senderId}:${clientId}`;
 }
 
-function getListedState(message: ListedMessage, thread: ThreadStatus): MessageState {
+function getListedState(
+  message: ListedMessage,
+  thread: ThreadStatus,
+  userId: string,
+): MessageState | null {
+  if (message.senderId !== userId) return null;
   return 'sequence' in message ? getMessageState(message, thread) : message.state;
 }
 
@@ -31,13 +37,14 @@ export function getMessageLayout(
   message: ListedMessage,
   { previous, next }: Record<'previous' | 'next', ListedMessage | undefined>,
   thread: ThreadStatus,
+  userId: string,
 ): MessageLayout {
-  const state = getListedState(message, thread);
+  const state = getListedState(message, thread, userId);
   const date = getLocalDate(message.sentAt);
   const isGroupedWithNext =
     next?.senderId === message.senderId &&
     state !== 'failed' &&
-    getListedState(next, thread) === state &&
+    getListedState(next, thread, userId) === state &&
     getLocalDate(next.sentAt) === date &&
     Date.parse(next.sentAt) - Date.parse(message.sentAt) <= MAX_GROUP_INTERVAL_MS;
   return {

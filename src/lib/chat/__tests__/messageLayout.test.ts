@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createMessage, createThread } from '@dev/testing/chatFixtures';
+import { createMessage, createThread, TEST_COACH_ID } from '@dev/testing/chatFixtures';
 
 import { getMessageLayout } from '../messageLayout';
 
@@ -38,7 +38,12 @@ describe('getMessageLayout', () => {
   it('ends a group at the last read message', () => {
     const thread = createThread({ memberReadSequence: 1 });
 
-    const layout = getMessageLayout(createMessage(1), { next: createMessage(2) }, thread);
+    const layout = getMessageLayout(
+      createMessage(1),
+      { next: createMessage(2) },
+      thread,
+      TEST_COACH_ID,
+    );
 
     expect(layout).toMatchObject({ state: 'read', isGroupEnd: true });
   });
