@@ -34,7 +34,7 @@ test('a member with history', async ({ openPhone }) => {
   await getButton(page, 'Add goal').click();
   await chooseOption(page, 'Tape measure');
   await captureScreen(page, 'progress/goal-add', WITH_SMALL_PHONE);
-  await chooseOption(page, 'Something else');
+  await chooseOption(page, 'Custom');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'progress/goal-add-invalid');
   await getButton(page, 'Close').click();
@@ -92,7 +92,7 @@ test('empty states, and charts with 0, 1, 2 and 2,000 points', async ({
 
 test('pounds, period days, imports and celebrations', async ({ openPhone, server }) => {
   const member = await createTestMember(server, { units: 'imperial', isCycleLogEnabled: true });
-  const title = 'Run the whole riverside loop with my sister without stopping for a breather';
+  const title = 'Run the whole riverside loop with my sister without stopping at the bridge';
   await insertRecords(server, member.id, [
     ...createDailyWeighIns(28).slice(1),
     createWeighIn(0, 66.1, {

@@ -9,17 +9,13 @@ import { AddPhotosButton, PhotosPanel } from '@/components/photos/PhotosPanel';
 import { BadgesPanel } from '@/components/progress/BadgesPanel';
 import { MemberGoals } from '@/components/progress/MemberGoals';
 import { MemberMeasurements } from '@/components/progress/MemberMeasurements';
+import { PROGRESS_SECTIONS, ProgressHeader } from '@/components/progress/ProgressHeader';
 import { Screen } from '@/components/Screen';
-import { SegmentedTabs } from '@/components/SegmentedTabs';
 import { InitialSyncGate } from '@/components/sync/InitialSyncGate';
-import { TabHeader } from '@/components/TabHeader';
 import { useGoalCelebration } from '@/hooks/progress/useGoalCelebration';
 import { useAccount } from '@/hooks/useAccount';
 import { useHasRecentRecords } from '@/hooks/useSyncStatus';
 import { t } from '@/i18n';
-
-const SECTIONS = ['goals', 'body', 'photos', 'badges'] as const;
-const LIST_SECTIONS: readonly string[] = ['body', 'badges'];
 
 function AddButton({ label, href }: { label: string; href: Href }): ReactNode {
   return <Button icon={Plus} label={label} onPress={() => router.push(href)} />;
@@ -27,10 +23,10 @@ function AddButton({ label, href }: { label: string; href: Href }): ReactNode {
 
 export default function ProgressScreen(): ReactNode {
   const params = useLocalSearchParams<{ section?: string }>();
-  const section = SECTIONS.find((name) => name === params.section) ?? 'goals';
+  const section = PROGRESS_SECTIONS.find((name) => name === params.section) ?? 'goals';
   const [field, setField] = useState<MeasurementField>('weightKg');
   const { refresh } = useAccount();
-  const showsList = useHasRecentRecords() && LIST_SECTIONS.includes(section);
+  const showsList = useHasRecentRecords() && (section === 'body' || section === 'badges');
   useGoalCelebration();
 
   const footers = {
@@ -47,22 +43,7 @@ export default function ProgressScreen(): ReactNode {
 
   return (
     <Screen
-      header={
-        <>
-          <TabHeader
-            overline={t('common.tabs.progress')}
-            title={t(`progress.sections.${section}.title`)}
-          />
-          <SegmentedTabs
-            options={SECTIONS.map((value) => ({
-              value,
-              label: t(`progress.sections.${value}.tab`),
-            }))}
-            value={section}
-            onChange={(value) => router.setParams({ section: value })}
-          />
-        </>
-      }
+      header={<ProgressHeader section={section} />}
       footer={footers[section]}
       isScrollable={!showsList}
       onRefresh={refresh}

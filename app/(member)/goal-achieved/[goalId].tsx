@@ -1,37 +1,24 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
 import type { Goal } from '@core/progress/schemas';
 
-import { Icon } from '@/components/Icon';
 import {
   CELEBRATION_EMBLEM_SIZE,
   CelebrationScreen,
 } from '@/components/progress/CelebrationScreen';
+import { GoalEmblem } from '@/components/progress/GoalEmblem';
 import { MissingRecordScreen } from '@/components/progress/MissingRecordScreen';
-import { ProgressRing } from '@/components/ProgressRing';
 import { useGoalTitle } from '@/hooks/progress/useGoalTitle';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 
 function GoalCelebration({ goal }: { goal: Goal }): ReactNode {
-  const overline = t('progress.goals.celebration.overline');
   return (
     <CelebrationScreen
       tone="nutrition"
-      emblem={
-        <ProgressRing
-          fraction={1}
-          label={overline}
-          size={CELEBRATION_EMBLEM_SIZE}
-          strokeWidth={10}
-          tone="nutrition"
-        >
-          <Icon icon={Check} size={64} color="nutrition" />
-        </ProgressRing>
-      }
-      overline={overline}
+      emblem={<GoalEmblem size={CELEBRATION_EMBLEM_SIZE} />}
+      overline={t('progress.goals.celebration.overline')}
       title={useGoalTitle(goal)}
       message={t('progress.goals.celebration.message')}
       secondaryAction={{

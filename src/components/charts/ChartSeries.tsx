@@ -6,7 +6,10 @@ import { calculateTrend, type SeriesPoint } from '@core/progress/trend';
 import type { ChartLayout } from '@/lib/charts/chartLayout';
 import { type Tone, usePalette } from '@/theme';
 
-const DENSE_POINT_COUNT = 150;
+function getDotDiameter(pointCount: number): number {
+  if (pointCount <= 15) return 8;
+  return pointCount <= 150 ? 4.5 : 2;
+}
 
 interface ChartSeriesProps {
   layout: ChartLayout;
@@ -33,7 +36,6 @@ export const ChartSeries = memo(function ChartSeries({
   const areaPath = `${linePath}V${layout.plot.bottom}H${layout.getX(firstPoint.date)}Z`;
   // Round caps draw each short segment as a dot, so any number of points is one native view.
   const dotsPath = points.map((point) => `M${formatPosition(point)}h0.01`).join('');
-  const isDense = points.length > DENSE_POINT_COUNT;
 
   return (
     <>
@@ -49,7 +51,7 @@ export const ChartSeries = memo(function ChartSeries({
         fill="none"
         stroke={colors.fill}
         strokeOpacity={hasTrend ? 0.5 : 1}
-        strokeWidth={isDense ? 2 : 5}
+        strokeWidth={getDotDiameter(points.length)}
         strokeLinecap="round"
       />
       <Path

@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { compareStrings } from '@core/common/dates';
 import { listLockedBadges } from '@core/progress/lockedBadges';
 
+import { useIsNarrowScreen } from '@/hooks/progress/useIsNarrowScreen';
 import { useRecordReader } from '@/hooks/progress/useRecordReader';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
@@ -23,7 +24,6 @@ import { LockedBadgeRow } from './LockedBadgeRow';
 
 /** Keeps the locked badges on the first screen. */
 const COLLAPSED_BADGE_COUNT = 6;
-const MIN_THREE_COLUMN_WIDTH = 340;
 const CELL_PADDING = SPACING.xs;
 
 function LockedBadges(): ReactNode {
@@ -66,7 +66,7 @@ function EarnedHeader({ badgeCount, isExpanded, onToggle }: EarnedHeaderProps): 
 
 /** A list, for a `Screen` that does not scroll. */
 export function BadgesPanel(): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const columnCount = useIsNarrowScreen() ? 2 : 3;
   const [refreshAccount, isRefreshing] = useAction(useAccount().refresh);
   const [isExpanded, setIsExpanded] = useState(false);
   const badges = useRecords('badges');
@@ -83,7 +83,7 @@ export function BadgesPanel(): ReactNode {
     <FlashList
       data={isExpanded ? newestBadges : newestBadges.slice(0, COLLAPSED_BADGE_COUNT)}
       keyExtractor={({ id }) => id}
-      numColumns={width / fontScale < MIN_THREE_COLUMN_WIDTH ? 2 : 3}
+      numColumns={columnCount}
       contentContainerStyle={styles.content}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}

@@ -20,7 +20,7 @@ export function CelebrationHalo({
   tone: Tone;
   children: ReactNode;
 }): ReactNode {
-  const { tint } = usePalette()[tone];
+  const { fill, tint } = usePalette()[tone];
   const haloScale = useSharedValue(0.5);
   const contentProgress = useSharedValue(0);
   const haloStyle = useAnimatedStyle(() => ({ transform: [{ scale: haloScale.get() }] }));
@@ -43,7 +43,7 @@ export function CelebrationHalo({
         style={[
           StyleSheet.absoluteFill,
           styles.outerDisc,
-          { backgroundColor: `${tint}80` },
+          { backgroundColor: `${fill}1F` },
           haloStyle,
         ]}
       >

@@ -12,6 +12,7 @@ import { Text } from '../Text';
 import { CelebrationHalo } from './CelebrationHalo';
 
 export const CELEBRATION_EMBLEM_SIZE = 128;
+const MAX_LARGE_TITLE_LENGTH = 26;
 
 interface CelebrationScreenProps {
   tone: Tone;
@@ -45,7 +46,11 @@ export function CelebrationScreen({
           <Text variant="label" color={tone} align="center">
             {overline}
           </Text>
-          <Text role="heading" variant="numberLarge" align="center">
+          <Text
+            role="heading"
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'numberLarge'}
+            align="center"
+          >
             {title}
           </Text>
           <Text color="secondary" align="center">

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { IsoDate } from '@core/common/dates';
 import {
@@ -16,6 +17,7 @@ import { useUnits } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 import { formatDate } from '@/lib/formatDate';
 import { formatGoalSubtitle, formatGoalValue } from '@/lib/progress/formatGoal';
+import { FONTS } from '@/theme';
 
 import { IconAvatar } from '../Avatar';
 import { Card } from '../Card';
@@ -43,7 +45,7 @@ function GoalValues({ goal, currentValue }: GoalValuesProps): ReactNode {
       <Text variant="caption" color="tertiary">
         {t('progress.goals.startValue', { value: formatGoalValue(goal, goal.start, units) })}
       </Text>
-      <Text variant="captionMedium" align="center">
+      <Text variant="captionMedium" align="center" style={styles.currentValue}>
         {currentValue === null
           ? t('progress.goals.noReading')
           : t('progress.goals.currentValue', { value: formatGoalValue(goal, currentValue, units) })}
@@ -110,3 +112,5 @@ export function InactiveGoalCard({ goal, state, onPress }: InactiveGoalCardProps
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ currentValue: { fontFamily: FONTS.number } });

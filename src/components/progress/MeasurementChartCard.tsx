@@ -100,6 +100,7 @@ export function MeasurementChartCard({ records, field }: MeasurementChartCardPro
         {change && <ChangeTag {...change} />}
       </Row>
       <TimeSeriesChart
+        key={field}
         label={t(`progress.fields.${field}.label`)}
         points={points}
         range={range}

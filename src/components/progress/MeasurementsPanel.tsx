@@ -93,7 +93,7 @@ export function MeasurementsPanel({
         <Column gap="sm" style={styles.header}>
           <SingleChoiceChips
             isScrollable
-            label={t('progress.sections.body.title')}
+            label={t('progress.measurements.title')}
             options={MEASUREMENT_FIELDS.map((value) => ({
               value,
               label: t(`progress.fields.${value}.label`),

@@ -18,12 +18,7 @@ export const progress = {
       all: { abbreviation: 'All', name: 'All time' },
     },
   },
-  sections: {
-    goals: { tab: 'Goals', title: 'Goals' },
-    body: { tab: 'Body', title: 'Measurements' },
-    photos: { tab: 'Photos', title: 'Photos' },
-    badges: { tab: 'Badges', title: 'Badges' },
-  },
+  sections: { goals: 'Goals', body: 'Body', photos: 'Photos', badges: 'Badges' },
   fields: {
     weightKg: { label: 'Weight', noun: 'a weight', emptyTitle: 'No weigh-ins yet' },
     bodyFatPct: { label: 'Body fat', noun: 'a percentage', emptyTitle: 'No body fat entries yet' },
@@ -39,6 +34,7 @@ export const progress = {
     replaceField: 'Replace %{label}',
   },
   measurements: {
+    title: 'Measurements',
     add: 'Add measurement',
     edit: 'Edit measurement',
     delete: 'Delete measurement',
@@ -80,7 +76,7 @@ export const progress = {
       measurement: 'Tape measure',
       steps: 'Daily steps',
       workoutsPerWeek: 'Workouts a week',
-      custom: 'Something else',
+      custom: 'Custom',
     },
     typeHints: {
       weight: 'Follows the latest weigh-in.',
@@ -151,7 +147,7 @@ export const progress = {
       streak100: '100-day streak',
     },
     daysLeft: { one: '1 day to go', other: '%{count} days to go' },
-    requirements: { firstWorkout: '1 workout to go', pb: 'Beat any lift' },
+    requirements: { firstWorkout: '1 workout to go', pb: 'Improve a lift' },
     earnedOn: 'Earned %{date}',
     messages: {
       pb: 'A personal best, with an estimated one-rep max of %{value}.',

@@ -58,8 +58,9 @@ export function createChartLayout(
 ): ChartLayout {
   const { top } = MARGINS;
   const bottom = CHART_HEIGHT - MARGINS.bottom;
-  const valueScale = scaleLinear(getValueDomain(values), [bottom, top]).nice(3);
-  const valueTicks = valueScale.ticks(3).map((value) => ({
+  const valueScale = scaleLinear(getValueDomain(values), [bottom, top]).nice();
+  const tickValues = valueScale.ticks(valueScale.ticks(3).length < 3 ? 4 : 3);
+  const valueTicks = tickValues.map((value) => ({
     position: valueScale(value),
     label: values.length === 0 ? '' : formatNumber(value),
   }));

@@ -42,12 +42,25 @@ export function createProgressModule({
       .catch(reportError);
   }
 
+  /** After a mistyped entry is corrected, the real achievement must still be celebrated. */
+  function removeKeysOfActiveGoals(): void {
+    const keys = celebratedKeys.get() ?? [];
+    const activeKeys = records.visible
+      .list('goals')
+      .filter(({ status }) => status === 'active')
+      .map(getAchievementKey);
+    const remainingKeys = keys.filter((key) => !activeKeys.includes(key));
+    if (remainingKeys.length < keys.length) celebratedKeys.set(remainingKeys).catch(reportError);
+  }
+
   return {
     celebratedKeys: celebratedKeys.store,
 
     async load() {
       await celebratedKeys.load();
       initializeKeys();
+      // Only at launch, so that a deletion followed by Undo is not a second achievement.
+      removeKeysOfActiveGoals();
       unsubscribeFromRecords = records.state.subscribe(initializeKeys);
     },
     stop: () => unsubscribeFromRecords?.(),

@@ -3,6 +3,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createChange } from '@dev/testing/fixtures';
 import { renderApp } from '@dev/testing/renderApp';
 
+import { getToday } from '@/lib/clock';
+
 const BODY_URL = '/progress?section=body';
 const weighIn = createChange('measurements', { id: 'weigh-in', weightKg: 65 });
 const weightGoal = createChange('goals', { id: 'goal', start: 70, target: 60 });
@@ -26,7 +28,7 @@ describe('Goals', () => {
     ['Tape measure', { Start: '80', Target: '74' }, 'Waist to 74 cm'],
     ['Daily steps', { Target: '900' }, '900 steps a day'],
     ['Workouts a week', { Target: '3' }, 'Train 3 times a week'],
-    ['Something else', { Name: 'Run 5 km', Target: '5' }, 'Run 5 km'],
+    ['Custom', { Name: 'Run 5 km', Target: '5' }, 'Run 5 km'],
   ])('adds a goal of the type %s', async (type, fields, expectedTitle) => {
     await renderApp({ url: '/progress', changes: [weighIn] });
     await pressControl('Add goal');
@@ -56,6 +58,17 @@ describe('Goals', () => {
     await pressControl('Resume goal');
 
     expect(await screen.findByText('50%')).toBeVisible();
+  });
+
+  it('celebrates over Today when a workout achieves a goal', async () => {
+    const goal = createChange('goals', { type: 'workoutsPerWeek', start: 0, target: 1 });
+    const { session } = await renderApp({ url: '/today', changes: [goal] });
+
+    await act(() =>
+      session.getAccount().sync.saveEdits([createChange('workoutLogs', { date: getToday() })]),
+    );
+
+    expect(await screen.findByText('Goal achieved')).toBeVisible();
   });
 
   it('updates the value of a custom goal', async () => {

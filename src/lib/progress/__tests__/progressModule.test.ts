@@ -53,6 +53,27 @@ describe('progressModule', () => {
     expect(device.account.progress.findUncelebratedGoal(getToday())).toBeUndefined();
   });
 
+  it('finds a goal again after a mistaken achievement was corrected', async ({
+    server,
+    member,
+    device,
+  }) => {
+    await insertRecords(server, member.id, createImportedAchievement());
+    const { sync, progress } = device.account;
+    await sync.synchronize();
+    await progress.markGoalCelebrated(progress.findUncelebratedGoal(getToday())!);
+    await sync.saveEdits([
+      { collection: 'measurements', record: { id: 'scaleC:1', isHidden: true } },
+    ]);
+    await device.restart();
+
+    await device.account.sync.saveEdits([
+      { collection: 'measurements', record: { id: 'weigh-in', date: getToday(), weightKg: 60 } },
+    ]);
+
+    expect(device.account.progress.findUncelebratedGoal(getToday())?.id).toBe('goal');
+  });
+
   it('does not find a weight-loss goal during pregnancy', async ({ server, member, device }) => {
     await insertRecords(server, member.id, [createMutation('intakes', { lifeStage: 'pregnant' })]);
     await insertRecords(server, member.id, createImportedAchievement());
