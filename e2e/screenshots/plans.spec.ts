@@ -87,6 +87,6 @@ test("a client's plan", async ({ openPhone, server }) => {
   await captureScreen(page, 'plans/assign', { includesSmallPhone: true });
 
   await page.getByRole('checkbox', { name: 'Camille' }).click();
-  await page.mouse.wheel(0, 400);
+  await page.mouse.wheel(0, 120);
   await captureScreen(page, 'plans/assign-clients');
 });

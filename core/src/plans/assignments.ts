@@ -78,14 +78,17 @@ export interface AssignmentState {
   timestamp: string;
 }
 
-/** Returns the edits that complete an ended assignment, or cancel one that has days left. */
+/** Ends an assignment. It is completed if it has reached its last week and no workout is left. */
 export function createEndEdits({ assignment, records, today, timestamp }: AssignmentState): Edit[] {
-  const status = hasPlanEnded(assignment, today) ? 'completed' : 'cancelled';
+  const remainingWorkouts = listWorkouts(records, assignment.id).filter((workout) =>
+    isWorkoutEditable(records, workout, today),
+  );
+  const lastWeekStart = getWorkoutDate(assignment.startDate, { week: assignment.weeks, day: 1 });
+  const status =
+    today >= lastWeekStart && remainingWorkouts.length === 0 ? 'completed' : 'cancelled';
   return [
     { collection: 'planAssignments', record: { id: assignment.id, status } },
-    ...listWorkouts(records, assignment.id)
-      .filter((workout) => isWorkoutEditable(records, workout, today))
-      .map((workout) => createRemovalEdit(workout, timestamp)),
+    ...remainingWorkouts.map((workout) => createRemovalEdit(workout, timestamp)),
   ];
 }
 

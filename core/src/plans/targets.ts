@@ -60,12 +60,15 @@ export function applyTargetText(
   return { ...item, ...parsed.fields, invalidTexts };
 }
 
-/** Returns the editable text of a target, in `units`. */
+/** Returns the editable text of a target, in `units`: "8–10", "22.5" or "90 s". */
 export function getTargetText(item: DraftItem, field: TargetField, units: UnitSystem): string {
   const invalidText = item.invalidTexts?.[field];
   if (invalidText !== undefined) return invalidText;
   if (field === 'reps')
     return [item.targetReps, item.targetRepsMax].filter((reps) => reps !== null).join('–');
   const value = item[ITEM_KEYS[field]];
-  return value === null ? '' : String(toDisplayValue(value, TARGET_QUANTITIES[field], units));
+  if (value === null) return '';
+  const quantity = TARGET_QUANTITIES[field];
+  const isSeconds = field === 'duration' || field === 'rest';
+  return isSeconds ? `${value} ${quantity.symbol}` : String(toDisplayValue(value, quantity, units));
 }

@@ -21,6 +21,7 @@ export type BuilderSelection = Pick<PlanSlot, 'week'> & { day: number | null };
 export interface PlanBuilderState {
   draft: PlanDraft;
   hasUnsavedChanges: boolean;
+  isDraftStored: boolean;
   clientCount: number;
   selection: BuilderSelection;
   /** Why the draft is not stored, or why the last validation failed. */
@@ -77,6 +78,7 @@ export function usePlanBuilder(draft: PlanDraft): PlanBuilderState {
   const problem = describeDraftProblem(draft);
 
   function updateDraft(newDraft: PlanDraft): void {
+    if (describeDraftProblem(newDraft) !== reportedProblem) setReportedProblem(null);
     plans.drafts.saveDraft(newDraft).then(
       () => setStorageErrorMessage(null),
       (error: unknown) => setStorageErrorMessage(describeError(error)),
@@ -106,6 +108,7 @@ export function usePlanBuilder(draft: PlanDraft): PlanBuilderState {
   return {
     draft,
     hasUnsavedChanges,
+    isDraftStored: hasUnsavedChanges && storageErrorMessage === null,
     clientCount,
     selection: { ...selection, week: Math.min(selection.week, draft.weeks) },
     errorMessage: storageErrorMessage ?? (problem === reportedProblem ? problem : null),

@@ -23,7 +23,7 @@ export const plans = {
     title: 'Plan builder',
     name: 'Plan name',
     draftSaved: 'Draft saved',
-    offline: "You're offline. Keep writing: your draft stays on this phone.",
+    offline: "You're offline. Your draft stays on this phone.",
     emptyHint: 'Tap a day to add its exercises. Once a week is ready, you can repeat it.',
     rest: 'Rest',
     addWorkout: 'Day %{day}, rest. Add a workout',
@@ -126,9 +126,9 @@ export const plans = {
   targets: {
     sets: { caption: 'Sets', label: 'Sets', noun: 'sets' },
     reps: { caption: 'Reps', label: 'Reps or rep range', noun: 'reps' },
-    duration: { caption: 'Secs', label: 'Seconds', noun: 'a time' },
+    duration: { caption: 'Time', label: 'Seconds', noun: 'a time' },
     load: { caption: '%{symbol}', label: 'Load in %{symbol}', noun: 'a load' },
-    rest: { caption: 'Rest s', label: 'Rest in seconds', noun: 'a rest' },
+    rest: { caption: 'Rest', label: 'Rest in seconds', noun: 'a rest' },
   },
   assign: {
     title: 'Assign a plan',
@@ -139,6 +139,10 @@ export const plans = {
     nextMonday: 'Next Monday',
     pastStart: 'Workouts before today will show as missed.',
     endDate: 'Week %{week} ends on %{date}.',
+    emptyWeeks: {
+      one: '1 week of this plan has no workouts.',
+      other: '%{count} weeks of this plan have no workouts.',
+    },
     noClients: "You have no clients yet. They appear here once they're matched with you.",
     noPlan: 'No current plan',
     currentPlan: '%{title} · until %{date}',
@@ -167,7 +171,8 @@ export const plans = {
   },
   adjust: {
     title: 'Adjust workout',
-    scope: "This changes one workout for this client. Later edits to the plan won't overwrite it.",
+    scope:
+      "This changes one workout, for %{name} only. Later edits to the plan won't overwrite it.",
     saved: 'Workout adjusted.',
   },
   errors: {
@@ -175,7 +180,7 @@ export const plans = {
     workout_without_title: 'Give the workout a name.',
     workout_without_items: 'Add at least one exercise.',
     too_many_items: 'Keep a workout to 30 exercises or fewer.',
-    invalid_target: 'Correct the value marked in red.',
+    invalid_target: 'Correct the highlighted value.',
     unknown_exercise: "One of the exercises isn't in the library. Swap it and try again.",
     empty_plan: 'Add a workout to this plan before you assign it.',
     start_date_out_of_range: 'Choose a start between two weeks ago and a year from now.',

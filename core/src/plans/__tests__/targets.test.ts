@@ -12,6 +12,7 @@ describe('parseTarget', () => {
     ['load', '22,5', { targetLoadKg: 22.5 }],
     ['load', '', { targetLoadKg: null }],
     ['rest', '0', { restSec: 0 }],
+    ['rest', '90 s', { restSec: 90 }],
   ] as const)('reads %s "%s"', ([field, text, expectedFields]) => {
     expect(parseTarget(field, text, 'metric')).toEqual({ fields: expectedFields });
   });

@@ -72,6 +72,15 @@ describe('assigning a plan', () => {
     expect(await fetchStatuses(member)).toEqual(['active', 'completed']);
   });
 
+  it('completes a previous assignment after its last workout', async ({ coach, member }) => {
+    const plan = await saveTestPlan(coach);
+    await assignTestPlan(coach, plan, member, addDays(getToday(), -10));
+
+    await assignTestPlan(coach, plan, member);
+
+    expect(await fetchStatuses(member)).toEqual(['active', 'completed']);
+  });
+
   it("removes only the previous assignment's upcoming workouts", async ({ coach, member }) => {
     const plan = await saveTestPlan(coach);
     const previousId = await assignTestPlan(coach, plan, member, addDays(getToday(), -2));

@@ -25,7 +25,9 @@ import { Text } from '../../Text';
 /** The dates of the first week that has workouts, and the plan's last day. */
 function DatePreview({ plan, startDate }: { plan: Plan; startDate: IsoDate }): ReactNode {
   const today = useToday();
-  const firstWeek = Math.min(...plan.workouts.map(({ week }) => week));
+  const plannedWeeks = new Set(plan.workouts.map(({ week }) => week));
+  const emptyWeekCount = plan.weeks - plannedWeeks.size;
+  const firstWeek = Math.min(...plannedWeeks);
   const workouts = plan.workouts
     .filter(({ week }) => week === firstWeek)
     .sort((left, right) => left.day - right.day);
@@ -43,6 +45,11 @@ function DatePreview({ plan, startDate }: { plan: Plan; startDate: IsoDate }): R
       <Text variant="caption" color="secondary">
         {t('plans.assign.endDate', { week: plan.weeks, date: formatFullDate(endDate) })}
       </Text>
+      {emptyWeekCount > 0 && (
+        <Text variant="captionMedium" color="habit">
+          {t('plans.assign.emptyWeeks', { count: emptyWeekCount })}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -81,6 +88,6 @@ export function PlanDates({ form, plan }: { form: AssignPlanForm; plan: PlanSumm
 }
 
 const styles = StyleSheet.create({
-  preview: { gap: SPACING.sm },
+  preview: { marginTop: SPACING.xs, gap: SPACING.sm },
   date: { minWidth: 80, flexShrink: 0 },
 });

@@ -36,7 +36,7 @@ export function BuilderFooter({ builder }: { builder: PlanBuilderState }): React
           disabled={!canRepeatWeek}
           onPress={() => setIsRepeating(builder.validateWorkouts())}
         />
-        {hasUnsavedChanges ? (
+        {hasUnsavedChanges || draft.baseRevision === 0 ? (
           <Button
             fill
             label={t('plans.builder.save')}

@@ -9,6 +9,7 @@ import type { PlanBuilderState } from '@/hooks/plans/usePlanBuilder';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { t } from '@/i18n';
+import { joinDetails } from '@/lib/training/formatTraining';
 
 import { IconButton } from '../../IconButton';
 import { PrescriptionEditor } from '../workout/PrescriptionEditor';
@@ -21,7 +22,7 @@ interface DayEditorProps {
 
 export function DayEditor({ builder, workout }: DayEditorProps): ReactNode {
   const { draft, updateDraft, setSelection } = builder;
-  const { day } = workout;
+  const { week, day } = workout;
   const confirmAction = useConfirm();
   const [isCopying, setIsCopying] = useState(false);
 
@@ -30,22 +31,22 @@ export function DayEditor({ builder, workout }: DayEditorProps): ReactNode {
       workout.items.length === 0 ||
       (await confirmAction({
         title: t('plans.builder.clearDayTitle', { day }),
-        message: t('plans.builder.clearDayMessage', { week: workout.week }),
+        message: t('plans.builder.clearDayMessage', { week }),
         confirmLabel: t('plans.builder.clearDayConfirm'),
         isDestructive: true,
       }));
     if (isConfirmed) updateDraft(removeWorkouts(draft, [workout]));
   });
 
-  function applyCopy(newDraft: PlanDraft, week: number): void {
+  function applyCopy(newDraft: PlanDraft, targetWeek: number): void {
     updateDraft(newDraft);
-    setSelection({ week, day: null });
+    setSelection({ week: targetWeek, day: null });
   }
 
   return (
     <>
       <PrescriptionEditor
-        overline={t('plans.day', { day })}
+        overline={joinDetails(t('plans.week', { week }), t('plans.day', { day }))}
         workout={workout}
         onChange={(content) => updateDraft(putWorkouts(draft, [{ ...workout, ...content }]))}
         actions={

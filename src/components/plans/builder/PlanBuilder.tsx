@@ -23,7 +23,7 @@ export function PlanBuilder({ draft }: { draft: PlanDraft }): ReactNode {
 
   const headerControls = (
     <Row gap="sm">
-      {builder.hasUnsavedChanges && !builder.errorMessage && (
+      {builder.isDraftStored && (
         <Text variant="caption" color="tertiary" maxFontSizeMultiplier={1.3}>
           {t('plans.builder.draftSaved')}
         </Text>

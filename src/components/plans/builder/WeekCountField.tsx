@@ -8,7 +8,7 @@ import type { FieldProps } from '../../forms/FieldFrame';
 import { QuantityField } from '../../forms/QuantityField';
 import { Column } from '../../Layout';
 
-const PRESET_WEEK_COUNTS = [4, 6, 8, 12, 16, 24];
+const PRESET_WEEK_COUNTS = [4, 6, 8, 12, 16];
 
 /** A number of weeks, typed or chosen from the common plan lengths. */
 export function WeekCountField<Values extends FieldValues>(

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import * as z from 'zod';
 
+import { getFirstName } from '@core/accounts/profile';
 import type { IsoDate } from '@core/common/dates';
 import { type DraftWorkoutContent, findWorkoutProblem } from '@core/plans/draft';
 import type { ScheduledWorkout } from '@core/training/schemas';
@@ -20,13 +21,17 @@ import { PrescriptionEditor } from '../workout/PrescriptionEditor';
 
 const formSchema = z.object({ content: z.custom<DraftWorkoutContent>() });
 
-export function ClientWorkoutForm({
-  workout,
-  date,
-}: {
+interface ClientWorkoutFormProps {
+  clientName: string;
   workout: ScheduledWorkout;
   date: IsoDate;
-}): ReactNode {
+}
+
+export function ClientWorkoutForm({
+  clientName,
+  workout,
+  date,
+}: ClientWorkoutFormProps): ReactNode {
   const { customizeWorkout } = useAssignmentActions();
   const { title, note, items } = workout;
   const form = useSchemaForm(formSchema, { content: { title, note, items } });
@@ -44,7 +49,11 @@ export function ClientWorkoutForm({
 
   return (
     <FormScreen title={t('plans.adjust.title')} form={form} onSave={saveWorkout}>
-      <Notice tone="body" icon={UserRound} message={t('plans.adjust.scope')} />
+      <Notice
+        tone="body"
+        icon={UserRound}
+        message={t('plans.adjust.scope', { name: getFirstName(clientName) })}
+      />
       <PrescriptionEditor
         overline={formatFullDate(date)}
         workout={field.value}
