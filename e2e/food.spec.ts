@@ -146,3 +146,31 @@ test('uploads the photo of a meal', async ({ openPhone, member }) => {
 
   await pollMeals(member).toMatchObject([{ photoUrl: expect.stringMatching(/^(?!local:)/) }]);
 });
+
+test("Today's card opens today after she viewed an earlier day", async ({ openPhone, member }) => {
+  await pushMeals(member, [{ date: today }]);
+  const page = await openPhone(member);
+  await openTab(page, 'Food');
+  await pickDate(page, yesterday);
+  await openTab(page, 'Today');
+
+  await getButton(page, /^430 kcal/).click();
+
+  await expect(getText(page, 'Lentil curry')).toBeVisible();
+});
+
+test('stays on an earlier day after she adds to it', async ({ openPhone, member }) => {
+  const page = await openPhone(member);
+  await openTab(page, 'Food');
+  await pickDate(page, yesterday);
+  await getButton(page, 'Add to lunch').click();
+  await searchFoods(page, 'banana');
+  await getButton(page, /^Banana/).click();
+  await getButton(page, 'Add to lunch').click();
+  await getText(page, 'Just added').waitFor();
+
+  await getButton(page, 'Done').click();
+
+  await expect(getText(page, 'Yesterday')).toBeVisible();
+  await expect(getText(page, 'Banana')).toBeVisible();
+});

@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import { useAddedMeals } from '@/hooks/food/useAddedMeals';
 import { useFrequentFoods } from '@/hooks/food/useFrequentFoods';
 import { useMealDestination } from '@/hooks/food/useMealDestination';
+import { useSearchText } from '@/hooks/food/useSearchText';
 import { useToday } from '@/hooks/useClock';
 import { t } from '@/i18n';
 import { listSlotOptions } from '@/lib/food/formatFood';
@@ -21,8 +22,8 @@ export default function AddFoodScreen(): ReactNode {
   const today = useToday();
   const { date, slot: initialSlot } = useMealDestination();
   const [slot, setSlot] = useState(initialSlot);
-  const [searchText, setSearchText] = useState('');
   const addedEntries = useAddedMeals(date);
+  const [searchText, setSearchText] = useSearchText(addedEntries.length);
   const { allFoods, slotFoods } = useFrequentFoods(slot, addedEntries);
   const query = searchText.trim();
   const destination = { date, slot };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, type IsoDate } from '@core/common/dates';
+import { addDays, type IsoDate, MINUTE_MS } from '@core/common/dates';
 import type { MealContent } from '@core/food/meals';
 import type { Nutrients } from '@core/food/nutrients';
 import { MEAL_SLOTS, type MealSlot } from '@core/food/schemas';
@@ -27,7 +27,7 @@ function createSlotEdits(
   slot: MealSlot,
   meals: readonly MealContent[] = [],
 ): Edit[] {
-  const loggedAtMs = Date.parse(getPastTimestamp(date, SLOT_TIMES[slot])) - meals.length;
+  const loggedAtMs = Date.parse(getPastTimestamp(date, SLOT_TIMES[slot])) - MINUTE_MS;
   return meals.map((meal, index) => ({
     collection: 'mealEntries',
     record: {

@@ -8,6 +8,8 @@ import { createNotFoundError } from '../http/RequestError';
 import { foods } from './tables';
 
 const MAX_RESULT_COUNT = 20;
+/** Bounds the rows that are ranked for a common term. The plainest foods come first. */
+const MAX_CANDIDATE_COUNT = 80;
 const MAX_TERM_COUNT = 8;
 const MIN_SIMILARITY = 0.4;
 
@@ -38,9 +40,13 @@ const SEARCH_QUERY = {
         string_agg(concat(quote_literal(term), case when length(term) > 1 then ':*' end), $2)::tsquery
           as prefixes
       from corrected where term is not null
+    ), candidates as (
+      select foods.* from query join foods on search_vector @@ prefixes
+      order by is_everyday desc, sort_order
+      limit ${MAX_CANDIDATE_COUNT}
     )
     select id, name, per_100_g as "per100g", portions
-    from query join foods on search_vector @@ prefixes
+    from query, candidates
     order by
       case when name_terms <@ terms then cardinality(name_terms) else 0 end desc,
       is_everyday desc,

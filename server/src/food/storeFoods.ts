@@ -9,6 +9,8 @@ import { foods, foodTerms } from './tables';
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 const INSERT_BATCH_SIZE = 1000;
+/** A shorter term with one letter missing is often another word: "beet" and "bet". */
+const MIN_MISSPELLING_LENGTH = 7;
 
 export interface CatalogFood extends Food {
   /** Further words that find the food. */
@@ -37,6 +39,15 @@ function createFoodRow(
   };
 }
 
+/** Omits USDA's misspelled aliases, such as "cappucino", so that the same typo is corrected. */
+function listVocabulary(catalogFoods: readonly CatalogFood[]): string[] {
+  const nameTerms = new Set(catalogFoods.flatMap(({ name }) => extractSearchTerms(name)));
+  const nameVariants = new Set([...nameTerms].flatMap(listDeletionVariants));
+  const isMisspelling = (term: string): boolean =>
+    term.length >= MIN_MISSPELLING_LENGTH && !nameTerms.has(term) && nameVariants.has(term);
+  return [...new Set(catalogFoods.flatMap(listFoodTerms))].filter((term) => !isMisspelling(term));
+}
+
 function splitIntoBatches<Row>(rows: Row[]): Row[][] {
   return Array.from({ length: Math.ceil(rows.length / INSERT_BATCH_SIZE) }, (_, index) =>
     rows.slice(index * INSERT_BATCH_SIZE, (index + 1) * INSERT_BATCH_SIZE),
@@ -50,7 +61,7 @@ async function replaceFoods(
   catalogFoods: readonly CatalogFood[],
 ): Promise<void> {
   const foodRows = catalogFoods.map((food, index) => createFoodRow(food, isEveryday, index));
-  const termRows = [...new Set(catalogFoods.flatMap(listFoodTerms))].map((term) => ({
+  const termRows = listVocabulary(catalogFoods).map((term) => ({
     term,
     isEveryday,
     deletionVariants: listDeletionVariants(term),

@@ -41,9 +41,9 @@ export function MealRow({ entry }: { entry: MealEntry }): ReactNode {
         )
       }
     >
-      <Row wrap gap="none" style={styles.details}>
+      <Row wrap gap="xs">
         {details ? (
-          <Text variant="caption" color="tertiary">
+          <Text variant="caption" color="tertiary" style={styles.details}>
             {details}
           </Text>
         ) : null}
@@ -57,5 +57,5 @@ export function MealRow({ entry }: { entry: MealEntry }): ReactNode {
 const styles = StyleSheet.create({
   photo: { width: 44, height: 44, borderRadius: RADII.control },
   kcal: { flexShrink: 0 },
-  details: { columnGap: SPACING.sm },
+  details: { marginRight: SPACING.xs },
 });

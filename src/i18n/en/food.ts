@@ -52,7 +52,7 @@ export const food = {
   },
   search: {
     catalog: 'All foods',
-    offline: "You're offline, so search only covers foods you've logged before.",
+    offline: "You're offline, so search only covers foods you've logged lately.",
     emptyTitle: 'No match in our food list',
     emptyMessage: 'Try a simpler name, or enter it yourself.',
     enterQuery: 'Enter it yourself',
@@ -83,7 +83,7 @@ export const food = {
     unavailableTitle: "This food can't be edited",
   },
   copy: {
-    title: 'Copy from another day',
+    title: 'Copy a day',
     wholeDay: 'The whole day',
     destination: 'Copy into',
     sameSlot: 'The same meals',

@@ -31,6 +31,14 @@ const EXPECTED_FOOD = {
 
 let directory: string;
 
+function writeDescriptions(rows: SheetRows) {
+  return writeWorkbook(path.join(directory, 'Foods and Beverages.xlsx'), [
+    ['Title'],
+    ['Food code', 'Main food description', 'Additional food description'],
+    ...rows,
+  ]);
+}
+
 function writeNutrients(rows: SheetRows) {
   return writeWorkbook(path.join(directory, NUTRIENT_FILE), rows);
 }
@@ -43,9 +51,7 @@ async function runImport({ context }: TestServer) {
 
 beforeEach(async () => {
   directory = await mkdtemp(path.join(tmpdir(), 'sorrel-foods-'));
-  await writeWorkbook(path.join(directory, 'Foods and Beverages.xlsx'), [
-    ['Title'],
-    ['Food code', 'Main food description', 'Additional food description'],
+  await writeDescriptions([
     [CODE, 'Quince, NFS', 'membrillo'],
     [EVERYDAY_CODE, 'Renamed milk', null],
     [90000002, 'Quince without nutrient values', null],
@@ -69,6 +75,18 @@ describe('importFoods', () => {
     await runImport(server);
 
     expect(await searchFoods(server.context.database, 'membrilo')).toEqual([EXPECTED_FOOD]);
+  });
+
+  it('corrects a typo that is also an alias of another food', async ({ server }) => {
+    await writeDescriptions([
+      [CODE, 'Persimmon', null],
+      [90000002, 'Fruit leather', 'persimon'],
+    ]);
+    await writeNutrients([NUTRIENT_HEADERS, [CODE, 70, 1, 18, 0], [90000002, 300, 1, 80, 0]]);
+
+    await runImport(server);
+
+    expect((await searchFoods(server.context.database, 'persimon'))[0]?.name).toBe('Persimmon');
   });
 
   it('reports each workbook and the result', async ({ server }) => {

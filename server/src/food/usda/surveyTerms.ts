@@ -3,8 +3,9 @@ import type { FoodPortion } from '@core/food/catalog';
 const MAX_PORTION_COUNT = 6;
 const MAX_PORTION_LABEL_LENGTH = 80;
 const DEFAULT_AMOUNT_LABEL = 'quantity not specified';
-/** "1 oz yields" is the cooked weight of a raw ounce, which would read as a wrong ounce. */
-const SURVEY_PORTION_PATTERN = /^1 oz yields|not specified|guideline amount|(cubic|surface) inch/i;
+/** "1 oz yields" is the cooked weight of a raw ounce, and "100 calorie" would reveal hidden energy. */
+const SURVEY_PORTION_PATTERN =
+  /^1 oz yields|100 calorie|not specified|guideline amount|(cubic|surface) inch/i;
 
 /** "NFS" is "not further specified", and "NS as to" is "not specified as to". */
 const SURVEY_TERM_PATTERNS = [
@@ -13,6 +14,7 @@ const SURVEY_TERM_PATTERNS = [
   /,? ?(or )?\b(NFS|NS)\b/g,
   /,? as ingredient[^,;]*/g,
   /,? yields?( after cooking)?$/g,
+  /, ?$/g,
 ];
 
 export function removeSurveyTerms(text: string): string {
