@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { addDays } from '@core/common/dates';
 import { createMutation } from '@dev/testing/fixtures';
 import { fetchRecords, pushMutations } from '@dev/testing/testUsers';
@@ -17,6 +19,13 @@ import {
 import { assignWorkout, getSetCheckbox, saveWorkout } from './support/training';
 
 const PRESCRIBED_SET = { exerciseId: 'back-squat', reps: 8, loadKg: 40 };
+
+async function waitForOfflineData(page: Page) {
+  await getText(page, 'Week 1 · Today').click();
+  await expect(getText(page, 'Videos saved')).toBeVisible();
+  // Writes of the query cache, which holds the exercise library, are throttled.
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Back squat'));
+}
 
 test('the first set takes two taps from Today, and each further set one', async ({
   openPhone,
@@ -49,8 +58,7 @@ test('a workout logged offline from launch survives a restart and syncs once', a
 }) => {
   await assignWorkout(coach, member);
   const page = await openPhone(member);
-  await getText(page, 'Week 1 · Today').click();
-  await expect(getText(page, 'Videos saved')).toBeVisible();
+  await waitForOfflineData(page);
 
   await test.step('logs it offline, with its clip', async () => {
     await goOffline(page);
@@ -110,8 +118,7 @@ test('the cached plan opens and logging works while requests never answer', asyn
 }) => {
   await assignWorkout(coach, member);
   const page = await openPhone(member);
-  await getText(page, 'Week 1 · Today').click();
-  await expect(getText(page, 'Videos saved')).toBeVisible();
+  await waitForOfflineData(page);
   await page.route(`${server.url}/**`, () => undefined);
   await restartApp(page);
 

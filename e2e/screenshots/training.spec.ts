@@ -51,7 +51,7 @@ test('plan, follow-along and history', async ({ openPhone }) => {
 test('logger, finish and personal best', async ({ openPhone, coach, member }) => {
   const today = getToday();
   const plan = await saveTestPlan(coach, createStrongStartPlan(today));
-  await assignTestPlan(coach, plan, member, addDays(getWeekRange(today).from, -14));
+  await assignTestPlan(coach, plan, member, getWeekRange(today).from);
   const sets = [
     ...[8, 8, 8, 7].map((reps) => ({ exerciseId: 'goblet-squat', reps, loadKg: 20 })),
     { exerciseId: 'barbell-hip-thrust', reps: 10, loadKg: 65 },

@@ -19,6 +19,7 @@ import {
 } from '@core/training/draft/workoutDraft';
 
 import { t } from '@/i18n';
+import { getToday } from '@/lib/clock';
 import { showToast } from '@/lib/toast';
 
 import { useAccount, useUnits } from '../useAccount';
@@ -51,7 +52,8 @@ export function useLoggerActions(): LoggerActions {
       updateExercise: (update) => updateDraft((draft) => updateActiveExercise(draft, update)),
       toggleSet(setIndex) {
         Keyboard.dismiss();
-        updateDraft((draft) => toggleActiveSet(draft, setIndex, { units, nowMs: Date.now() }));
+        const context = { units, nowMs: Date.now(), today: getToday() };
+        updateDraft((draft) => toggleActiveSet(draft, setIndex, context));
       },
       addExercises(exercises) {
         const added = exercises.map((exercise) => createAddedExercise(records, exercise));

@@ -16,7 +16,11 @@ export const training = {
   untitled: 'Workout',
   unknownExercise: 'Exercise',
   personalBest: 'Personal best',
-  stats: { minutes: 'Minutes', sets: 'Sets', effort: 'Effort' },
+  stats: {
+    minutes: { one: 'Minute', other: 'Minutes' },
+    sets: { one: 'Set', other: 'Sets' },
+    effort: 'Effort',
+  },
   notFound: {
     title: "We can't find that workout",
     message: 'It may have been finished, deleted or changed by your coach.',

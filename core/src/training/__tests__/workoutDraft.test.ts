@@ -15,7 +15,7 @@ function completeSets(draft, setCount, nowMs = 0) {
   if (setCount === 0) return draft;
   const setIndex = findNextSetIndex(draft.exercises[draft.activeIndex]);
   return completeSets(
-    toggleActiveSet(draft, setIndex, { units: 'metric', nowMs }),
+    toggleActiveSet(draft, setIndex, { units: 'metric', nowMs, today: '2025-01-07' }),
     setCount - 1,
     nowMs,
   );
@@ -87,4 +87,13 @@ it('ends the duration at the last set when the workout is finished the next day'
   const draft = completeSets(createTestDraft(), 3, 40 * MINUTE_MS);
 
   expect(getDraftDetails(draft, 20 * HOUR_MS).durationMin).toBe(40);
+});
+
+it('starts a workout that was only opened the day before with its first set', () => {
+  const draft = completeSets(createTestDraft(), 1, 24 * HOUR_MS);
+
+  expect(getDraftDetails(draft, 24.5 * HOUR_MS)).toMatchObject({
+    date: '2025-01-07',
+    durationMin: 30,
+  });
 });

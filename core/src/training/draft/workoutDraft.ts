@@ -6,6 +6,7 @@ import type { ScheduledWorkout } from '../schemas';
 import { findSuperset } from '../supersets';
 import { createPrescribedExercise } from './createDraftExercise';
 import {
+  countSets,
   type DraftExercise,
   type ExerciseUpdate,
   hasIncompleteSets,
@@ -58,14 +59,23 @@ export function createWorkoutDraft(
   };
 }
 
-function recordActivity(draft: WorkoutDraft, nowMs: number): WorkoutDraft {
-  const gapMs = nowMs - draft.lastActiveAtMs;
-  const idleDurationMs = draft.idleDurationMs + (gapMs > IDLE_THRESHOLD_MS ? gapMs : 0);
-  return { ...draft, lastActiveAtMs: nowMs, idleDurationMs };
+function getIdleGapMs({ lastActiveAtMs }: WorkoutDraft, nowMs: number): number {
+  const gapMs = nowMs - lastActiveAtMs;
+  return gapMs > IDLE_THRESHOLD_MS ? gapMs : 0;
+}
+
+/** A workout that was only opened before an interruption starts with its first completed set. */
+function recordCompletion(draft: WorkoutDraft, nowMs: number, today: IsoDate): WorkoutDraft {
+  const idleGapMs = getIdleGapMs(draft, nowMs);
+  if (idleGapMs > 0 && countSets(draft.exercises).done === 1) {
+    return { ...draft, date: today, startedAtMs: nowMs, lastActiveAtMs: nowMs, idleDurationMs: 0 };
+  }
+  return { ...draft, lastActiveAtMs: nowMs, idleDurationMs: draft.idleDurationMs + idleGapMs };
 }
 
 export function getElapsedMs(draft: WorkoutDraft, nowMs: number): number {
-  return Math.max(0, nowMs - draft.startedAtMs - recordActivity(draft, nowMs).idleDurationMs);
+  const idleDurationMs = draft.idleDurationMs + getIdleGapMs(draft, nowMs);
+  return Math.max(0, nowMs - draft.startedAtMs - idleDurationMs);
 }
 
 export function getRemainingSec(endsAtMs: number, nowMs: number): number {
@@ -113,12 +123,12 @@ function advanceToNextSet(draft: WorkoutDraft, active: DraftExercise, nowMs: num
 export function toggleActiveSet(
   draft: WorkoutDraft,
   setIndex: number,
-  { units, nowMs }: { units: UnitSystem; nowMs: number },
+  { units, nowMs, today }: { units: UnitSystem; nowMs: number; today: IsoDate },
 ): WorkoutDraft {
   const toggled = updateActiveExercise(draft, (exercise) => toggleSet(exercise, setIndex, units));
   const active = toggled.exercises[toggled.activeIndex];
   if (active?.sets[setIndex]?.status !== 'completed') return toggled;
-  return advanceToNextSet(recordActivity(toggled, nowMs), active, nowMs);
+  return advanceToNextSet(recordCompletion(toggled, nowMs, today), active, nowMs);
 }
 
 /** Activates the first of `added`, unless the active exercise still has sets to do. */

@@ -69,17 +69,15 @@ export function FollowAlongStepView({
   remainingSec,
 }: StepProps & { remainingSec: number }): ReactNode {
   const freeHeight = useWindowDimensions().height - FIXED_CONTENT_HEIGHT;
-  const ringSize = Math.max(MIN_GRAPHIC_SIZE, freeHeight * 0.42);
+  const getGraphicSize = (ratio: number): number =>
+    Math.max(MIN_GRAPHIC_SIZE, Math.round(freeHeight * ratio));
+  const ringSize = getGraphicSize(0.4);
   const stepName = t(`training.followAlong.steps.${step.kind}`);
   const timeText = formatClock(remainingSec);
   const tone = isBetweenSets(step) ? 'nutrition' : 'training';
   return (
     <>
-      <StepCard
-        step={step}
-        isPaused={isPaused}
-        clipHeight={Math.max(MIN_GRAPHIC_SIZE, freeHeight * 0.52)}
-      />
+      <StepCard step={step} isPaused={isPaused} clipHeight={getGraphicSize(0.52)} />
       <Column align="center" justify="center" style={styles.countdown}>
         <ProgressRing
           fraction={remainingSec / step.durationSec}

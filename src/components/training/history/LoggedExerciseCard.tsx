@@ -59,7 +59,7 @@ export const LoggedExerciseCard = memo(function LoggedExerciseCard({
       />
       <SetTable
         exercise={exercise}
-        addedSetStatus="completed"
+        isSavedLog
         onUpdate={updateExercise}
         onToggle={toggleLoggedSet}
       />

@@ -7,7 +7,8 @@ import type { WorkoutLog } from '@core/training/schemas';
 
 import { useRecordSelector } from '@/hooks/useRecords';
 import { t } from '@/i18n';
-import { formatFullDate } from '@/lib/formatDate';
+import { getToday } from '@/lib/clock';
+import { formatRelativeDate } from '@/lib/formatDate';
 import { formatLogSummary, formatWorkoutTitle, joinDetails } from '@/lib/training/formatTraining';
 import { openWorkoutLog } from '@/lib/training/trainingRoutes';
 
@@ -27,7 +28,7 @@ interface WorkoutLogRowProps {
 
 export const WorkoutLogRow = memo(function WorkoutLogRow({
   log,
-  overline = formatFullDate(log.date),
+  overline,
 }: WorkoutLogRowProps): ReactNode {
   const { id, sets } = log;
   const hasBadge = useRecordSelector((records) =>
@@ -42,7 +43,7 @@ export const WorkoutLogRow = memo(function WorkoutLogRow({
           <IconTile icon={Activity} tone="body" />
         )
       }
-      overline={overline}
+      overline={overline ?? formatRelativeDate(log.date, getToday())}
       title={formatWorkoutTitle(log)}
       subtitle={joinDetails(
         sets.length > 0 && t('training.setCount', { count: sets.length }),

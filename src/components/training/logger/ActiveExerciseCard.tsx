@@ -103,7 +103,6 @@ export function ActiveExerciseCard({ exercise, overline }: ActiveExerciseCardPro
         exercise={exercise}
         previousSets={previousSets}
         newBestIndex={best && findNewBestIndex(exercise, best.best1RmKg, units)}
-        addedSetStatus="incomplete"
         onUpdate={updateExercise}
         onToggle={toggleSet}
       />

@@ -7,12 +7,12 @@ import { setColumns } from './setColumns';
 
 interface SetInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
-  isCompleted: boolean;
+  isTransparent: boolean;
   isInvalid: boolean;
 }
 
 /** A cell of the set table. Focus selects its text, so typing replaces the prefilled value. */
-export function SetInput({ isCompleted, isInvalid, ...inputProps }: SetInputProps): ReactNode {
+export function SetInput({ isTransparent, isInvalid, ...inputProps }: SetInputProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
@@ -28,7 +28,7 @@ export function SetInput({ isCompleted, isInvalid, ...inputProps }: SetInputProp
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
-          !isCompleted && styles.incomplete,
+          !isTransparent && styles.filled,
           isFocused && styles.focused,
           isInvalid && styles.invalid,
         ]}
@@ -53,7 +53,7 @@ const useStyles = createStyles((palette) => ({
     fontSize: 17,
     color: palette.text.primary,
   },
-  incomplete: { backgroundColor: palette.surfaceInset },
+  filled: { backgroundColor: palette.surfaceInset },
   focused: { borderColor: palette.text.primary, backgroundColor: palette.surface },
   invalid: { borderColor: palette.error.fill },
 }));

@@ -39,6 +39,7 @@ interface SetRowProps extends SetRowCallbacks {
   set: DraftSet;
   setIndex: number;
   previousSet: LoggedSet | undefined;
+  isHighlighted: boolean;
   isNewBest: boolean;
 }
 
@@ -68,6 +69,7 @@ export const SetRow = memo(function SetRow({
   isTimed,
   set,
   setIndex,
+  isHighlighted,
   onUpdate,
   onToggle,
   ...previousSetProps
@@ -76,7 +78,6 @@ export const SetRow = memo(function SetRow({
   const units = useUnits();
   const loadInputRef = useRef<TextInput>(null);
   const format = { isTimed, units };
-  const isCompleted = isSetCompleted(set);
   const labelValues = { name: exerciseName, number: setIndex + 1 };
 
   function getInputProps(field: SetField): ComponentProps<typeof SetInput> {
@@ -84,7 +85,7 @@ export const SetRow = memo(function SetRow({
       'aria-label': t(`training.sets.${getFieldKey(field, isTimed)}Label`, labelValues),
       accessibilityHint: getUnitSymbol(getFieldQuantity(field, isTimed), units),
       value: getFieldText(set, field, format),
-      isCompleted,
+      isTransparent: isHighlighted,
       isInvalid: findFieldError(set, field, format) !== null,
       onChangeText: (text) =>
         onUpdate((exercise) => changeSetText(exercise, { setIndex, field, text, units })),
@@ -92,7 +93,7 @@ export const SetRow = memo(function SetRow({
   }
 
   return (
-    <View style={[styles.container, isCompleted && styles.completed]}>
+    <View style={[styles.container, isHighlighted && styles.highlighted]}>
       <Row style={setColumns.row}>
         <Text aria-hidden variant="numberSmall" isTabular style={setColumns.number}>
           {setIndex + 1}
@@ -111,7 +112,7 @@ export const SetRow = memo(function SetRow({
         />
         <Checkbox
           label={t('training.sets.doneLabel', labelValues)}
-          isChecked={isCompleted}
+          isChecked={isSetCompleted(set)}
           onChange={() => onToggle(setIndex)}
         />
       </Row>
@@ -133,6 +134,6 @@ export const SetRow = memo(function SetRow({
 
 const useStyles = createStyles((palette) => ({
   container: { paddingVertical: SPACING.xs },
-  completed: { backgroundColor: palette.training.tint },
+  highlighted: { backgroundColor: palette.training.tint },
   error: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 }));

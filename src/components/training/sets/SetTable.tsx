@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getUnitSymbol, QUANTITIES } from '@core/common/quantities';
 import { addSet, type DraftExercise, removeSet } from '@core/training/draft/draftExercise';
-import type { DraftSet } from '@core/training/draft/draftSet';
+import { isSetCompleted } from '@core/training/draft/draftSet';
 import type { LoggedSet } from '@core/training/schemas';
 
 import { useExerciseName } from '@/hooks/training/useExerciseName';
@@ -24,7 +24,8 @@ interface SetTableProps extends SetRowCallbacks {
   previousSets?: readonly LoggedSet[];
   /** The index of the set that gets a trophy. */
   newBestIndex?: number;
-  addedSetStatus: DraftSet['status'];
+  /** In a saved log every set starts completed, so completed rows are not highlighted. */
+  isSavedLog?: boolean;
 }
 
 function ColumnLabel(textProps: TextProps): ReactNode {
@@ -60,7 +61,7 @@ export function SetTable({
   exercise: { exerciseId, isTimed, sets },
   previousSets = [],
   newBestIndex,
-  addedSetStatus,
+  isSavedLog = false,
   onUpdate,
   onToggle,
 }: SetTableProps): ReactNode {
@@ -76,6 +77,7 @@ export function SetTable({
           set={set}
           setIndex={setIndex}
           previousSet={previousSets[setIndex]}
+          isHighlighted={!isSavedLog && isSetCompleted(set)}
           isNewBest={setIndex === newBestIndex}
           onUpdate={onUpdate}
           onToggle={onToggle}
@@ -98,7 +100,9 @@ export function SetTable({
           icon={Plus}
           label={t('training.sets.add')}
           disabled={sets.length >= QUANTITIES.setCount.max}
-          onPress={() => onUpdate((exercise) => addSet(exercise, addedSetStatus))}
+          onPress={() =>
+            onUpdate((exercise) => addSet(exercise, isSavedLog ? 'completed' : 'incomplete'))
+          }
         />
       </Row>
     </View>

@@ -17,7 +17,7 @@ const it = serverTest.extend({
     await sync.synchronize();
     await training.startWorkout('log', records.visible.list('scheduledWorkouts')[0], STARTED_AT_MS);
     await training.updateDraft((draft) =>
-      toggleActiveSet(draft, 0, { units: 'metric', nowMs: STARTED_AT_MS }),
+      toggleActiveSet(draft, 0, { units: 'metric', nowMs: STARTED_AT_MS, today: '2025-01-06' }),
     );
     await provide(training);
   },
