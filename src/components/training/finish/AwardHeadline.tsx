@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getUnitSymbol, QUANTITIES } from '@core/common/quantities';
 import type { BestImprovement } from '@core/training/workoutAwards';
@@ -36,7 +37,7 @@ function AwardHeadline({ kind, overline, message, children }: AwardHeadlineProps
           {overline}
         </Text>
         {children}
-        <Text color="secondary" align="center">
+        <Text color="secondary" align="center" style={styles.message}>
           {message}
         </Text>
       </Column>
@@ -76,3 +77,5 @@ export function FirstWorkoutHeadline(): ReactNode {
     </AwardHeadline>
   );
 }
+
+const styles = StyleSheet.create({ message: { maxWidth: 280 } });

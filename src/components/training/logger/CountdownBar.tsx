@@ -35,8 +35,8 @@ export function CountdownBar({ timer, remainingSec }: CountdownBarProps): ReactN
   const styles = useStyles();
   const { setTimer } = useLoggerActions();
   return (
-    <Row fill gap="none" style={styles.bar}>
-      <Row accessible role="timer" fill wrap gap="none" style={styles.time}>
+    <Row fill gap="xs" style={styles.bar}>
+      <Row accessible role="timer" fill wrap gap="xs" align="baseline">
         <Text variant="numberMedium" color="inverse" isTabular maxFontSizeMultiplier={1.2}>
           {formatClock(remainingSec)}
         </Text>
@@ -60,11 +60,10 @@ export function CountdownBar({ timer, remainingSec }: CountdownBarProps): ReactN
 const useStyles = createStyles((palette) => ({
   bar: {
     minHeight: SIZES.control,
-    paddingLeft: 14,
+    paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
     borderRadius: RADII.control,
     backgroundColor: palette.text.primary,
   },
-  time: { alignItems: 'baseline', columnGap: 6 },
   action: { paddingHorizontal: SPACING.xs },
 }));
