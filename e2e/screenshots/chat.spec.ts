@@ -1,10 +1,11 @@
-import { sendTestMessages } from '@dev/testing/testChat';
-import { createTestCoach } from '@dev/testing/testUsers';
+import { createMutation } from '@dev/testing/fixtures';
+import { createMessageTexts, sendTestMessages } from '@dev/testing/testChat';
+import { createTestCoach, pushMutations } from '@dev/testing/testUsers';
 import { assignCoach } from '@server/admin/assignCoach';
 
 import { captureScreen, getSeededLogin } from '../support/captureScreen';
 import { openClientThread, sendMessage } from '../support/chat';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { choosePhoto } from '../support/media';
 import { getButton, getField, getText, goOffline, goOnline, openTab } from '../support/phone';
 
@@ -66,6 +67,28 @@ test("the coach's inbox", async ({ openPhone }) => {
   await openClientThread(page, 'Inés');
   await getText(page, 'Read').first().waitFor();
   await captureScreen(page, 'chat/client-thread', { includesSmallPhone: true });
+});
+
+test('a reply to a workout, and history offline', async ({ openPhone, server, member, coach }) => {
+  await pushMutations(member, [createMutation('workoutLogs', { id: 'log', title: 'Morning run' })]);
+  await sendTestMessages(server, member, createMessageTexts(40));
+  const page = await openPhone(coach);
+  await page.goto(`/thread/${member.id}?workoutLogId=log`);
+  await getText(page, /Morning run/).waitFor();
+  await getText(page, 'Message 40').hover();
+  await goOffline(page);
+  await captureScreen(page, 'chat/workout-reply');
+
+  await page.mouse.wheel(0, -5000);
+  await getButton(page, 'Go to the latest message').waitFor();
+  await captureScreen(page, 'chat/history-offline');
+  await expect(getText(page, "Earlier messages didn't load.")).toBeInViewport();
+
+  await sendMessage(page, 'Lovely pace.');
+  await expect(getText(page, 'Waiting to send')).toBeInViewport();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Inbox');
+  await captureScreen(page, 'chat/inbox-offline');
 });
 
 test('a coach without clients', async ({ openPhone, coach }) => {

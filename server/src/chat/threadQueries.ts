@@ -41,12 +41,15 @@ const THREAD_LIST_QUERY = {
 
 const THREAD_QUERY = { name: 'select_chat_thread', text: `${THREADS_SQL} and threads.id = $2` };
 
+/** Sequences have no gaps, so a page is a range. With `limit`, a plan could sort the whole thread. */
 const MESSAGE_PAGE_QUERY = {
   name: 'list_chat_messages',
   text: `
     select ${THREAD_STATUS_SQL}, (
       select coalesce(json_agg(message), '[]') from (
-        ${THREAD_MESSAGES_SQL} and sequence < $3 order by sequence desc limit ${MESSAGE_PAGE_SIZE}
+        ${THREAD_MESSAGES_SQL}
+          and sequence < $3 and sequence >= least($3, last_sequence + 1) - ${MESSAGE_PAGE_SIZE}
+        order by sequence desc
       ) message
     ) as messages
     from ${ACCESSIBLE_THREADS_SQL} and threads.id = $2`,

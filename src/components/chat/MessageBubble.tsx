@@ -35,10 +35,7 @@ function WorkoutLink({
   const href =
     userId === memberId
       ? { pathname: '/workout-log/[logId]', params: { logId } }
-      : {
-          pathname: '/clients/[memberId]/workout-log/[logId]',
-          params: { memberId, logId, date: workout.date },
-        };
+      : { pathname: '/clients/[memberId]/workout-log/[logId]', params: { memberId, logId } };
   return (
     <Touchable onPress={() => router.push(href)}>
       <WorkoutAttachment workout={workout} />

@@ -28,7 +28,10 @@ export function PushedThreadScreen({
   if (thread) return <ThreadScreen thread={thread} />;
   return (
     <Screen header={<NavigationHeader title={t('common.tabs.chat')} />}>
-      <QueryView query={query} skeleton={<MessageSkeleton />}>
+      <QueryView
+        query={query.error ? { ...query, data: undefined } : query}
+        skeleton={<MessageSkeleton />}
+      >
         {() => (
           <EmptyState
             icon={Lock}

@@ -3,7 +3,8 @@ export const chat = {
   formerCoach: 'Your former coach',
   yourClient: 'Your client',
   offline: "You're offline. Messages send when you're back.",
-  readOnly: '%{name} is no longer your coach. You can still read your messages, and no coach can.',
+  readOnly:
+    '%{name} is no longer your coach. These messages stay here for you. No coach can read them.',
   jumpToLatest: 'Go to the latest message',
   earlierFailed: "Earlier messages didn't load.",
   attributedText: '%{name}: %{text}',
@@ -21,12 +22,13 @@ export const chat = {
   },
   unavailable: {
     title: "This chat isn't available",
-    coach: 'You can only read and write to your current clients.',
+    coach: 'Chat is open with your current clients only.',
     member: 'The link may be old. Your messages with your coach are in the Chat tab.',
   },
   empty: {
     title: 'Say hello to %{name}',
-    member: 'Ask a question, share a win or tell her how today felt. Only the two of you see this.',
+    member:
+      'Ask a question, share a win or tell her how today felt. No other coach or member sees it.',
     coach: 'Introduce yourself and ask what she would like to work on first.',
   },
   menu: {

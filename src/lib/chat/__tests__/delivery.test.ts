@@ -242,6 +242,15 @@ describe('receiving', () => {
 });
 
 describe('unread counts', () => {
+  it("invalidate the coach's client list", async ({ server, member, coach }) => {
+    const { queryClient } = (await connectDevice(server, coach)).account;
+    queryClient.setQueryData(['clients'], []);
+
+    await sendTestMessages(server, member, ['Hi']);
+
+    await expect.poll(() => queryClient.getQueryState(['clients']).isInvalidated).toBe(true);
+  });
+
   it('clear on a second device after an offline read on the first', async ({
     server,
     member,
