@@ -13,7 +13,7 @@ import type { ImageCache } from './ImageCache';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 const MAX_COMPLETED_UPLOAD_COUNT = 200;
-const MAX_UNREFERENCED_AGE_MS = 30 * DAY_MS;
+const MAX_UNREFERENCED_AGE_MS = DAY_MS;
 
 interface CompletedUpload {
   localPath: string;

@@ -170,11 +170,11 @@ describe('image files on the phone', () => {
     await expect.poll(() => countFiles(device, member.id)).toEqual({ durable: 0, cache: 0 });
   });
 
-  it('are removed after 30 days unless the outbox references them', async ({ device, member }) => {
+  it('are removed after a day unless the outbox references them', async ({ device, member }) => {
     device.network = 'offline';
     await importTestImage(device);
     await savePhoto(device, { storagePath: await importTestImage(device) });
-    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 31 * DAY_MS });
+    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 2 * DAY_MS });
     onTestFinished(() => void vi.useRealTimers());
 
     await device.restart();
