@@ -33,7 +33,7 @@ export function NextReminder(): ReactNode {
             date: formatRelativeDate(getLocalDate(fireAtMs), today),
             time: formatTime(getTimeOfDay(reminder.fireAt)),
           })}
-          subtitle={t('reminders.nextFor', { title })}
+          subtitle={t(`reminders.nextFor.${reminder.kind}`, { title })}
           onPress={() => router.push(url)}
         />
       </ListCard>

@@ -10,7 +10,7 @@ export const reminders = {
   due: '%{time} reminder: %{title}',
   open: 'Open',
   next: 'Next reminder',
-  nextFor: 'For %{title}',
+  nextFor: { workout: 'Workout: %{title}', habit: 'Habit: %{title}', measure: '%{title}' },
   nextAt: '%{date} at %{time}',
   settings: {
     title: 'Reminders',
