@@ -91,5 +91,5 @@ test('the coach reads the intake before she assigns a plan', async ({
 
   await page.goto(`/assign-plan?planId=${plan.id}&memberId=${member.id}`);
 
-  await expect(getText(page, 'Left knee')).toBeVisible();
+  await expect(getText(page, 'Injuries: Left knee')).toBeVisible();
 });

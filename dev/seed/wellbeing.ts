@@ -53,9 +53,12 @@ function createIntake({ name }: SeedMember): Edit {
   };
 }
 
-/** Newest first. */
+/** Newest first. Omits the last two days, which leaves the primary member's check-in due. */
 function listCheckInDates({ activeDates }: SeedMember): IsoDate[] {
-  return activeDates.filter((_date, index) => index > 0 && index % 7 === 0).reverse();
+  return activeDates
+    .slice(0, -2)
+    .filter((_date, index) => index > 0 && index % 7 === 0)
+    .reverse();
 }
 
 function createCheckIn({ name }: SeedMember, date: IsoDate, weekIndex: number): Edit {

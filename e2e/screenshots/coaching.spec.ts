@@ -25,7 +25,11 @@ test('client list', async ({ openPhone }) => {
   await openClient(page, 'Sade Okoro');
   await captureScreen(page, 'coaching/overview-new-client');
 
-  await getButton(page, 'Back').click();
+  await getButton(page, 'Assign').click();
+  await getText(page, /^Injuries: /).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'coaching/assign-with-intake');
+
+  await page.goto('/clients');
   await page.getByRole('searchbox').fill('aisha');
   await openClient(page, 'Aisha Khan');
   await captureScreen(page, 'coaching/overview-attention', { includesSmallPhone: true });

@@ -76,12 +76,14 @@ function isLowAdherence({ percent, workouts, habits }: Adherence): boolean {
 /** Returns the reasons in descending priority. */
 export function listAttentionReasons(input: AttentionInput, nowMs: number): AttentionReason[] {
   const { today, planEndDate } = input;
+  const inactive = isInactive(input);
   const conditions: Record<AttentionReason, boolean> = {
     reportedPain: hasOpenPainReport(input),
     awaitingReply: isAwaitingReply(input, nowMs),
-    inactive: isInactive(input),
+    inactive,
     unreadCheckIn: input.hasUnreadCheckIn,
-    lowAdherence: isLowAdherence(input.adherence) && !isPausedOn(input.pauses, today),
+    // Inactivity already explains a low adherence.
+    lowAdherence: !inactive && isLowAdherence(input.adherence) && !isPausedOn(input.pauses, today),
     noPlan: planEndDate === null,
     planEnding:
       planEndDate !== null && countDaysBetween(today, planEndDate) < PLAN_ENDING_DAY_COUNT,

@@ -43,7 +43,7 @@ function StatusRow({ title, tone, dates, statuses }: StatusRowProps): ReactNode 
   return (
     <Row accessible role="img" aria-label={`${title}: ${dayLabels.join(', ')}`} gap="xs">
       <Column fill>
-        <Text variant="caption" color="secondary" numberOfLines={2}>
+        <Text variant="caption" color="secondary">
           {title}
         </Text>
       </Column>

@@ -28,6 +28,8 @@ export const wellbeing = {
     },
     removeLifeStage: 'Clear stage',
     lifeStageRemoved: 'Life stage cleared',
+    injuriesSummary: 'Injuries: %{injuries}',
+    loadFailed: "Her intake answers didn't load.",
     noAnswer: 'None given',
     coachTitle: 'About her',
     missing: "She hasn't answered the intake questions yet.",

@@ -15,7 +15,7 @@ import { ConnectionStatus } from '@/components/sync/ConnectionStatus';
 import { useClient } from '@/hooks/coaching/useClients';
 import { useAccount } from '@/hooks/useAccount';
 import { t } from '@/i18n';
-import { getErrorBody } from '@/lib/errors';
+import { getAccessibleData } from '@/lib/coaching/getAccessibleData';
 
 const TABS = ['overview', 'logs', 'body', 'photos'] as const;
 
@@ -24,7 +24,7 @@ export default function ClientScreen(): ReactNode {
   const { refresh } = useAccount();
   const query = useClient(memberId);
   const [tab, setTab] = useState<(typeof TABS)[number]>('overview');
-  const hasClient = query.data !== undefined && getErrorBody(query.error).code !== 'not_found';
+  const hasClient = getAccessibleData(query) !== undefined;
   const hasVirtualizedList = hasClient && tab === 'body';
   const header = (
     <>

@@ -54,7 +54,11 @@ describe('attention reasons', () => {
       'an unread message of any age',
       { unansweredMessageAtMs: NOW_MS - 30 * DAY_MS, unreadCount: 1 },
     ],
-    ['inactive', 'a last log five days ago', { lastLogDate: '2025-01-15' }],
+    [
+      'inactive',
+      'a last log five days ago',
+      { lastLogDate: '2025-01-15', workouts: MISSED_WORKOUTS },
+    ],
     ['inactive', 'no log since her assignment', { lastLogDate: null }],
     ['unreadCheckIn', 'an unread check-in', { hasUnreadCheckIn: true }],
     ['lowAdherence', 'three missed workouts', { workouts: MISSED_WORKOUTS }],

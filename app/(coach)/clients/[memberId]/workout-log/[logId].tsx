@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { WorkoutLogDetail } from '@/components/training/WorkoutLogDetail';
 import { useClientWorkoutLog } from '@/hooks/coaching/useClientWorkoutLog';
 import { t } from '@/i18n';
+import { getAccessibleData } from '@/lib/coaching/getAccessibleData';
 import { formatFullDate } from '@/lib/formatDate';
 import { formatWorkoutTitle } from '@/lib/training/formatTraining';
 
@@ -27,7 +28,7 @@ export default function ClientWorkoutLogScreen(): ReactNode {
     <Screen
       header={<ClientHeader memberId={memberId} title={t('coaching.workouts.log')} />}
       footer={
-        query.data?.log && (
+        getAccessibleData(query)?.log && (
           <Button icon={Reply} label={t('coaching.workouts.reply')} onPress={openReply} />
         )
       }
