@@ -4,6 +4,8 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const ES_MODULE_PACKAGES = 'd3-|internmap';
 
 function createProject(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform };
+  const babelTransform = ['babel-jest', { presets: ['babel-preset-expo'], caller }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -14,12 +16,7 @@ function createProject(platform) {
       '<rootDir>/dev/testing/jestSetup.js',
       '<rootDir>/dev/testing/videoMock.js',
     ],
-    transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
-      ],
-    },
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES}|`),
     ),
