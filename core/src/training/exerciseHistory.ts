@@ -27,7 +27,7 @@ export function includesExercise(log: WorkoutLog, exerciseId: string): boolean {
   return isEligibleLog(log) && log.sets.some((set) => set.exerciseId === exerciseId);
 }
 
-/** Returns the sets of `exerciseId` in the latest log that has any. */
+/** Returns the sets of `exerciseId` in the latest log that includes it. */
 export function findPreviousSets(records: RecordReader, exerciseId: string): LoggedSet[] {
   const isMatch = (log: WorkoutLog): boolean => includesExercise(log, exerciseId);
   const date = records.findLatest('workoutLogs', isMatch)?.date;
