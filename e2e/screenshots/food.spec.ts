@@ -99,3 +99,22 @@ test('food log with calories hidden', async ({ openPhone, server }) => {
   await getText(page, 'Lentil curry').waitFor();
   await captureScreen(page, 'food/day-calories-hidden');
 });
+
+test("the coach's food day and targets", async ({ openPhone, server, coach, member }) => {
+  await insertRecords(server, member.id, [
+    createMutation('nutritionTargets'),
+    createMutation('mealEntries', { date: getToday() }),
+  ]);
+  const page = await openPhone(coach);
+  await page.goto(`/clients/${member.id}/edit-targets`);
+  await getField(page, 'Daily calories').fill('1,850');
+  await captureScreen(page, 'food/coach-targets', { includesSmallPhone: true });
+  await getButton(page, 'Save targets').click();
+  await getButton(page, 'Save targets').waitFor({ state: 'hidden' });
+
+  await page.goto(`/clients/${member.id}`);
+  await openTab(page, 'Logs');
+  await getText(page, 'of 1,850 kcal').waitFor();
+  await getText(page, 'Lentil curry').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'food/coach-day');
+});
