@@ -1,8 +1,12 @@
 import { type IsoDate, sortByDate } from '../common/dates';
+import { sumValues } from '../common/numbers';
 import type { DailyMetric } from './schemas';
 
 /** From the lowest priority to the highest. */
 const SOURCE_PRIORITY = ['watch', 'healthHub', 'bandB', 'watchA'];
+
+export const DAILY_METRIC_FIELDS = ['steps', 'sleepMin'] as const;
+export type DailyMetricField = (typeof DAILY_METRIC_FIELDS)[number];
 
 export interface DailyMetricPoint {
   date: IsoDate;
@@ -10,18 +14,35 @@ export interface DailyMetricPoint {
   source: string;
 }
 
+/** A wearable that was not worn reports zero, which must not replace another source's value. */
+function getPriority({ source, value }: DailyMetricPoint): number {
+  return value > 0 ? SOURCE_PRIORITY.indexOf(source) : -Infinity;
+}
+
 /** Returns one value of `field` per date, oldest first. Sources are never summed. */
 export function getDailyMetricSeries(
   metrics: readonly DailyMetric[],
-  field: 'steps' | 'sleepMin',
+  field: DailyMetricField,
 ): DailyMetricPoint[] {
   const pointsByDate = new Map<IsoDate, DailyMetricPoint>();
   for (const { date, source, [field]: value } of metrics) {
     if (value === null) continue;
-    const point = pointsByDate.get(date);
-    if (!point || SOURCE_PRIORITY.indexOf(source) > SOURCE_PRIORITY.indexOf(point.source)) {
-      pointsByDate.set(date, { date, value, source });
-    }
+    const point = { date, value, source };
+    const currentPoint = pointsByDate.get(date);
+    if (!currentPoint || getPriority(point) > getPriority(currentPoint))
+      pointsByDate.set(date, point);
   }
   return sortByDate([...pointsByDate.values()]);
+}
+
+/** Returns the mean of the days with data, or null. Today's steps are incomplete and do not count. */
+export function calculateDailyAverage(
+  points: readonly DailyMetricPoint[],
+  field: DailyMetricField,
+  today: IsoDate,
+): number | null {
+  const values = points
+    .filter(({ date }) => field !== 'steps' || date < today)
+    .map(({ value }) => value);
+  return values.length > 0 ? Math.round(sumValues(values) / values.length) : null;
 }

@@ -8,13 +8,16 @@ function hasTimeOverlap(left: WorkoutLog, right: WorkoutLog): boolean {
   return offsetMin < left.durationMin && -offsetMin < right.durationMin;
 }
 
-/** Omits hidden imports, and imports that overlap another workout. Oldest first. */
+/**
+ * Omits hidden imports, and imports that overlap another workout. A hidden import still displaces
+ * its copy from another provider, which would otherwise appear in its place. Oldest first.
+ */
 export function listDistinctWorkouts(logs: readonly WorkoutLog[]): WorkoutLog[] {
-  const distinctLogs = logs.filter((log) => log.source !== 'import');
+  const distinctLogs = logs.filter((log) => log.source !== 'import' || log.isHidden);
   const importedLogs = logs.filter((log) => log.source === 'import' && !log.isHidden);
   for (const importedLog of importedLogs.sort(compareLogs)) {
     if (!distinctLogs.some((log) => hasTimeOverlap(log, importedLog)))
       distinctLogs.push(importedLog);
   }
-  return distinctLogs.sort(compareLogs);
+  return distinctLogs.filter((log) => !log.isHidden).sort(compareLogs);
 }
