@@ -1,0 +1,7 @@
+import type { ExpoConfig } from 'expo/config';
+
+/** The Android manifest's permissions for Health Connect. */
+export const healthPermissions: string[];
+
+/** Add the HealthKit entitlement and usage texts, and Health Connect's rationale entries. */
+export const healthPlugins: NonNullable<ExpoConfig['plugins']>;

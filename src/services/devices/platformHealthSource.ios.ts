@@ -1,0 +1,1 @@
+export { healthKitSource as platformHealthSource } from './healthKit';
