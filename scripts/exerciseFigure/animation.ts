@@ -22,7 +22,7 @@ export interface Movement {
 export const DEFAULT_DURATION_SEC = 3.2;
 const PAUSE_FRACTION = 0.08;
 
-/** The harmonic mean, or 0 at an extremum: the curve never overshoots, so planted limbs stay put. */
+/** The harmonic mean, or 0 at an extremum: the curve never overshoots, so planted limbs stay fixed. */
 function calculateTangent(slopeBefore: number, slopeAfter: number): number {
   const product = slopeBefore * slopeAfter;
   return product > 0 ? (2 * product) / (slopeBefore + slopeAfter) : 0;

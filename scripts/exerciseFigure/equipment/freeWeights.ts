@@ -5,7 +5,7 @@ import { type Equipment, EQUIPMENT_COLORS } from './Equipment';
 
 const { iron, steel, frame, highlight, pad } = EQUIPMENT_COLORS;
 
-export const PLATE_RADIUS = 24;
+const PLATE_RADIUS = 24;
 const KETTLEBELL_HANDLE_PATH = 'M-6 -13C-9 -4 -7 0 0 0C7 0 9 -4 6 -13';
 const KETTLEBELL_BODY_PATH = 'M-6 -29A11 11 0 1 0 6 -29Z';
 

@@ -24,12 +24,12 @@ export function createKeyframes(start: Pose, ...changes: Partial<Pose>[]): Pose[
   return change ? [start, ...createKeyframes({ ...start, ...change }, ...laterChanges)] : [start];
 }
 
-export const HANGING_ARM: ArmPose = { upperArm: -2, forearm: 4 };
+const HANGING_ARM: ArmPose = { upperArm: -2, forearm: 4 };
 export const RELAXED_ARM: ArmPose = { upperArm: -2, forearm: 9, palm: 10 };
 export const FORWARD_ARM: ArmPose = { upperArm: 84, forearm: 92, palm: 92 };
 export const HAND_ON_HIP: ArmPose = { target: [1, -37], space: 'torso', flare: 42 };
 export const BACK_RACK_ARM: ArmPose = { target: [-9, 3], space: 'torso', depth: 26, flare: 182 };
-export const SUPINE_ARM: ArmPose = { upperArm: 80, forearm: 88, palm: 90 };
+const SUPINE_ARM: ArmPose = { upperArm: 80, forearm: 88, palm: 90 };
 export const SHOULDER_RACK_ARM: ArmTarget = {
   target: [17, 7],
   space: 'shoulder',

@@ -64,12 +64,16 @@ export const HINGE_MOVEMENTS = {
   'kettlebell-deadlift': {
     appearance: APPEARANCES.greyBun,
     equipment: [KETTLEBELL],
-    keyframes: createKeyframes(LOCKOUT, {
-      ...HIP_HINGE,
-      pivot: [-36, 69],
-      torso: 64,
-      arm: createStraightArm(0),
-    }),
+    keyframes: createKeyframes(
+      LOCKOUT,
+      { pivot: [-26, 95], torso: 46, head: -10, arm: createStraightArm(2) },
+      {
+        ...HIP_HINGE,
+        pivot: [-36, 69],
+        torso: 64,
+        arm: createStraightArm(0),
+      },
+    ),
   },
   'good-morning': {
     appearance: APPEARANCES.tanPonytail,

@@ -52,6 +52,7 @@ export const SQUAT_MOVEMENTS = {
     equipment: [createBench(-76, -24)],
     keyframes: createKeyframes(
       { ...STANDING, arm: RELAXED_ARM },
+      { pivot: [-23, 89], torso: 28, head: -12, arm: { upperArm: 44, forearm: 54, palm: 54 } },
       { ...SQUAT, pivot: [-37, 58], arm: FORWARD_ARM },
     ),
   },
