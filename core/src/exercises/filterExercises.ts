@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '../common/normalizeSearchText';
 import type { Exercise } from './schemas';
 
 export interface ExerciseFilter {
@@ -12,17 +13,9 @@ export const EMPTY_EXERCISE_FILTER: ExerciseFilter = {
   equipment: null,
 };
 
-/** Removes case, accents, hyphens and apostrophes, so that "pushup" matches "Push-up". */
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’-]/g, '')
-    .toLowerCase();
-}
-
 /** Removes a plural "s", so that "squats" matches "Back squat". */
 function parseSearchTerms(searchText: string): string[] {
-  return normalizeText(searchText)
+  return normalizeSearchText(searchText)
     .split(/\s+/)
     .map((term) => term.replace(/(..)s$/, '$1'));
 }
@@ -34,7 +27,7 @@ export function filterExercises(
 ): Exercise[] {
   const terms = parseSearchTerms(searchText);
   const hasAllTerms = (text: string): boolean =>
-    terms.every((term) => normalizeText(text).includes(term));
+    terms.every((term) => normalizeSearchText(text).includes(term));
   const matches = exercises.filter(
     (exercise) =>
       !exercise.isArchived &&

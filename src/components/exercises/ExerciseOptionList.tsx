@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -53,8 +53,14 @@ export function ExerciseOptionList({
 }: ExerciseOptionListProps): ReactNode {
   const query = useExercisesQuery();
   const matches = filterExercises(query.data ?? [], filter);
+  const listRef = useRef<FlashListRef<Exercise>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
+
   return (
     <FlashList
+      ref={listRef}
       data={matches}
       keyExtractor={({ id }) => id}
       keyboardDismissMode="on-drag"

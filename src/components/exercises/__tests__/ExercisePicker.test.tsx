@@ -1,0 +1,88 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { createExercise } from '@dev/testing/exerciseFixtures';
+import { createTestServices } from '@dev/testing/testServices';
+
+import { RuntimeContext } from '@/hooks/useRuntime';
+import { createRuntime } from '@/lib/createRuntime';
+
+import { ExercisePicker } from '../ExercisePicker';
+
+const squat = createExercise();
+const pushUp = createExercise({ id: 'push-up', name: 'Push-up', muscleGroup: 'chest' });
+const mockQuery = { data: [squat, pushUp] };
+
+jest.mock('@/hooks/exercises/useExercises', () => ({ useExercisesQuery: () => mockQuery }));
+jest.mock('../ExerciseThumbnail', () => ({ ExerciseThumbnail: () => null }));
+jest.useFakeTimers();
+
+function renderPicker({ isMultiple = true } = {}) {
+  const onConfirm = jest.fn();
+  render(
+    <RuntimeContext value={createRuntime(createTestServices())}>
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        <ExercisePicker
+          isVisible
+          isMultiple={isMultiple}
+          title="Exercises"
+          onConfirm={onConfirm}
+          onClose={jest.fn()}
+        />
+      </SafeAreaInsetsContext>
+    </RuntimeContext>,
+  );
+  return onConfirm;
+}
+
+function pressControl(role: string, name: string) {
+  fireEvent.press(screen.getByRole(role, { name }));
+}
+
+describe('ExercisePicker', () => {
+  it('confirms exercises in the order of selection', () => {
+    const onConfirm = renderPicker();
+
+    pressControl('checkbox', 'Push-up');
+    pressControl('checkbox', 'Back squat');
+    pressControl('button', 'Add 2 exercises');
+
+    expect(onConfirm).toHaveBeenCalledWith([pushUp, squat]);
+  });
+
+  it('deselects an exercise on a second press', () => {
+    renderPicker();
+
+    pressControl('checkbox', 'Push-up');
+    pressControl('checkbox', 'Push-up');
+
+    expect(screen.getByRole('checkbox', { name: 'Push-up' })).not.toBeChecked();
+  });
+
+  it('keeps a selected exercise that a filter hides', () => {
+    const onConfirm = renderPicker();
+
+    pressControl('checkbox', 'Back squat');
+    pressControl('radio', 'Chest');
+    pressControl('button', 'Add 1 exercise');
+
+    expect(onConfirm).toHaveBeenCalledWith([squat]);
+  });
+
+  it('confirms a single choice on the first press', () => {
+    const onConfirm = renderPicker({ isMultiple: false });
+
+    pressControl('button', 'Push-up');
+
+    expect(onConfirm).toHaveBeenCalledWith([pushUp]);
+  });
+
+  it('clears a search without matches on Show all', () => {
+    renderPicker();
+    fireEvent.changeText(screen.getByLabelText('Search exercises'), 'zumba');
+
+    pressControl('button', 'Show all');
+
+    expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+  });
+});
