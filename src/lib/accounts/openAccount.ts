@@ -69,7 +69,7 @@ export async function openAccount(
   const modules: AccountModule[] = Object.values(modulesByName);
 
   const [stopSavingQueries] = await Promise.all([
-    restoreQueries(queryClient, storage),
+    restoreQueries(queryClient, storage, context.reportError),
     records.loadRecentRecords(),
   ]);
   await Promise.all(modules.map((module) => module.load?.()));

@@ -1,6 +1,4 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { persistQueryClient } from '@tanstack/query-persist-client-core';
-import { QueryClient } from '@tanstack/react-query';
+import { type DehydratedState, hydrate, QueryClient } from '@tanstack/react-query';
 
 import type { JsonStorage } from '@/storage/JsonStorage';
 
@@ -8,6 +6,10 @@ import { getErrorBody } from '../errors';
 
 /** Spread into a query's options to keep its last result for offline launches. */
 export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: Infinity } as const;
+
+const KEY_PREFIX = 'query:';
+
+type StoredQuery = DehydratedState['queries'][number];
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -28,26 +30,23 @@ export function createQueryClient(): QueryClient {
 export async function restoreQueries(
   queryClient: QueryClient,
   storage: JsonStorage,
+  onError: (error: unknown) => void,
 ): Promise<() => void> {
-  const persister = createAsyncStoragePersister({
-    key: 'queries',
-    storage: {
-      getItem: (key) => storage.readValue<string>(key),
-      setItem: (key, value) => storage.writeValue(key, value),
-      removeItem: (key) => storage.removeValues([key]),
-    },
-  });
-  const [stopSaving, restoration] = persistQueryClient({
+  const storedQueries = await storage.readValues<StoredQuery>(await storage.listKeys(KEY_PREFIX));
+  const queries = storedQueries.filter((query) => query !== undefined);
+  hydrate(
     queryClient,
-    persister,
-    maxAge: Infinity,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ meta, state }) =>
-        meta?.isPersisted === true && state.data !== undefined,
-    },
-    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+    { queries, mutations: [] },
+    { defaultOptions: { queries: PERSISTED_QUERY } },
+  );
+
+  return queryClient.getQueryCache().subscribe((event) => {
+    const { meta, queryHash, queryKey, state } = event.query;
+    if (!meta?.isPersisted) return;
+    const storageKey = KEY_PREFIX + queryHash;
+    if (event.type === 'removed') storage.removeValues([storageKey]).catch(onError);
+    if (event.type === 'updated' && ['success', 'setState'].includes(event.action.type)) {
+      storage.writeValue(storageKey, { meta, queryHash, queryKey, state }).catch(onError);
+    }
   });
-  // The library discards a corrupt cache before it rejects, and the queries then refetch.
-  await restoration.catch(() => undefined);
-  return stopSaving;
 }
