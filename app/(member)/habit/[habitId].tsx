@@ -1,18 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
 import { dateSchema } from '@core/common/fields';
 
-import { EmptyState } from '@/components/EmptyState';
 import { HabitCalendar } from '@/components/habits/HabitCalendar';
 import { StreakSummary } from '@/components/habits/StreakSummary';
 import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { Notice } from '@/components/Notice';
+import { MissingRecordScreen } from '@/components/progress/MissingRecordScreen';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useRecordReader } from '@/hooks/progress/useRecordReader';
@@ -31,18 +30,7 @@ export default function HabitScreen(): ReactNode {
   const habit = records.get('habits', habitId);
   const requestedDate = dateSchema.safeParse(date).data ?? today;
 
-  if (!habit) {
-    return (
-      <Screen header={<NavigationHeader />}>
-        <EmptyState
-          icon={CircleCheck}
-          tone="habit"
-          title={t('habits.missingTitle')}
-          message={t('common.notFound.message')}
-        />
-      </Screen>
-    );
-  }
+  if (!habit) return <MissingRecordScreen />;
 
   const editButton = (
     <IconButton

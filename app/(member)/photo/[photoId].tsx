@@ -1,17 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ProgressPhoto } from '@core/progress/schemas';
 
-import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { ImageViewer } from '@/components/media/ImageViewer';
 import { MediaImage } from '@/components/media/MediaImage';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { PhotoSharingSwitch } from '@/components/photos/PhotoSharingSwitch';
+import { MissingRecordScreen } from '@/components/progress/MissingRecordScreen';
 import { Screen } from '@/components/Screen';
 import { SyncTag } from '@/components/sync/SyncTag';
 import { Touchable } from '@/components/Touchable';
@@ -54,17 +53,7 @@ function PhotoDetail({ photo }: { photo: ProgressPhoto }): ReactNode {
 export default function PhotoScreen(): ReactNode {
   const { photoId } = useLocalSearchParams<{ photoId: string }>();
   const photo = useRecord('progressPhotos', photoId);
-  if (photo) return <PhotoDetail photo={photo} />;
-  return (
-    <Screen header={<NavigationHeader />}>
-      <EmptyState
-        icon={ImageOff}
-        tone="body"
-        title={t('media.photos.deleted')}
-        message={t('common.errors.not_found')}
-      />
-    </Screen>
-  );
+  return photo ? <PhotoDetail photo={photo} /> : <MissingRecordScreen />;
 }
 
 const styles = StyleSheet.create({

@@ -11,7 +11,6 @@ export const habits = {
   inactive: 'Inactive',
   inactiveNotice: 'This habit is inactive. Its streak is kept.',
   reactivate: 'Turn on',
-  missingTitle: "We can't find that habit",
   everyDay: 'Every day',
   weekdays: 'Weekdays',
   weekends: 'Weekends',
