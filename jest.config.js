@@ -24,6 +24,8 @@ function createProject(platform) {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@core/(.*)$': '<rootDir>/core/src/$1',
       '^@dev/(.*)$': '<rootDir>/dev/$1',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^axios$': 'axios/dist/browser/axios.cjs',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
