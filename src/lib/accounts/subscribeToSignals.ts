@@ -6,8 +6,11 @@ export function subscribeToSignals(
   refreshAccount: () => Promise<void>,
 ): () => void {
   const { connection, profile, queryClient, reportError, services, socket, sync, userId } = context;
+  // Invalidation alone lets a first fetch in flight finish with data from before the signal.
   const invalidateQueries = (...queryKey: string[]): void =>
-    void queryClient.invalidateQueries({ queryKey });
+    void queryClient
+      .cancelQueries({ queryKey })
+      .then(() => queryClient.invalidateQueries({ queryKey }));
 
   // Signals sent while the socket was down are lost, so each connection starts with a refresh.
   socket.on('connect', refreshAccount);
