@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { healthPermissions, healthPlugins } from './plugins/healthConfig';
+
 const APPLICATION_ID = 'app.sorrel.mobile';
 const LIGHT_BACKGROUND = '#E8ECE9';
 const DARK_BACKGROUND = '#0F1618';
@@ -33,6 +35,7 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     googleServicesFile: GOOGLE_SERVICES_JSON,
     allowBackup: false,
+    permissions: healthPermissions,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -68,6 +71,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { useFrameworks: 'static' } }],
+    ...healthPlugins,
     ...firebasePlugins,
   ],
 };
