@@ -8,6 +8,7 @@ import type { ClientEvents, ServerEvents } from '@core/common/socketEvents';
 
 import type { Principal } from '../accounts/principal';
 import type { Database } from '../db/database';
+import { createAdapterPool } from './adapterPool';
 
 interface SocketData {
   principal: Principal;
@@ -24,11 +25,14 @@ export function createSocketServer(
   database: Database,
   logger: FastifyBaseLogger,
 ): SocketServer {
-  return new Server(httpServer, {
+  // Events from other processes were lost meanwhile. A new handshake authenticates and refreshes.
+  const closeTransports = (): void => server.sockets.sockets.forEach(({ conn }) => conn.close());
+  const server: SocketServer = new Server(httpServer, {
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
-    adapter: createAdapter(database.$client, {
+    adapter: createAdapter(createAdapterPool(database.$client, closeTransports), {
       errorHandler: (err) => logger.warn({ err }, 'Socket adapter failed'),
     }),
   });
+  return server;
 }
