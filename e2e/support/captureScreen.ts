@@ -28,7 +28,7 @@ async function emulatePhone(page: Page, { viewport, insets }: typeof STANDARD_PH
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
-async function saveScreenshot(page: Page, fileName: string, colorScheme: 'light' | 'dark') {
+export async function saveScreenshot(page: Page, fileName: string, colorScheme: 'light' | 'dark') {
   await page.emulateMedia({ colorScheme });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.screenshot({
