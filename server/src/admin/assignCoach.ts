@@ -20,7 +20,7 @@ import { type MemberTransaction, runMemberTransaction } from '../sync/memberTran
 import { listRecords } from '../sync/recordQueries';
 
 /** The row lock keeps the coach from being deactivated before the assignment commits. */
-async function lockActiveCoach(database: Transaction, coachId: string): Promise<void> {
+export async function lockActiveCoach(database: Transaction, coachId: string): Promise<void> {
   const [coach] = await database
     .select({ id: users.id })
     .from(users)

@@ -1,31 +1,45 @@
-import * as z from 'zod';
+import { adminSummarySchema } from '@core/admin/accounts';
 
-import { userSchema } from '@core/accounts/schemas';
-import { uuidSchema } from '@core/common/fields';
-
-import { memberParamsSchema } from '../coaching/memberAccess';
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
-import { assignCoach } from './assignCoach';
+import { registerJob } from '../jobs/jobQueue';
+import { countReports } from './coachReports';
+import { registerCoachRoutes } from './coachRoutes';
+import { registerGroupRoutes, registerReportRoutes } from './communityRoutes';
+import { registerConsoleRoutes } from './consoleRoutes';
+import { registerExerciseRoutes, registerUploadRoutes } from './exerciseRoutes';
+import { purgeUnreferencedFiles } from './exerciseUploads';
+import { registerMemberRoutes } from './memberRoutes';
+import { countWaitingMembers } from './members';
+import { config } from './routeOptions';
 
 export async function registerAdmin(app: App, context: ServerContext): Promise<void> {
-  app.put(
-    '/admin/members/:memberId/coach',
+  await registerConsoleRoutes(app);
+  registerMemberRoutes(app, context);
+  registerCoachRoutes(app, context);
+  registerExerciseRoutes(app, context);
+  registerUploadRoutes(app, context);
+  registerGroupRoutes(app, context);
+  registerReportRoutes(app, context);
+
+  app.get(
+    '/admin/summary',
     {
-      config: { access: ['admin'] },
+      config,
       schema: {
-        summary: "Assign or unassign a member's coach",
-        params: memberParamsSchema,
-        body: z.object({ coachId: uuidSchema.nullable() }),
-        response: {
-          200: z.object({
-            user: userSchema.pick({ id: true, name: true, coachId: true, coachName: true }),
-          }),
-        },
+        summary: 'Count the waiting members and the open reports',
+        response: { 200: adminSummarySchema },
       },
     },
-    async ({ params, body }) => ({
-      user: await assignCoach(context, params.memberId, body.coachId),
+    async () => ({
+      waitingMemberCount: await countWaitingMembers(context.database),
+      openReportCount: await countReports(context.database, 'open'),
     }),
   );
+
+  await registerJob(context, {
+    name: 'purge-unreferenced-exercise-files',
+    cron: '40 3 * * *',
+    runJob: () => purgeUnreferencedFiles(context, Date.now()),
+  });
 }
