@@ -1,0 +1,112 @@
+import { Archive, Plus, SearchX } from 'lucide-react';
+import { type ReactNode, useState } from 'react';
+
+import {
+  EMPTY_EXERCISE_FILTER,
+  type ExerciseFilter,
+  filterExercises,
+} from '@core/exercises/filterExercises';
+import { type Exercise, MUSCLE_GROUPS } from '@core/exercises/schemas';
+
+import { Button } from '../components/Button';
+import { DialogButton } from '../components/dialogs/DialogButton';
+import { EmptyState } from '../components/EmptyState';
+import { PageHeader } from '../components/PageHeader';
+import { QueryView } from '../components/QueryView';
+import { SearchField } from '../components/SearchField';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { CategoryOptions } from './CategoryOptions';
+import { ExerciseCard } from './ExerciseCard';
+import { ExerciseDialog } from './ExerciseDialog';
+import { useExercises } from './requests';
+
+const ARCHIVE_OPTIONS = [
+  { value: false, label: 'In use' },
+  { value: true, label: 'Archived' },
+];
+
+function selectExercises(
+  library: Exercise[],
+  isArchived: boolean,
+  filter: ExerciseFilter,
+): Exercise[] {
+  // `filterExercises` omits archived exercises, so the flag is cleared for the call.
+  const candidates = library
+    .filter((exercise) => exercise.isArchived === isArchived)
+    .map((exercise) => ({ ...exercise, isArchived: false }));
+  return filterExercises(candidates, filter).map((exercise) => ({ ...exercise, isArchived }));
+}
+
+export function ExercisesPage(): ReactNode {
+  const exercisesQuery = useExercises();
+  const [isArchived, setIsArchived] = useState(false);
+  const [filter, setFilter] = useState(EMPTY_EXERCISE_FILTER);
+
+  function renderLibrary(library: Exercise[]): ReactNode {
+    if (isArchived && !library.some((exercise) => exercise.isArchived))
+      return (
+        <EmptyState
+          icon={Archive}
+          title="Nothing is archived"
+          message="Archive an exercise to keep it out of new plans. You can restore it here."
+        />
+      );
+    const exercises = selectExercises(library, isArchived, filter);
+    return exercises.length === 0 ? (
+      <EmptyState
+        icon={SearchX}
+        title="No exercises match"
+        message="Try another word, or fewer filters."
+      >
+        <Button onClick={() => setFilter(EMPTY_EXERCISE_FILTER)}>Show all</Button>
+      </EmptyState>
+    ) : (
+      <div className="exercise-grid">
+        {exercises.map((exercise) => (
+          <ExerciseCard key={exercise.id} exercise={exercise} />
+        ))}
+      </div>
+    );
+  }
+
+  return (
+    <>
+      <PageHeader
+        title="Exercises"
+        description="The library that coaches build plans from. Changes reach the app straight away."
+      >
+        <DialogButton variant="primary" icon={Plus} dialog={<ExerciseDialog />}>
+          Add exercise
+        </DialogButton>
+      </PageHeader>
+      <div className="toolbar">
+        <SearchField
+          label="Search exercises"
+          value={filter.searchText}
+          onChange={(searchText) => setFilter({ ...filter, searchText })}
+        />
+        <select
+          className="control"
+          aria-label="Filter by muscle group"
+          value={filter.muscleGroup ?? ''}
+          onChange={({ target }) =>
+            setFilter({
+              ...filter,
+              muscleGroup: MUSCLE_GROUPS.find((group) => group === target.value) ?? null,
+            })
+          }
+        >
+          <option value="">All muscles</option>
+          <CategoryOptions categories={MUSCLE_GROUPS} />
+        </select>
+        <SegmentedControl
+          label="Status"
+          options={ARCHIVE_OPTIONS}
+          value={isArchived}
+          onChange={setIsArchived}
+        />
+      </div>
+      <QueryView query={exercisesQuery}>{renderLibrary}</QueryView>
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { Globe, Lock, MessagesSquare, Plus, UserRoundX } from 'lucide-react';
+import type { ReactNode } from 'react';
+
+import type { AdminGroup } from '@core/admin/community';
+
+import { type Column, DataTable } from '../components/DataTable';
+import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
+import { DialogButton } from '../components/dialogs/DialogButton';
+import { EmptyState } from '../components/EmptyState';
+import { Identity } from '../components/Identity';
+import { PageHeader } from '../components/PageHeader';
+import { QueryView } from '../components/QueryView';
+import { Tag } from '../components/Tag';
+import { formatCount } from '../lib/format';
+import { GroupDialog } from './GroupDialog';
+import { deleteGroup, useGroups } from './requests';
+
+const COLUMNS: Column<AdminGroup>[] = [
+  {
+    header: 'Group',
+    renderCell: ({ name, description }) => (
+      <Identity avatar={<MessagesSquare />} tone="training" title={name} caption={description} />
+    ),
+  },
+  {
+    header: 'Access',
+    renderCell: ({ open }) =>
+      open ? (
+        <Tag tone="nutrition" icon={Globe} label="Open" />
+      ) : (
+        <Tag tone="body" icon={Lock} label="Closed" />
+      ),
+  },
+  {
+    header: 'Coach',
+    renderCell: ({ coachName }) =>
+      coachName ?? <Tag tone="habit" icon={UserRoundX} label="No coach" />,
+  },
+  { header: 'Members', renderCell: ({ memberCount }) => memberCount.toLocaleString() },
+  { header: 'Posts', renderCell: ({ postCount }) => postCount.toLocaleString() },
+];
+
+export function GroupsPage(): ReactNode {
+  const groupsQuery = useGroups();
+  return (
+    <>
+      <PageHeader
+        title="Groups"
+        description="Every community group. Coaches read and moderate the posts in the app."
+      >
+        <DialogButton variant="primary" icon={Plus} dialog={<GroupDialog />}>
+          Add group
+        </DialogButton>
+      </PageHeader>
+      <QueryView query={groupsQuery}>
+        {(groups) =>
+          groups.length === 0 ? (
+            <EmptyState
+              icon={MessagesSquare}
+              title="No groups yet"
+              message="Add an open group to give members somewhere to meet."
+            />
+          ) : (
+            <DataTable
+              label="Groups"
+              columns={COLUMNS}
+              rows={groups}
+              renderActions={(group) => <GroupActions group={group} />}
+            />
+          )
+        }
+      </QueryView>
+    </>
+  );
+}
+
+function GroupActions({ group }: { group: AdminGroup }): ReactNode {
+  return (
+    <>
+      <DialogButton size="small" dialog={<GroupDialog group={group} />}>
+        Edit
+      </DialogButton>
+      <DialogButton
+        size="small"
+        variant="ghost"
+        dialog={
+          <ConfirmDialog
+            title={`Delete ${group.name}?`}
+            description={`This deletes the group, its ${formatCount(group.postCount, 'post')} and every comment. It can't be undone.`}
+            submitLabel="Delete group"
+            onSubmit={() => deleteGroup(group)}
+          />
+        }
+      >
+        Delete
+      </DialogButton>
+    </>
+  );
+}

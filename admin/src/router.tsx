@@ -1,0 +1,30 @@
+import { createBrowserRouter, Navigate } from 'react-router';
+
+import { AccountPage } from './account/AccountPage';
+import { CoachesPage } from './coaches/CoachesPage';
+import { ExercisesPage } from './exercises/ExercisesPage';
+import { GroupsPage } from './groups/GroupsPage';
+import { ConsoleLayout } from './layout/ConsoleLayout';
+import { ErrorPage, NotFoundPage } from './layout/FallbackPages';
+import { MembersPage } from './members/MembersPage';
+import { ReportsPage } from './reports/ReportsPage';
+
+export const router = createBrowserRouter(
+  [
+    {
+      Component: ConsoleLayout,
+      ErrorBoundary: ErrorPage,
+      children: [
+        { index: true, element: <Navigate to="/members" replace /> },
+        { path: 'members', Component: MembersPage },
+        { path: 'coaches', Component: CoachesPage },
+        { path: 'exercises', Component: ExercisesPage },
+        { path: 'groups', Component: GroupsPage },
+        { path: 'reports', Component: ReportsPage },
+        { path: 'account', Component: AccountPage },
+        { path: '*', Component: NotFoundPage },
+      ],
+    },
+  ],
+  { basename: '/console' },
+);

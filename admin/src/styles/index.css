@@ -1,0 +1,15 @@
+@import '@fontsource/archivo/700.css';
+@import '@fontsource/dm-sans/400.css';
+@import '@fontsource/dm-sans/500.css';
+@import '@fontsource/space-grotesk/500.css';
+@import '@fontsource/space-grotesk/600.css';
+@import './tokens.css';
+@import './base.css';
+@import './buttons.css';
+@import './forms.css';
+@import './feedback.css';
+@import './tables.css';
+@import './dialogs.css';
+@import './layout.css';
+@import './people.css';
+@import './exercises.css';
