@@ -32,7 +32,7 @@ export async function registerExercises(
   app.get(
     '/exercises',
     {
-      config: { access: ['member', 'coach', 'admin', 'watch'] },
+      config: { access: ['member', 'coach', 'admin'] },
       schema: {
         summary: 'List the exercise library, including archived exercises',
         response: { 200: createListSchema(exerciseSchema) },
