@@ -63,8 +63,9 @@ function registerSignInRoutes(app: App, context: ServerContext): void {
       config,
       schema: {
         summary: 'Rotate the tokens',
+        description: 'The response to a watch has no user.',
         body: refreshRequestSchema,
-        response: sessionResponse,
+        response: { 200: sessionResponseSchema.partial({ user: true }) },
       },
     },
     ({ body }) => refreshSession(context, body.refreshToken),

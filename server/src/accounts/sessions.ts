@@ -16,6 +16,8 @@ import { getUser } from './users';
 
 const REFRESH_TOKEN_LIFETIME_MS = 180 * DAY_MS;
 
+export type SessionTokens = Omit<SessionResponse, 'user'>;
+
 interface TokenGrant {
   sessionId: string;
   userId: string;
@@ -59,15 +61,18 @@ export function startSession(
   });
 }
 
-/** A refresh token stays valid until a successor is used, so a lost response is harmless. */
+/**
+ * A refresh token stays valid until a successor is used, so a lost response is harmless.
+ * A watch receives only the tokens, because it may not read the profile.
+ */
 export function refreshSession(
   context: ServerContext,
   refreshToken: string,
-): Promise<SessionResponse> {
+): Promise<SessionResponse | SessionTokens> {
   const hash = hashSecret(refreshToken);
   return runTransaction(context.database, async (transaction) => {
     const [session] = await transaction
-      .select({ sessionId: sessions.id, userId: sessions.userId })
+      .select({ sessionId: sessions.id, userId: sessions.userId, watchName: sessions.watchName })
       .from(refreshTokens)
       .innerJoin(sessions, eq(sessions.id, refreshTokens.sessionId))
       .where(and(eq(refreshTokens.hash, hash), gt(refreshTokens.expiresAt, sql`now()`)))
@@ -85,7 +90,9 @@ export function refreshSession(
           isNotSuccessor,
         ),
       );
-    return issueTokens(context, transaction, { ...session, predecessorHash: hash });
+    const grant = { ...session, predecessorHash: hash };
+    const { user, ...tokens } = await issueTokens(context, transaction, grant);
+    return session.watchName === null ? { ...tokens, user } : tokens;
   });
 }
 
