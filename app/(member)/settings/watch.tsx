@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { QueryView } from '@/components/QueryView';
+import { Section } from '@/components/Section';
+import { SettingsPage } from '@/components/settings/SettingsPage';
+import { SkeletonList } from '@/components/Skeleton';
+import { PairedWatchList } from '@/components/watch/PairedWatchList';
+import { PairingForm } from '@/components/watch/PairingForm';
+import { usePairedWatches } from '@/hooks/watch/useWatches';
+import { t } from '@/i18n';
+
+export default function WatchScreen(): ReactNode {
+  const watchesQuery = usePairedWatches();
+  return (
+    <SettingsPage
+      title={t('watch.title')}
+      message={t('watch.message')}
+      onRefresh={watchesQuery.refetch}
+    >
+      <Section
+        title={t(watchesQuery.data?.length ? 'watch.pair.anotherTitle' : 'watch.pair.title')}
+      >
+        <PairingForm />
+      </Section>
+      <QueryView query={watchesQuery} skeleton={<SkeletonList rowCount={1} />}>
+        {(watches) => <PairedWatchList watches={watches} />}
+      </QueryView>
+    </SettingsPage>
+  );
+}
