@@ -26,6 +26,7 @@ test('client list', async ({ openPhone }) => {
   await captureScreen(page, 'coaching/overview-new-client');
 
   await getButton(page, 'Assign').click();
+  await getButton(page, /^Strong at Home/).click();
   await getText(page, /^Injuries: /).scrollIntoViewIfNeeded();
   await captureScreen(page, 'coaching/assign-with-intake');
 
