@@ -46,6 +46,9 @@ test('client detail', async ({ openPhone }) => {
   await openClient(page, 'Maya Torres');
   await captureScreen(page, 'coaching/overview', { includesSmallPhone: true });
 
+  await scrollToText(page, 'Latest workout');
+  await captureScreen(page, 'coaching/overview-activity');
+
   await scrollToText(page, 'Her program');
   await captureScreen(page, 'coaching/overview-program');
 

@@ -5,6 +5,7 @@ import { addDays } from '@core/common/dates';
 
 import { useClientRecords } from '@/hooks/useClientRecords';
 
+import { ActivitySummary } from '../devices/ActivitySummary';
 import { QueryView } from '../QueryView';
 import { ClientWellbeing } from '../wellbeing/ClientWellbeing';
 import { AdherenceCard } from './AdherenceCard';
@@ -17,7 +18,15 @@ const RECENT_DAY_COUNT = 28;
 export function ClientOverview({ client }: { client: ClientDetail }): ReactNode {
   const query = useClientRecords(client.id, {
     from: addDays(client.today, -RECENT_DAY_COUNT),
-    collections: ['habits', 'goals', 'nutritionTargets', 'intakes', 'checkIns', 'cycleEntries'],
+    collections: [
+      'habits',
+      'goals',
+      'nutritionTargets',
+      'dailyMetrics',
+      'intakes',
+      'checkIns',
+      'cycleEntries',
+    ],
   });
   return (
     <>
@@ -27,6 +36,7 @@ export function ClientOverview({ client }: { client: ClientDetail }): ReactNode 
       <QueryView query={query}>
         {(records) => (
           <>
+            <ActivitySummary records={records} today={client.today} />
             <ClientProgram client={client} records={records} />
             <ClientWellbeing client={client} records={records} />
           </>
