@@ -1,3 +1,5 @@
+import { resolve } from 'node:path';
+
 import * as z from 'zod';
 
 import { type ProviderConfiguration, providerEnvironmentSchema } from './devices/configuration';
@@ -73,7 +75,7 @@ export function readConfiguration(environment: NodeJS.ProcessEnv): ProductionCon
     publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
     tokenSecret: variables.TOKEN_SECRET,
     accessTokenLifetimeSec: 15 * 60,
-    mediaDirectory: variables.MEDIA_DIRECTORY,
+    mediaDirectory: resolve(variables.MEDIA_DIRECTORY),
     supportEmail: variables.SUPPORT_EMAIL,
     privacyPolicyUrl: variables.PRIVACY_POLICY_URL,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,

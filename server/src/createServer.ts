@@ -1,10 +1,10 @@
 import { createAttemptLimiter } from './accounts/attemptLimiter';
 import type { ServerContext, ServerDependencies } from './context';
-import { openDatabase } from './db/database';
-import { migrateDatabase } from './db/migrateDatabase';
+import { type Database, openDatabase } from './db/database';
+import { migrateDatabase, runWithStartupLock } from './db/migrateDatabase';
 import { registerFeatures } from './features';
 import { type App, createApp } from './http/createApp';
-import { startJobQueue } from './jobs/jobQueue';
+import { startJobQueue, stopJobQueue } from './jobs/jobQueue';
 import { acceptConnections } from './realtime/connections';
 import { createSocketServer } from './realtime/socketServer';
 
@@ -13,12 +13,22 @@ export interface Server {
   context: ServerContext;
 }
 
-/** Migrates the database and builds the server. `app.close()` drains requests and releases it. */
-export async function createServer(dependencies: ServerDependencies): Promise<Server> {
-  const { configuration, logger } = dependencies;
-  const database = await openDatabase(configuration.databaseUrl, logger);
-  await migrateDatabase(database);
+function registerShutdownHooks(app: App, { database, jobs, sockets }: ServerContext): void {
+  app.addHook('preClose', async () => {
+    // Closing the transports, unlike a disconnect packet, makes clients reconnect by themselves.
+    sockets.engine.close();
+    // Otherwise the connection of a request in flight delays the shutdown by the keep-alive timeout.
+    app.server.keepAliveTimeout = 1;
+  });
+  app.addHook('onClose', async () => {
+    await stopJobQueue(jobs);
+    await sockets.of('/').adapter.close();
+    await database.$client.end();
+  });
+}
 
+async function buildServer(dependencies: ServerDependencies, database: Database): Promise<Server> {
+  const { configuration, logger } = dependencies;
   const app = await createApp(dependencies);
   const context: ServerContext = {
     ...dependencies,
@@ -27,18 +37,18 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     jobs: await startJobQueue(database, logger),
     attemptLimiter: createAttemptLimiter(database, configuration.rateLimits),
   };
-
-  app.addHook('preClose', async () => {
-    // Closing the transports, unlike a disconnect packet, makes clients reconnect by themselves.
-    context.sockets.engine.close();
-  });
-  app.addHook('onClose', async () => {
-    await context.jobs.stop({ graceful: true, wait: true });
-    await context.sockets.of('/').adapter.close();
-    await database.$client.end();
-  });
-
+  registerShutdownHooks(app, context);
   acceptConnections(context);
   await app.register((api: App) => registerFeatures(api, context));
   return { app, context };
+}
+
+/** Migrates the database and builds the server. `app.close()` drains requests and releases it. */
+export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+  const database = await openDatabase(dependencies.configuration.databaseUrl, dependencies.logger);
+  // The lock also covers the features, because each job queue that they create is a new table.
+  return runWithStartupLock(database, async () => {
+    await migrateDatabase(database);
+    return buildServer(dependencies, database);
+  });
 }

@@ -2,16 +2,19 @@ import { readConfiguration } from './configuration';
 import { createServer } from './createServer';
 import { createLogger } from './logger';
 import { createSmtpMailer } from './mail/mailer';
+import { prepareMediaDirectory } from './media/prepareMediaDirectory';
 import { closeOnSignal, exitWithError } from './process';
 
 async function main(): Promise<void> {
   const configuration = readConfiguration(process.env);
-  const { app } = await createServer({
-    configuration,
-    mailer: createSmtpMailer(configuration.smtpUrl, configuration.mailFrom),
-    logger: createLogger(configuration.logLevel),
+  await prepareMediaDirectory(configuration.mediaDirectory);
+  const mailer = createSmtpMailer(configuration.smtpUrl, configuration.mailFrom);
+  const logger = createLogger(configuration.logLevel);
+  const { app } = await createServer({ configuration, mailer, logger });
+  closeOnSignal(async () => {
+    await app.close();
+    await mailer.waitForDeliveries();
   });
-  closeOnSignal(() => app.close());
   await app.listen({ host: configuration.host, port: configuration.port });
 }
 

@@ -1,5 +1,5 @@
 import { type Database, openDatabase } from '../db/database';
-import { migrateDatabase } from '../db/migrateDatabase';
+import { migrateDatabase, runWithStartupLock } from '../db/migrateDatabase';
 import { createLogger } from '../logger';
 import { exitWithError } from '../process';
 
@@ -9,7 +9,7 @@ async function executeCommand(command: Command): Promise<void> {
   const databaseUrl = process.env.DATABASE_URL;
   if (!databaseUrl) throw new Error('DATABASE_URL is required');
   const database = await openDatabase(databaseUrl, createLogger('error'));
-  await migrateDatabase(database);
+  await runWithStartupLock(database, () => migrateDatabase(database));
   await command(database, process.argv.slice(2));
   await database.$client.end();
 }

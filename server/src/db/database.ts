@@ -26,8 +26,9 @@ export async function openDatabase(
     connectionString: databaseUrl,
     max: 10,
     connectionTimeoutMillis: 10_000,
-    // JIT compilation takes longer than any of the server's statements runs.
-    options: '-c jit=off',
+    // JIT compilation takes longer than any of the server's statements runs. In other zones than
+    // UTC, an old timestamp can have an offset with seconds, which `Date` cannot parse.
+    options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
   });
   const logConnectionError = (err: Error): void => logger.warn({ err }, 'Database connection lost');
   // Without these listeners, a dropped connection is an uncaught exception.
@@ -51,7 +52,8 @@ export async function runTransaction<Result>(
     await client.query('commit');
     return result;
   } catch (error) {
-    await client.query('rollback');
+    // A rollback fails only on a lost connection, which the pool discards. `error` has the reason.
+    await client.query('rollback').catch(() => undefined);
     throw error;
   } finally {
     client.release();

@@ -12,6 +12,8 @@ export interface JobDefinition<Payload> {
   runJob: (payload: Payload) => Promise<void>;
 }
 
+const STOP_TIMEOUT_MS = 20_000;
+
 export async function startJobQueue(
   database: Database,
   logger: FastifyBaseLogger,
@@ -23,18 +25,26 @@ export async function startJobQueue(
   return jobs.start();
 }
 
+/** A job that outlasts `STOP_TIMEOUT_MS` is marked as failed, and so is retried. */
+export function stopJobQueue(jobs: PgBoss): Promise<void> {
+  return jobs.stop({ timeout: STOP_TIMEOUT_MS });
+}
+
 /** Each job runs in one server process. Enqueue it with `context.jobs.send(name, payload)`. */
 export async function registerJob<Payload extends object>(
   { jobs, logger }: ServerContext,
   { name, cron, runJob }: JobDefinition<Payload>,
 ): Promise<void> {
   await jobs.createQueue(name, { name, retryLimit: 8, retryDelay: 30, retryBackoff: true });
-  await jobs.work<Payload>(name, async (batch) => {
+  const workerId: string = await jobs.work<Payload>(name, async (batch) => {
     try {
       for (const job of batch) await runJob(job.data);
     } catch (err) {
       logger.error({ err, job: name }, 'Job failed');
       throw err;
+    } finally {
+      // Skips the polling interval, which would limit a backlog to one job in two seconds.
+      jobs.notifyWorker(workerId);
     }
   });
   if (cron) await jobs.schedule(name, cron);

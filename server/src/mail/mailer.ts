@@ -13,20 +13,33 @@ export interface Mailer {
   verifyConnection: () => Promise<void>;
 }
 
-const SMTP_TIMEOUT_MS = 8000;
+interface SmtpMailer extends Mailer {
+  /** Resolves once each email that is being sent has been accepted or has failed. */
+  waitForDeliveries: () => Promise<void>;
+}
 
-export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
+const CONNECTION_TIMEOUT_MS = 8000;
+const IDLE_TIMEOUT_MS = 20_000;
+
+export function createSmtpMailer(smtpUrl: string, from: string): SmtpMailer {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: CONNECTION_TIMEOUT_MS,
+    greetingTimeout: CONNECTION_TIMEOUT_MS,
+    socketTimeout: IDLE_TIMEOUT_MS,
   });
+  const pendingDeliveries = new Set<Promise<unknown>>();
   return {
     async sendEmail(email) {
-      await transport.sendMail({ ...email, from });
+      const delivery = transport.sendMail({ ...email, from });
+      pendingDeliveries.add(delivery);
+      await delivery.finally(() => pendingDeliveries.delete(delivery));
     },
     async verifyConnection() {
       await transport.verify();
+    },
+    async waitForDeliveries() {
+      await Promise.allSettled(pendingDeliveries);
     },
   };
 }
