@@ -1,9 +1,15 @@
-import { type IsoDate, sortByDate } from '../common/dates';
+import { compareStrings, type IsoDate, sortByDate } from '../common/dates';
 import { sumValues } from '../common/numbers';
 import type { DailyMetric } from './schemas';
 
-/** From the lowest priority to the highest. */
-const SOURCE_PRIORITY = ['watch', 'healthHub', 'bandB', 'watchA'];
+/**
+ * The hub and the Sorrel watch share the lowest priority, and the larger value wins: an iPhone's hub
+ * includes the watch's steps, but an Android phone's hub may hold only its own.
+ */
+const SOURCE_PRIORITIES = new Map([
+  ['watchA', 2],
+  ['bandB', 1],
+]);
 
 export const DAILY_METRIC_FIELDS = ['steps', 'sleepMin'] as const;
 export type DailyMetricField = (typeof DAILY_METRIC_FIELDS)[number];
@@ -16,7 +22,15 @@ export interface DailyMetricPoint {
 
 /** A wearable that was not worn reports zero, which must not replace another source's value. */
 function getPriority({ source, value }: DailyMetricPoint): number {
-  return value > 0 ? SOURCE_PRIORITY.indexOf(source) : -Infinity;
+  return value > 0 ? (SOURCE_PRIORITIES.get(source) ?? 0) : -1;
+}
+
+function comparePoints(left: DailyMetricPoint, right: DailyMetricPoint): number {
+  return (
+    getPriority(left) - getPriority(right) ||
+    left.value - right.value ||
+    compareStrings(right.source, left.source)
+  );
 }
 
 /** Returns one value of `field` per date, oldest first. Sources are never summed. */
@@ -29,8 +43,7 @@ export function getDailyMetricSeries(
     if (value === null) continue;
     const point = { date, value, source };
     const currentPoint = pointsByDate.get(date);
-    if (!currentPoint || getPriority(point) > getPriority(currentPoint))
-      pointsByDate.set(date, point);
+    if (!currentPoint || comparePoints(point, currentPoint) > 0) pointsByDate.set(date, point);
   }
   return sortByDate([...pointsByDate.values()]);
 }

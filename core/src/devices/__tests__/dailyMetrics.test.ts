@@ -25,6 +25,17 @@ describe('getDailyMetricSeries', () => {
     expect(getDailyMetricSeries(metrics, 'steps')).toMatchObject([{ value: 6200 }]);
   });
 
+  it("takes the Sorrel watch when the hub has only the phone's smaller count", () => {
+    const metrics = [
+      createRecord('dailyMetrics', { source: 'healthHub', steps: 6000 }),
+      createRecord('dailyMetrics', { source: 'watch', steps: 6200 }),
+    ];
+
+    expect(getDailyMetricSeries(metrics, 'steps')).toMatchObject([
+      { value: 6200, source: 'watch' },
+    ]);
+  });
+
   it.each([0, null])('takes the phone when the wearable reports %s', (steps) => {
     const metrics = [
       createRecord('dailyMetrics', { source: 'healthHub', steps: 6000 }),
