@@ -21,6 +21,8 @@ export class LocalAccount {
   refreshCount = 0;
   isAccessTokenExpired = false;
   exchangeCount = 0;
+  /** Polar answers a second registration of the person with a conflict. */
+  isRegistered = false;
   /** The last part of each Google scope that the person declined, such as `sleep.readonly`. */
   declinedScopes: string[] = [];
   /** The names of the foods that the person removed from her FatSecret diary. */

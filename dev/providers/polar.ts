@@ -1,12 +1,13 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import type { IsoDate } from '@core/common/dates';
+import { type DateRange, isDateInRange, type IsoDate, listDates } from '@core/common/dates';
 import { getBearerToken } from '@server/accounts/routeAccess';
 
 import { type FormRoute, registerOAuth2Consent } from './consentPage';
 import { LOCAL_CLIENT, type LocalAccount, type LocalAccounts } from './LocalAccounts';
 import { getSampleActivity } from './sampleData';
 
+const MAX_ACTIVITY_DAY_COUNT = 28;
 const CLIENT_AUTHORIZATION = `Basic ${btoa(`${LOCAL_CLIENT.clientId}:${LOCAL_CLIENT.clientSecret}`)}`;
 const RATE_LIMIT_HEADERS = {
   'RateLimit-Usage': '521, 900',
@@ -49,10 +50,12 @@ function registerApi(app: FastifyInstance, accounts: LocalAccounts): void {
     if (account.fault === 'incomplete') return reply.status(403).send();
     if (!account.acceptsAccessToken(getBearerToken(request))) return reply.status(401).send();
   });
-  app.post<FormRoute>('/users', (request) => ({
-    'polar-user-id': Number(getCaller(request).id),
-    'member-id': request.body['member-id'],
-  }));
+  app.post<FormRoute>('/users', (request, reply) => {
+    const account = getCaller(request);
+    if (account.isRegistered) return reply.status(409).send();
+    account.isRegistered = true;
+    return { 'polar-user-id': Number(account.id), 'member-id': request.body['member-id'] };
+  });
   app.delete<{ Params: Record<'id', string> }>('/users/:id', ({ params }, reply) => {
     accounts.getAccount(params.id).isRevoked = true;
     return reply.status(204).send();
@@ -67,16 +70,17 @@ function registerApi(app: FastifyInstance, accounts: LocalAccounts): void {
   app.get('/users/sleep', (request) => ({
     nights: getCaller(request).listDates().map(createNight),
   }));
-  app.get<FormRoute>('/users/activities/', (request) =>
-    getCaller(request)
-      .listDates(request.query.from)
-      .filter((date) => date <= String(request.query.to))
+  app.get<{ Querystring: DateRange }>('/users/activities/', (request, reply) => {
+    if (listDates(request.query).length > MAX_ACTIVITY_DAY_COUNT) return reply.status(400).send();
+    return getCaller(request)
+      .listDates()
+      .filter((date) => isDateInRange(date, request.query))
       .map((date) => ({
         start_time: `${date}T00:00`,
         end_time: `${date}T23:59:59`,
         steps: getSampleActivity(date).steps + 200,
-      })),
-  );
+      }));
+  });
 }
 
 export function registerPolar(app: FastifyInstance, accounts: LocalAccounts): void {

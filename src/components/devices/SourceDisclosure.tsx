@@ -1,11 +1,13 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Eye from 'lucide-react-native/icons/eye';
+import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
 import { PROVIDER_DATA_TYPES } from '@core/devices/providers';
 
 import type { LinkState } from '@/hooks/devices/useDeviceLink';
+import { useOperatorLinks } from '@/hooks/settings/useOperatorLinks';
 import { t } from '@/i18n';
 
 import { Card, ListCard } from '../Card';
@@ -21,6 +23,7 @@ const TOPICS = [
 
 /** What a source shares, and with whom. */
 export function SourceDisclosure({ link }: { link: LinkState }): ReactNode {
+  const { openPrivacyPolicy } = useOperatorLinks();
   return (
     <>
       {link.status !== 'connected' && (
@@ -40,6 +43,11 @@ export function SourceDisclosure({ link }: { link: LinkState }): ReactNode {
               subtitle={t(`devices.disclosure.${name}Message`)}
             />
           ))}
+          <SettingsRow
+            icon={FileText}
+            title={t('devices.disclosure.privacyPolicy')}
+            onPress={openPrivacyPolicy}
+          />
         </ListCard>
       </Section>
     </>

@@ -21,11 +21,7 @@ import { ListRow } from '../ListRow';
 import { Tag } from '../Tag';
 import { SourceAvatar } from './SourceAvatar';
 
-function describeLink(
-  { provider, status, lastSyncAt, hasSyncFailed }: LinkState,
-  today: IsoDate,
-): string {
-  if (status === 'disconnected') return formatDataTypes(PROVIDER_DATA_TYPES[provider]);
+function describeLink({ status, lastSyncAt, hasSyncFailed }: LinkState, today: IsoDate): string {
   if (status !== 'connected') return t(`devices.link.${status}`);
   if (!lastSyncAt) return t(hasSyncFailed ? 'devices.link.neverSynced' : 'devices.link.importing');
   const time = formatSyncTime(lastSyncAt, today);
@@ -70,11 +66,14 @@ export function SourceRow({
   const link = useDeviceLink(provider);
   const today = useToday();
   const isNarrow = useIsNarrowScreen();
+  const isOffer = link.status === 'disconnected' && onOpen !== undefined;
   const accessory = renderAccessory(link, onOpen);
   return (
     <ListRow
       title={formatSourceName(provider)}
-      subtitle={describeLink(link, today)}
+      subtitle={
+        isOffer ? formatDataTypes(PROVIDER_DATA_TYPES[provider]) : describeLink(link, today)
+      }
       leading={<SourceAvatar provider={provider} />}
       trailing={isNarrow ? undefined : accessory}
       onPress={link.status === 'connected' ? onOpen : undefined}

@@ -47,6 +47,6 @@ export function useDisconnectSource(provider: Provider): Action {
     });
     if (!isConfirmed) return;
     await devices.disconnectSource(provider);
-    showToast(t('devices.link.disconnected', { source }));
+    showToast(t('devices.link.disconnectedMessage', { source }));
   });
 }

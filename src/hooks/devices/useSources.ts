@@ -1,22 +1,31 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { ListResponse } from '@core/common/api';
-import type { ServerProvider } from '@core/devices/providers';
+import { SERVER_PROVIDERS, type ServerProvider } from '@core/devices/providers';
 
 import { PERSISTED_QUERY } from '@/lib/api/queryClient';
 import type { HubAvailability } from '@/services/devices/HealthSource';
 
 import { useAccount } from '../useAccount';
 import { useAction } from '../useAction';
+import { useRecords } from '../useRecords';
 import { useServices } from '../useRuntime';
 
+/** Also lists a linked provider that the operator has removed, so that she can disconnect it. */
 export function useOfferedProviders(): UseQueryResult<ServerProvider[]> {
   const { api } = useAccount();
+  const links = useRecords('deviceLinks');
   return useQuery({
     ...PERSISTED_QUERY,
     queryKey: ['providers'],
     queryFn: async () =>
       (await api.get<ListResponse<ServerProvider>>('/devices/providers')).data.items,
+    select: (configuredProviders) =>
+      SERVER_PROVIDERS.filter(
+        (provider) =>
+          configuredProviders.includes(provider) ||
+          links.some(({ id, status }) => id === provider && status !== 'revoked'),
+      ),
   });
 }
 

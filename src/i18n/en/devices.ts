@@ -8,7 +8,7 @@ export const devices = {
     workouts: 'Workouts',
     meals: 'Meals',
     weight: 'Weight',
-    bodyFat: 'Body fat',
+    bodyFat: 'Body\u00a0fat',
   },
   unnamedMeal: 'Meal',
   link: {
@@ -22,7 +22,8 @@ export const devices = {
     synced: 'Synced %{time}',
     importing: 'Bringing in your data…',
     neverSynced: 'Not synced yet',
-    expired: 'Link expired. Your earlier imports are still here.',
+    expired: 'Link expired. Your data is still here.',
+    disconnected: 'Not connected',
     otherPhone: 'Not connected on this phone',
     unsupported: "This phone doesn't support it.",
     needsInstall: 'Install or update it first.',
@@ -42,7 +43,7 @@ export const devices = {
     disconnect: 'Disconnect',
     disconnectTitle: 'Disconnect %{source}?',
     disconnectMessage: "Nothing new comes in. What's already imported stays.",
-    disconnected: '%{source} is disconnected.',
+    disconnectedMessage: '%{source} is disconnected.',
   },
   disclosure: {
     reads: 'What Sorrel reads',
@@ -52,6 +53,7 @@ export const devices = {
     historyTitle: 'Starts with the last four weeks',
     historyMessage:
       'After that, new data arrives by itself. Anything that comes from two places counts once.',
+    privacyPolicy: 'Privacy policy',
     controlTitle: 'You stay in charge',
     controlMessage: 'Hide an imported entry, or disconnect, whenever you like.',
   },

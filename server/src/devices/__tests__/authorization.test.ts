@@ -80,6 +80,13 @@ describe('connecting a provider', () => {
     expect((await coach.api.post('/devices/watchA/authorization', {})).status).toBe(403);
   });
 
+  it('accepts a Polar user who is already registered', async ({ server, member }) => {
+    const { ticket, account } = await allowAccess(server, member, 'watchA');
+    account.isRegistered = true;
+
+    expect((await member.api.post('/devices/watchA/link', { ticket })).status).toBe(200);
+  });
+
   it('explains a Google account that has no health profile', async ({ server, member }) => {
     const { ticket, account } = await allowAccess(server, member, 'bandB');
     account.fault = 'incomplete';

@@ -245,6 +245,19 @@ describe('scheduling', () => {
     expect(await syncLink()).toMatchObject({ hasSyncFailed: false });
   });
 
+  it('splits a long gap into the 28-day ranges that Polar accepts', async ({ server, member }) => {
+    const { syncLink } = await linkProvider(server, member, 'watchA');
+    await server.context.database
+      .update(providerGrants)
+      .set({ lastReadAt: '2025-01-01T00:00:00Z' })
+      .where(eq(providerGrants.memberId, member.id));
+
+    await syncLink();
+
+    const metrics = await fetchRecords(member, 'dailyMetrics');
+    expect(metrics.filter(({ steps }) => steps !== null)).toHaveLength(28);
+  });
+
   it('imports through the periodic job', async ({ server, member }) => {
     await linkProvider(server, member, 'scaleC');
 
