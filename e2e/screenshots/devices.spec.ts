@@ -5,6 +5,7 @@ import { insertRecords } from '@dev/testing/testUsers';
 import { getToday } from '@/lib/clock';
 
 import { captureScreen, getSeededLogin } from '../support/captureScreen';
+import { openClient } from '../support/coaching';
 import { changeHub, goBack, openConnectedDevices, startConnection } from '../support/devices';
 import { test } from '../support/fixtures';
 import { getButton, getText, goOffline } from '../support/phone';
@@ -78,4 +79,11 @@ test('hidden imports', async ({ openPhone, server, member }) => {
   ]);
   await getText(page, 'Trail running').waitFor();
   await captureScreen(page, 'devices/hidden');
+});
+
+test("a client's activity", async ({ openPhone }) => {
+  const page = await openPhone(getSeededLogin('dana', 'coach'));
+  await openClient(page, 'Aisha Khan');
+  await getText(page, 'Daily average').first().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'devices/coach');
 });
