@@ -50,7 +50,7 @@ describe("a watch's token", () => {
 
   it('is refused by the socket', async ({ server, member }) => {
     await expect(connectSocket(server, await pairTestWatch(server, member))).rejects.toThrow(
-      'unauthorized',
+      'forbidden',
     );
   });
 
