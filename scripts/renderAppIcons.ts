@@ -7,6 +7,8 @@ import { PALETTES } from '@/theme/tokens';
 
 interface IconDefinition {
   fileName: string;
+  /** Relative to the project's root. The default is `assets`. */
+  outputDirectory?: string;
   sizePx: number;
   /** The fraction of the icon's width that the mark takes. */
   markScale: number;
@@ -20,6 +22,8 @@ const LIGHT_MARK = { sizePx: 1024, bladeColor: light.training.fill, stemColor: l
 const DARK_MARK = { sizePx: 1024, bladeColor: dark.training.fill, stemColor: dark.text.primary };
 const WHITE_MARK = { sizePx: 1024, bladeColor: '#FFFFFF', stemColor: '#FFFFFF' };
 
+const WEAR_RESOURCES = 'targets/wear/src/main/res';
+
 const ICONS: IconDefinition[] = [
   { ...LIGHT_MARK, fileName: 'icon.png', markScale: 0.74, backgroundColor: light.training.tint },
   { ...LIGHT_MARK, fileName: 'adaptive-icon.png', markScale: 0.5 },
@@ -27,10 +31,32 @@ const ICONS: IconDefinition[] = [
   { ...LIGHT_MARK, fileName: 'splash-icon.png', markScale: 0.8 },
   { ...DARK_MARK, fileName: 'splash-icon-dark.png', markScale: 0.8 },
   { ...WHITE_MARK, fileName: 'notification-icon.png', markScale: 1, sizePx: 96 },
+  {
+    ...LIGHT_MARK,
+    fileName: 'watch-icon.png',
+    markScale: 0.68,
+    backgroundColor: light.training.tint,
+  },
+  { ...DARK_MARK, fileName: 'watch-mark.png', markScale: 1, sizePx: 120 },
+  {
+    ...LIGHT_MARK,
+    fileName: 'ic_launcher_foreground.png',
+    outputDirectory: `${WEAR_RESOURCES}/mipmap-xxxhdpi`,
+    markScale: 0.5,
+    sizePx: 432,
+  },
+  {
+    ...DARK_MARK,
+    fileName: 'leaf_mark.png',
+    outputDirectory: `${WEAR_RESOURCES}/drawable-nodpi`,
+    markScale: 1,
+    sizePx: 120,
+  },
 ];
 
 async function renderIcon({
   fileName,
+  outputDirectory = 'assets',
   sizePx,
   markScale,
   bladeColor,
@@ -48,7 +74,7 @@ async function renderIcon({
     </svg>`;
   await sharp(Buffer.from(svg))
     .flatten(backgroundColor ? { background: backgroundColor } : false)
-    .toFile(path.join(__dirname, '../assets', fileName));
+    .toFile(path.join(__dirname, '..', outputDirectory, fileName));
 }
 
 void Promise.all(ICONS.map(renderIcon));
