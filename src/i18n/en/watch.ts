@@ -8,7 +8,7 @@ export const watch = {
     instructions: 'On Apple Watch and Wear OS, it shows a code to enter here.',
     code: 'Code on your watch',
     placeholder: 'XXXX-XXXX',
-    hint: 'Only enter a code that you can see on your own watch.',
+    hint: 'Only enter a code from your own watch.',
     action: 'Pair watch',
     approved: 'Code accepted. %{deviceName} will be ready in a few seconds.',
   },

@@ -15,7 +15,7 @@
     </plurals>
 
     <string name="today">Today</string>
-    <string name="today_unavailable">Connect to load today. What you logged is safe on this watch.</string>
+    <string name="today_unavailable">Connect to load today and save its steps. What you logged is safe on this watch.</string>
     <string name="offline">Offline. You can keep logging.</string>
     <string name="pending_entries">%1$d waiting to sync</string>
     <string name="entry_rejected">Not saved: %1$s</string>
