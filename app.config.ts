@@ -6,7 +6,8 @@ const APPLICATION_ID = 'app.sorrel.mobile';
 const LIGHT_BACKGROUND = '#E8ECE9';
 const DARK_BACKGROUND = '#0F1618';
 
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const { APPLE_TEAM_ID, EXPO_PUBLIC_API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } =
+  process.env;
 
 /** The Firebase plugins fail without their configuration files. */
 const firebasePlugins: NonNullable<ExpoConfig['plugins']> =
@@ -28,6 +29,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: APPLE_TEAM_ID,
     googleServicesFile: GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
   },
@@ -72,6 +74,8 @@ const config: ExpoConfig = {
     ],
     ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { useFrameworks: 'static' } }],
     ...healthPlugins,
+    ['./plugins/withWatchOsApp', { apiUrl: EXPO_PUBLIC_API_URL }],
+    ['./plugins/withWearOsApp', { apiUrl: EXPO_PUBLIC_API_URL }],
     ...firebasePlugins,
   ],
 };

@@ -27,7 +27,8 @@ export default defineConfig<object, { isSeeded: boolean }>({
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [
-    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testIgnore: ['screenshots/**', 'wear/**'] },
+    { name: 'wear', testMatch: 'wear/*.spec.ts' },
     {
       name: 'screenshots',
       testMatch: 'screenshots/*.spec.ts',
