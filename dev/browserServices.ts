@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import axios from 'axios';
 
 import { deviceEvents } from '@/services/deviceEvents';
 import type { Services } from '@/services/Services';
@@ -18,7 +17,7 @@ export function createDevServices(apiPort: string): Services {
   return {
     ...createFeatureStandIns(),
     apiUrl: globalThis.sorrelApiUrl ?? `http://${location.hostname}:${apiPort}`,
-    httpAdapter: axios.getAdapter('xhr'),
+    httpAdapter: 'xhr',
     createSocket,
     keyValueStore: AsyncStorage,
     secureStore: AsyncStorage,

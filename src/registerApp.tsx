@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { createRuntime } from '@/lib/createRuntime';
 import { defineBackgroundSync } from '@/lib/reminders/backgroundSync';
+import { routeContext } from '@/routeContext';
 import type { Services } from '@/services/Services';
 
 export function registerApp(services: Services): void {
@@ -18,7 +19,7 @@ export function registerApp(services: Services): void {
   function App(): ReactNode {
     return (
       <RuntimeContext value={runtime}>
-        <ExpoRoot context={require.context('../app')} />
+        <ExpoRoot context={routeContext} />
       </RuntimeContext>
     );
   }

@@ -1,4 +1,4 @@
-import type { AxiosAdapter } from 'axios';
+import type { AxiosRequestConfig } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
@@ -23,7 +23,7 @@ export interface FeatureServices
 /** Everything outside the app's JavaScript. An entry point supplies the implementations. */
 export interface Services extends FeatureServices {
   apiUrl: string;
-  httpAdapter: AxiosAdapter;
+  httpAdapter: AxiosRequestConfig['adapter'];
   createSocket: SocketFactory;
   keyValueStore: KeyValueStore;
   secureStore: SecureStore;

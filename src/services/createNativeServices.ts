@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import axios from 'axios';
 
 import { billingWithoutProducts } from './billing';
 import { createCrashReporter } from './crashReporter';
@@ -18,7 +17,7 @@ import { createVideoServices } from './video';
 export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
-    httpAdapter: axios.getAdapter('xhr'),
+    httpAdapter: 'xhr',
     createSocket,
     keyValueStore: AsyncStorage,
     secureStore: keychainStore,
