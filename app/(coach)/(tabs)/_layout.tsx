@@ -6,17 +6,24 @@ import type { ReactNode } from 'react';
 
 import { TabNavigator } from '@/components/navigation/TabNavigator';
 import { useUnreadCount } from '@/hooks/chat/useThreads';
+import { useModerationQueue } from '@/hooks/community/useCommunityLists';
 import { t } from '@/i18n';
 
 export default function CoachTabs(): ReactNode {
   const unreadCount = useUnreadCount();
+  const reportedCount = useModerationQueue().data?.length;
   return (
     <TabNavigator
       tabs={[
         { name: 'clients', title: t('common.tabs.clients'), icon: Users },
         { name: 'plans', title: t('common.tabs.plans'), icon: ClipboardList },
         { name: 'inbox', title: t('common.tabs.inbox'), icon: MessageCircle, count: unreadCount },
-        { name: 'moderation', title: t('common.tabs.moderation'), icon: ShieldCheck },
+        {
+          name: 'moderation',
+          title: t('common.tabs.moderation'),
+          icon: ShieldCheck,
+          count: reportedCount,
+        },
       ]}
     />
   );

@@ -4,9 +4,12 @@ import { ROLES } from '../accounts/schemas';
 import { createTextSchema, recordIdSchema } from '../common/fields';
 import { mediaPathSchema } from '../media/schemas';
 
-export const MAX_POST_LENGTH = 2000;
+/** The first element of every community query key, and the resource of its socket signals. */
+export const COMMUNITY_RESOURCE = 'community';
+
+const MAX_POST_LENGTH = 2000;
 export const MAX_COMMENT_LENGTH = 2000;
-export const MAX_COACH_REPORT_LENGTH = 2000;
+const MAX_COACH_REPORT_LENGTH = 2000;
 export const GROUP_ILLUSTRATIONS = ['deadlift', 'squat', 'lunge', 'plank', 'stretch'] as const;
 export const CONTENT_STATUSES = ['visible', 'reported', 'hidden'] as const;
 export const CONTENT_TYPES = ['post', 'comment'] as const;
@@ -38,6 +41,8 @@ export const groupSchema = z.object({
   isModerator: z.boolean(),
 });
 export type Group = z.infer<typeof groupSchema>;
+/** The displayed fields of a group, which an unsaved group has too. */
+export type GroupPreview = Omit<Group, 'id' | 'isJoined' | 'isModerator'>;
 
 /** All that a community response may say about a person. */
 export const publicProfileSchema = z.object({

@@ -1,4 +1,5 @@
 import { type ChatModule, createChatModule } from '../chat/chatModule';
+import { CommunityModule } from '../community/communityModule';
 import { createDevicesModule, type DevicesModule } from '../devices/devicesModule';
 import { createExercisesModule, type ExercisesModule } from '../exercises/exercisesModule';
 import { createMediaModule, type MediaModule } from '../media/mediaModule';
@@ -11,6 +12,7 @@ import type { AccountContext, AccountModule } from './AccountContext';
 export type AccountModules = {
   media: MediaModule;
   chat: ChatModule;
+  community: CommunityModule;
   exercises: ExercisesModule;
   training: TrainingModule;
   devices: DevicesModule;
@@ -25,6 +27,7 @@ export function createAccountModules(context: AccountContext): AccountModules {
   return {
     media,
     chat: createChatModule(context, media),
+    community: new CommunityModule(context, media),
     exercises: createExercisesModule(context),
     training: createTrainingModule(context),
     devices: createDevicesModule(context),

@@ -1,0 +1,167 @@
+import { eq } from 'drizzle-orm';
+import { describe, expect } from 'vitest';
+
+import { it } from '@dev/testing/communityFixture';
+import {
+  createTestComment,
+  createTestPost,
+  fetchFeed,
+  reportConcurrently,
+} from '@dev/testing/testCommunity';
+import { uploadTestImage } from '@dev/testing/testImages';
+import { createTestMember } from '@dev/testing/testUsers';
+
+import { purgeDeletedAccounts } from '../../accountDeletion/purgeAccounts';
+import { coachReports } from '../tables';
+
+async function fetchQueue(coach, group) {
+  const { items } = (await coach.api.get('/moderation')).data;
+  return items.filter(({ groupId }) => groupId === group.id);
+}
+
+function reviewPost(user, post, decision) {
+  return user.api.put(`/posts/${post.id}/review`, { decision });
+}
+
+describe('reports', () => {
+  it('from one member count once', async ({ member, coach, group, post }) => {
+    await Promise.all([1, 2, 3].map(() => member.api.post(`/posts/${post.id}/reports`, {})));
+
+    expect(await fetchQueue(coach, group)).toMatchObject([{ status: 'reported', reportCount: 1 }]);
+  });
+
+  it('from two members leave the post in the feed', async ({ server, member, group, post }) => {
+    await reportConcurrently(server, `/posts/${post.id}`, 2);
+
+    expect(await fetchFeed(member, group.id)).toMatchObject([{ status: 'reported' }]);
+  });
+
+  it('from three members at the same instant hide the post', async ({
+    server,
+    member,
+    coach,
+    group,
+    post,
+  }) => {
+    await reportConcurrently(server, `/posts/${post.id}`, 3);
+
+    expect(await fetchFeed(member, group.id)).toEqual([]);
+    expect(await fetchQueue(coach, group)).toMatchObject([
+      { id: post.id, status: 'hidden', reportCount: 3, reasons: ['Spam', 'Spam', 'Spam'] },
+    ]);
+  });
+
+  it('from three members hide a comment', async ({ server, member, coach, group, post }) => {
+    const comment = await createTestComment(member, post.id);
+
+    await reportConcurrently(server, `/comments/${comment.id}`, 3);
+
+    expect(await fetchFeed(member, group.id)).toMatchObject([{ commentCount: 0 }]);
+    expect(await fetchQueue(coach, group)).toMatchObject([
+      { type: 'comment', status: 'hidden', parentText: 'First squat today.' },
+    ]);
+  });
+
+  it('from the author are refused', async ({ author, post }) => {
+    expect((await author.api.post(`/posts/${post.id}/reports`, {})).status).toBe(403);
+  });
+
+  it('of purged accounts leave the post in the queue', async ({ server, coach, group, post }) => {
+    const reporters = await reportConcurrently(server, `/posts/${post.id}`, 3);
+
+    await Promise.all(reporters.map(({ api }) => api.delete('/account')));
+    await purgeDeletedAccounts(server.context);
+
+    expect(await fetchQueue(coach, group)).toMatchObject([{ status: 'hidden', reportCount: 0 }]);
+  });
+
+  it("restrict a hidden post's image to moderators", async ({
+    server,
+    member,
+    author,
+    coach,
+    group,
+  }) => {
+    const imagePath = await uploadTestImage(author, 'post');
+    const post = await createTestPost(author, group.id, { imagePath });
+
+    await reportConcurrently(server, `/posts/${post.id}`, 3);
+
+    expect((await member.api.get(`/media/${imagePath}`)).status).toBe(404);
+    expect((await coach.api.get(`/media/${imagePath}`)).status).toBe(200);
+  });
+});
+
+describe('a review', () => {
+  it('with dismiss restores the post', async ({ server, member, coach, group, post }) => {
+    await reportConcurrently(server, `/posts/${post.id}`, 3);
+
+    await reviewPost(coach, post, 'dismiss');
+
+    expect(await fetchFeed(member, group.id)).toMatchObject([{ status: 'visible' }]);
+    expect(await fetchQueue(coach, group)).toEqual([]);
+  });
+
+  it('with dismiss stops the earlier reporters from counting', async ({
+    server,
+    member,
+    coach,
+    group,
+    post,
+  }) => {
+    const reporters = await reportConcurrently(server, `/posts/${post.id}`, 3);
+    await reviewPost(coach, post, 'dismiss');
+
+    for (const { api } of [...reporters, member]) await api.post(`/posts/${post.id}/reports`, {});
+
+    expect(await fetchQueue(coach, group)).toMatchObject([{ status: 'reported', reportCount: 1 }]);
+  });
+
+  it('with hide is not undone by a later report', async ({ member, coach, group, post }) => {
+    await reviewPost(coach, post, 'hide');
+
+    await member.api.post(`/posts/${post.id}/reports`, {});
+
+    expect(await fetchFeed(member, group.id)).toEqual([]);
+    expect(await fetchQueue(coach, group)).toEqual([]);
+  });
+
+  it('with hide is not undone by a later dismiss', async ({ coach, post }) => {
+    await reviewPost(coach, post, 'hide');
+
+    expect((await reviewPost(coach, post, 'dismiss')).data.error.code).toBe('already_hidden');
+  });
+
+  it('by a member is refused', async ({ member, post }) => {
+    expect((await reviewPost(member, post, 'hide')).status).toBe(403);
+  });
+});
+
+describe('a report about a coach', () => {
+  const reason = 'She commented on my body.';
+
+  it('is stored once after a retry', async ({ server, member, coach }) => {
+    await member.api.post('/coach-reports', { reason });
+    await member.api.post('/coach-reports', { reason });
+
+    const rows = await server.context.database
+      .select()
+      .from(coachReports)
+      .where(eq(coachReports.reporterId, member.id));
+    expect(rows).toMatchObject([{ coachId: coach.id, reason, resolvedAt: null }]);
+  });
+
+  it("stays out of the coach's queue", async ({ member, coach }) => {
+    await member.api.post('/coach-reports', { reason });
+
+    expect(JSON.stringify((await coach.api.get('/moderation')).data.items)).not.toContain(reason);
+  });
+
+  it('is refused without a coach', async ({ server }) => {
+    const { api } = await createTestMember(server);
+
+    expect((await api.post('/coach-reports', { reason })).data.error.code).toBe(
+      'no_coach_to_report',
+    );
+  });
+});
