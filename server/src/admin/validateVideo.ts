@@ -1,4 +1,4 @@
-import { createFile, type Movie, MP4BoxBuffer, type Track } from 'mp4box';
+import { createFile, MP4BoxBuffer, type Track } from 'mp4box';
 
 import { MAX_VIDEO_SIZE, type VideoErrorCode } from '@core/admin/exercises';
 import { createFieldError } from '@core/common/api';
@@ -13,6 +13,11 @@ const SUPPORTED_H264_PROFILES = [66, 77, 100];
 /** AAC-LC, HE-AAC and HE-AAC v2. */
 const SUPPORTED_AUDIO_CODECS = ['mp4a.40.2', 'mp4a.40.5', 'mp4a.40.29'];
 
+interface MediaTracks {
+  videoTracks: Track[];
+  audioTracks: Track[];
+}
+
 function createVideoError(code: VideoErrorCode, message: string): RequestError {
   return new RequestError(415, createFieldError(code, 'body', message));
 }
@@ -24,26 +29,28 @@ function hasMp4Signature(content: Buffer): boolean {
 }
 
 /** Returns null if the `moov` box is missing or malformed, or a sample ends past `content`. */
-function parseCompleteMovie(content: Buffer): Movie | null {
+function parseTracks(content: Buffer): MediaTracks | null {
   try {
     const file = createFile();
     file.appendBuffer(MP4BoxBuffer.fromArrayBuffer(new Uint8Array(content).buffer, 0));
     file.flush();
-    const movie = file.getInfo();
+    const { hasMoov, tracks } = file.getInfo();
     const hasAllSamples = ({ id }: Track): boolean =>
       file.getTrackSamplesInfo(id).every(({ offset, size }) => offset + size <= content.length);
-    return movie.hasMoov && movie.tracks.every(hasAllSamples) ? movie : null;
+    if (!hasMoov || !tracks.every(hasAllSamples)) return null;
+
+    // mp4box classifies a track with an unknown codec as metadata, so the handler type decides.
+    const selectTracks = (handlerType: string): Track[] =>
+      tracks.filter(({ id }) => file.getTrackById(id).mdia.hdlr.handler === handlerType);
+    return { videoTracks: selectTracks('vide'), audioTracks: selectTracks('soun') };
   } catch {
     return null;
   }
 }
 
-function validateVideoTrack({
-  codec,
-  video: { width, height } = { width: 0, height: 0 },
-}: Track): void {
+function validateVideoTrack({ codec, video }: Track): void {
   const [, profileHex] = H264_CODEC_PATTERN.exec(codec) ?? [];
-  if (!profileHex)
+  if (!profileHex || !video)
     throw createVideoError(
       'video_codec_unsupported',
       `video codec must be H.264 (avc1), received ${codec}`,
@@ -55,6 +62,7 @@ function validateVideoTrack({
     throw createVideoError('video_profile_unsupported', message);
   }
 
+  const { width, height } = video;
   const { longEdgePx, shortEdgePx } = MAX_VIDEO_SIZE;
   if (Math.max(width, height) > longEdgePx || Math.min(width, height) > shortEdgePx) {
     const message = `resolution must be at most ${longEdgePx} x ${shortEdgePx}, received ${width} x ${height}`;
@@ -70,10 +78,10 @@ function validateAudioTrack({ codec }: Track): void {
 /** Throws unless the container describes a video that iOS and Android play. It decodes no frame. */
 export function validateVideo(content: Buffer): void {
   if (!hasMp4Signature(content)) throw createVideoError('video_not_mp4', 'must be an MP4 file');
-  const movie = parseCompleteMovie(content);
-  if (!movie) throw createVideoError('video_truncated', 'is a truncated or malformed MP4 file');
-  if (!movie.videoTracks.some((track) => track.nb_samples > 0))
+  const tracks = parseTracks(content);
+  if (!tracks) throw createVideoError('video_truncated', 'is a truncated or malformed MP4 file');
+  if (!tracks.videoTracks.some((track) => track.nb_samples > 0))
     throw createVideoError('video_track_missing', 'must have a video track with samples');
-  movie.videoTracks.forEach(validateVideoTrack);
-  movie.audioTracks.forEach(validateAudioTrack);
+  tracks.videoTracks.forEach(validateVideoTrack);
+  tracks.audioTracks.forEach(validateAudioTrack);
 }
