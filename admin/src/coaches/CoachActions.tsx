@@ -47,7 +47,7 @@ function TransferDialog({ coach }: CoachProps): ReactNode {
 
 function DeactivationDialog({ coach }: CoachProps): ReactNode {
   const title = `Deactivate ${coach.name}?`;
-  const description = "She's signed out and can't sign in until you restore her.";
+  const description = "She'll be signed out and can't sign in until you restore her.";
 
   async function transferAndDeactivate(targetCoachId: string | null): Promise<string> {
     const transferMessage = await transferClients(coach, targetCoachId);

@@ -1,3 +1,4 @@
+import { ChevronRight } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { NavLink, Outlet, ScrollRestoration } from 'react-router';
 
@@ -25,6 +26,7 @@ export function ConsoleLayout(): ReactNode {
           aria-label={`Account: ${session.user.name}`}
         >
           <Person person={session.user} />
+          <ChevronRight />
         </NavLink>
       </header>
       <main id="content" className="page stack" tabIndex={-1}>

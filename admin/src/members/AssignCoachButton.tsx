@@ -9,7 +9,7 @@ import { assignCoach } from './requests';
 
 export function AssignCoachButton({ member }: { member: AdminMember }): ReactNode {
   const description = member.coachId
-    ? `${member.coachName} loses access to her logs at once. Photos and cycle logs that she shared become private again.`
+    ? `${member.coachName} loses access to her logs at once. Her photos and cycle log become private again.`
     : "She'll see her coach in the app straight away. Coaches with the fewest clients come first.";
   return (
     <DialogButton

@@ -66,7 +66,7 @@ function SuspensionButton({ member }: { member: AdminMember }): ReactNode {
       dialog={
         <ConfirmDialog
           title={`Suspend ${getDisplayName(member)}?`}
-          description="She's signed out on every device and can't sign in until you restore her. Nothing of hers is deleted."
+          description="She'll be signed out on every device and can't sign in until you restore her. Nothing of hers is deleted."
           submitLabel="Suspend"
           onSubmit={() => setMemberSuspended(member, true)}
         />

@@ -1,6 +1,6 @@
 .exercise-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(clamp(164px, 20vw, 208px), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(clamp(156px, 20vw, 208px), 1fr));
   gap: 12px;
 }
 
@@ -14,12 +14,13 @@
     width: 100%;
     aspect-ratio: 4 / 3;
     border-radius: var(--radius-control);
-    background: var(--surface-inset);
-    object-fit: cover;
+    background: var(--illustration-background);
+    object-fit: contain;
   }
 
   .button {
     flex: 1;
+    padding: 0 4px;
   }
 }
 
@@ -53,7 +54,7 @@
 
 .upload-preview {
   position: relative;
-  aspect-ratio: 4 / 3;
+  aspect-ratio: 3 / 2;
   border-radius: var(--radius-control);
   background: var(--surface-inset);
 
@@ -63,6 +64,10 @@
     height: 100%;
     border-radius: inherit;
     object-fit: contain;
+  }
+
+  img {
+    background: var(--illustration-background);
   }
 }
 

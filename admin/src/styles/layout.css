@@ -89,7 +89,14 @@
 }
 
 .account-link {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-items: center;
   padding: 8px;
+
+  .lucide {
+    color: var(--text-tertiary);
+  }
 
   .identity-text > * {
     display: block;
@@ -183,7 +190,7 @@
     left: calc(50% + 8px);
   }
 
-  .account-link .identity-text {
+  .account-link :is(.identity-text, .lucide) {
     display: none;
   }
 

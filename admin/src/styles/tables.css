@@ -25,6 +25,10 @@
     color: var(--text-secondary);
   }
 
+  .button[data-variant='ghost'] {
+    min-width: 88px;
+  }
+
   td[data-header] {
     max-width: 220px;
   }

@@ -13,6 +13,8 @@
   --text-inverse: light-dark(#ffffff, #0f1618);
   --training-fill: light-dark(#c15a39, #db7652);
   --training-text: light-dark(#a24428, #ee9c7e);
+  /* Bundled thumbnails are transparent, and drawn for the light tint in both schemes. */
+  --illustration-background: #f7e6df;
   --error: light-dark(#b00020, #ff8a93);
 
   --font-heading: 'Space Grotesk', system-ui, sans-serif;

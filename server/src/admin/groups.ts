@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { AdminGroup, GroupUpdate, NewGroup } from '@core/admin/community';
 
@@ -21,10 +21,7 @@ export function listGroups(database: Database): Promise<AdminGroup[]> {
       open: groups.open,
       coachId: users.id,
       coachName: users.name,
-      memberCount: database.$count(
-        memberships,
-        and(eq(memberships.groupId, groups.id), isNotNull(memberships.joinedAt)),
-      ),
+      memberCount: database.$count(memberships, eq(memberships.groupId, groups.id)),
       postCount: database.$count(posts, eq(posts.groupId, groups.id)),
     })
     .from(groups)
