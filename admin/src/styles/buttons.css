@@ -76,6 +76,7 @@
 
 .segmented-control {
   display: flex;
+  min-width: 168px;
   border-radius: 10px;
   background: var(--border);
 

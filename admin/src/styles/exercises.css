@@ -66,7 +66,8 @@
     object-fit: contain;
   }
 
-  img {
+  img,
+  video {
     background: var(--illustration-background);
   }
 }
