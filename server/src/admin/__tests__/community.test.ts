@@ -1,0 +1,132 @@
+import { eq } from 'drizzle-orm';
+import { describe, expect } from 'vitest';
+
+import { it } from '@dev/testing/serverFixture';
+import { createTestCoach } from '@dev/testing/testUsers';
+
+import { coachReports, memberships, posts } from '../../community/tables';
+
+const GROUP_FIELDS = { name: 'Morning crew', description: 'Before work', open: false };
+
+async function createGroup(admin, coach) {
+  const { data } = await admin.api.post('/admin/groups', { ...GROUP_FIELDS, coachId: coach.id });
+  return data.groupId;
+}
+
+function insertPost({ context }, groupId, author) {
+  return context.database.insert(posts).values({ groupId, authorId: author.id, text: 'Welcome' });
+}
+
+function insertReport({ context }, member, coach) {
+  return context.database
+    .insert(coachReports)
+    .values({ reporterId: member.id, coachId: coach.id, reason: 'No replies' });
+}
+
+async function fetchGroup(admin, groupId) {
+  return (await admin.api.get('/admin/groups')).data.items.find(({ id }) => id === groupId);
+}
+
+async function fetchReports(admin, member, status) {
+  const { data } = await admin.api.get('/admin/coach-reports', { params: { status } });
+  return data.items.filter(({ reporter }) => reporter.id === member.id);
+}
+
+describe('/admin/groups', () => {
+  it('lists a group with its coach and counts', async ({ server, admin, coach }) => {
+    const groupId = await createGroup(admin, coach);
+    await insertPost(server, groupId, coach);
+
+    expect(await fetchGroup(admin, groupId)).toEqual({
+      ...GROUP_FIELDS,
+      id: groupId,
+      coachId: coach.id,
+      coachName: 'Dana Reyes',
+      memberCount: 1,
+      postCount: 1,
+    });
+  });
+
+  it('refuses a coachId that belongs to a member', async ({ admin, member }) => {
+    const response = await admin.api.post('/admin/groups', { ...GROUP_FIELDS, coachId: member.id });
+
+    expect(response.status).toBe(400);
+  });
+
+  it('keeps a closed group closed', async ({ admin, coach }) => {
+    const groupId = await createGroup(admin, coach);
+
+    await admin.api.put(`/admin/groups/${groupId}`, {
+      name: 'Renamed',
+      open: true,
+      coachId: coach.id,
+    });
+
+    expect(await fetchGroup(admin, groupId)).toMatchObject({ name: 'Renamed', open: false });
+  });
+
+  it("replaces the membership of a closed group's former coach", async ({
+    server,
+    admin,
+    coach,
+  }) => {
+    const groupId = await createGroup(admin, coach);
+    const newCoach = await createTestCoach(server);
+
+    await admin.api.put(`/admin/groups/${groupId}`, { ...GROUP_FIELDS, coachId: newCoach.id });
+
+    expect(
+      await server.context.database
+        .select()
+        .from(memberships)
+        .where(eq(memberships.groupId, groupId)),
+    ).toMatchObject([{ userId: newCoach.id }]);
+  });
+
+  it('lists no coach for the group of a deactivated coach', async ({ admin, coach }) => {
+    const groupId = await createGroup(admin, coach);
+
+    await admin.api.put(`/admin/coaches/${coach.id}/activation`, { isActive: false });
+
+    expect(await fetchGroup(admin, groupId)).toMatchObject({ coachId: null, coachName: null });
+  });
+
+  it('deletes a group that has a post', async ({ server, admin, coach }) => {
+    const groupId = await createGroup(admin, coach);
+    await insertPost(server, groupId, coach);
+
+    await admin.api.delete(`/admin/groups/${groupId}`);
+
+    expect(await fetchGroup(admin, groupId)).toBeUndefined();
+  });
+});
+
+describe('/admin/coach-reports', () => {
+  it('names the reported coach after the member is unassigned', async ({
+    server,
+    admin,
+    coach,
+    member,
+  }) => {
+    await insertReport(server, member, coach);
+    await admin.api.put(`/admin/members/${member.id}/coach`, { coachId: null });
+
+    expect(await fetchReports(admin, member, 'open')).toMatchObject([
+      {
+        coachName: 'Dana Reyes',
+        reason: 'No replies',
+        reporter: { name: 'Maya Torres', coachName: null },
+      },
+    ]);
+  });
+
+  it('moves a resolved report to the resolved list', async ({ server, admin, coach, member }) => {
+    await insertReport(server, member, coach);
+    const [{ id }] = await fetchReports(admin, member, 'open');
+
+    await admin.api.put(`/admin/coach-reports/${id}/resolution`, { isResolved: true });
+
+    expect(await fetchReports(admin, member, 'open')).toEqual([]);
+    expect(await fetchReports(admin, member, 'resolved')).toMatchObject([{ id }]);
+  });
+});
