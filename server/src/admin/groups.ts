@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { AdminGroup, GroupUpdate, NewGroup } from '@core/admin/community';
+import { COMMUNITY_RESOURCE } from '@core/community/schemas';
 
 import { users } from '../accounts/tables';
 import { groups, memberships, posts } from '../community/tables';
@@ -48,7 +49,7 @@ export async function createGroup(context: ServerContext, fields: NewGroup): Pro
     await transaction.insert(groups).values({ ...fields, id: groupId });
     await addCoachMembership(transaction, groupId, fields.coachId);
   });
-  broadcastResourceChanged(context, 'community');
+  broadcastResourceChanged(context, COMMUNITY_RESOURCE);
   return groupId;
 }
 
@@ -74,12 +75,12 @@ export async function updateGroup(
     }
     await addCoachMembership(transaction, groupId, fields.coachId);
   });
-  broadcastResourceChanged(context, 'community');
+  broadcastResourceChanged(context, COMMUNITY_RESOURCE);
 }
 
 /** The group's memberships, posts and comments cascade. */
 export async function deleteGroup(context: ServerContext, groupId: string): Promise<void> {
   const { rowCount } = await context.database.delete(groups).where(eq(groups.id, groupId));
   if (rowCount === 0) throw createNotFoundError('groupId', groupId);
-  broadcastResourceChanged(context, 'community');
+  broadcastResourceChanged(context, COMMUNITY_RESOURCE);
 }
