@@ -5,6 +5,7 @@ import {
   dateSchema,
   defaultToNull,
   describeRule,
+  recordIdSchema,
   timestampSchema,
   weekdaySchema,
 } from '../common/fields';
@@ -67,6 +68,12 @@ export type CheckIn = z.infer<typeof checkInSchema>;
 
 /** Identifies the revision that the coach read, so a later check-in or an edit is unread. */
 export const checkInReadSchema = z.object({ checkInUpdatedAt: timestampSchema });
+
+/** Identifies the revision of the workout log that the coach read, so an edit is unread. */
+export const painReportReadSchema = z.object({
+  logId: recordIdSchema,
+  logUpdatedAt: timestampSchema,
+});
 
 export const CYCLE_SYMPTOMS = [
   'cramps',

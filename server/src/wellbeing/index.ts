@@ -1,10 +1,9 @@
-import { checkInReadSchema } from '@core/wellbeing/schemas';
+import { checkInReadSchema, painReportReadSchema } from '@core/wellbeing/schemas';
 
-import { getAccessibleMember, memberParamsSchema } from '../coaching/memberAccess';
+import { memberParamsSchema } from '../coaching/memberAccess';
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
-import { signalResourceChanged } from '../realtime/signals';
-import { checkInReads } from './tables';
+import { markCheckInRead, markPainReportRead } from './readMarks';
 
 export async function registerWellbeing(app: App, context: ServerContext): Promise<void> {
   app.put(
@@ -19,12 +18,24 @@ export async function registerWellbeing(app: App, context: ServerContext): Promi
       },
     },
     async ({ principal, params, body }) => {
-      const member = await getAccessibleMember(context.database, principal, params.memberId);
-      await context.database
-        .insert(checkInReads)
-        .values({ memberId: member.id, coachId: principal.userId, ...body })
-        .onConflictDoUpdate({ target: [checkInReads.memberId, checkInReads.coachId], set: body });
-      signalResourceChanged(context, [principal.userId], 'clients');
+      await markCheckInRead(context, { ...body, ...params, coachId: principal.userId });
+      return body;
+    },
+  );
+
+  app.put(
+    '/clients/:memberId/pain-report-read',
+    {
+      config: { access: ['coach'] },
+      schema: {
+        summary: "Mark the pain report of a client's workout log as read by the caller",
+        params: memberParamsSchema,
+        body: painReportReadSchema,
+        response: { 200: painReportReadSchema },
+      },
+    },
+    async ({ principal, params, body }) => {
+      await markPainReportRead(context, { ...body, ...params, coachId: principal.userId });
       return body;
     },
   );

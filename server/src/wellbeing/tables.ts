@@ -58,17 +58,25 @@ export const checkIns = pgTable(
   createRecordIndexes,
 );
 
+const readMarkColumns = {
+  memberId: recordColumns.memberId,
+  coachId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+};
+
 /** The check-in that each coach last read of each member. */
 export const checkInReads = pgTable(
   'check_in_reads',
-  {
-    memberId: recordColumns.memberId,
-    coachId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    checkInUpdatedAt: isoTimestamp().notNull(),
-  },
+  { ...readMarkColumns, checkInUpdatedAt: isoTimestamp().notNull() },
   (table) => [primaryKey({ columns: [table.memberId, table.coachId] })],
+);
+
+/** The revision that each coach last read of each workout log that reports pain. */
+export const painReportReads = pgTable(
+  'pain_report_reads',
+  { ...readMarkColumns, logId: text().notNull(), logUpdatedAt: isoTimestamp().notNull() },
+  (table) => [primaryKey({ columns: [table.memberId, table.logId, table.coachId] })],
 );
 
 export const cycleEntries = pgTable(

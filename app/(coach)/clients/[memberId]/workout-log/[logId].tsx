@@ -11,6 +11,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { WorkoutLogDetail } from '@/components/training/WorkoutLogDetail';
 import { useClientWorkoutLog } from '@/hooks/coaching/useClientWorkoutLog';
+import { useMarkPainReportRead } from '@/hooks/wellbeing/useMarkPainReportRead';
 import { t } from '@/i18n';
 import { getAccessibleData } from '@/lib/coaching/getAccessibleData';
 import { formatFullDate } from '@/lib/formatDate';
@@ -19,6 +20,7 @@ import { formatWorkoutTitle } from '@/lib/training/formatTraining';
 export default function ClientWorkoutLogScreen(): ReactNode {
   const { memberId, logId } = useLocalSearchParams<{ memberId: string; logId: string }>();
   const query = useClientWorkoutLog(memberId, logId);
+  useMarkPainReportRead(query.data?.log);
 
   function openReply(): void {
     router.push({ pathname: '/thread/[memberId]', params: { memberId, workoutLogId: logId } });
