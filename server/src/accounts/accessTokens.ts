@@ -1,8 +1,19 @@
+import { createSecretKey, type KeyObject } from 'node:crypto';
+
 import { errors, jwtVerify, SignJWT } from 'jose';
 
 import type { Configuration } from '../configuration';
 
 const AUDIENCE = 'api';
+
+/** Given the secret as bytes, jose would import it on every call. */
+const keysBySecret = new Map<string, KeyObject>();
+
+function getKey(secret: string): KeyObject {
+  const key = keysBySecret.get(secret) ?? createSecretKey(secret, 'utf8');
+  keysBySecret.set(secret, key);
+  return key;
+}
 
 export function signAccessToken(
   { tokenSecret, accessTokenLifetimeSec }: Configuration,
@@ -13,7 +24,7 @@ export function signAccessToken(
     .setSubject(sessionId)
     .setAudience(AUDIENCE)
     .setExpirationTime(`${accessTokenLifetimeSec}s`)
-    .sign(Buffer.from(tokenSecret));
+    .sign(getKey(tokenSecret));
 }
 
 /** Returns the session id, or undefined for an invalid or expired token. */
@@ -22,7 +33,7 @@ export async function verifyAccessToken(
   accessToken: string,
 ): Promise<string | undefined> {
   try {
-    const { payload } = await jwtVerify(accessToken, Buffer.from(tokenSecret), {
+    const { payload } = await jwtVerify(accessToken, getKey(tokenSecret), {
       algorithms: ['HS256'],
       audience: AUDIENCE,
     });

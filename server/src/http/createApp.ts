@@ -6,7 +6,6 @@ import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
@@ -14,8 +13,10 @@ import {
 import { SERVER_TIME_HEADER } from '@core/sync/protocol';
 
 import type { ServerDependencies } from '../context';
+import { compileSerializer } from './compileSerializer';
 import { handleError } from './errorHandler';
 import { createNotFoundError } from './RequestError';
+import { RequestLogController } from './RequestLogController';
 
 export type App = FastifyInstance<
   Server,
@@ -31,6 +32,7 @@ const MAX_JSON_BODY_BYTES = 4 * 1024 * 1024;
 export async function createApp({ configuration, logger }: ServerDependencies): Promise<App> {
   const app = Fastify({
     loggerInstance: logger,
+    logController: new RequestLogController(),
     bodyLimit: MAX_JSON_BODY_BYTES,
     trustProxy: (_address, hopIndex) => hopIndex < configuration.trustedProxyCount,
     routerOptions: { maxParamLength: 400 },
@@ -38,7 +40,7 @@ export async function createApp({ configuration, logger }: ServerDependencies): 
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request) => {
     throw createNotFoundError('route', `${request.method} ${request.url}`);
