@@ -8,9 +8,10 @@ import type { Writer } from '@core/sync/registry';
 import { RequestError } from '../http/RequestError';
 import { selectDerivationHistory } from './derivationInputs';
 import { evaluateMutation, type EvaluationContext, getMutationId } from './evaluateMutation';
-import { type MemberTransaction, writeVersionedRecords } from './memberTransaction';
+import type { MemberScope, MemberTransaction } from './memberTransaction';
 import { readChanges } from './recordQueries';
 import { readStoredRecords } from './storedRecords';
+import { writeVersionedRecords } from './writeRecords';
 
 interface Replay {
   results: MutationResult[];
@@ -48,11 +49,11 @@ function replayMutations(
 
 /** The only write path for a member's records. Returns one result per mutation, in order. */
 export async function applyMutations(
-  transaction: MemberTransaction,
+  scope: MemberScope,
   writer: Writer,
   mutations: readonly Mutation[],
 ): Promise<MutationResult[]> {
-  const { database, member, today } = transaction;
+  const { database, member, today } = scope;
   const nowMs = Date.now();
   const context = {
     writer,
@@ -61,7 +62,7 @@ export async function applyMutations(
     today,
     maxDate: getLatestCurrentDate(nowMs),
   };
-  const storedChanges = await readStoredRecords(transaction, mutations);
+  const storedChanges = await readStoredRecords(scope, mutations);
 
   // A first replay yields the valid changes, which determine the history that derivation needs.
   const firstReplay = replayMutations(storedChanges, mutations, context);
@@ -76,7 +77,7 @@ export async function applyMutations(
       ? firstReplay
       : replayMutations([...storedChanges, ...history], mutations, context);
 
-  await writeVersionedRecords(transaction, changedRecords);
+  await writeVersionedRecords(scope, changedRecords);
   return results;
 }
 

@@ -1,14 +1,20 @@
 import { toSnakeCase } from 'drizzle-orm/casing';
 
-import { addDays, getTrailingRange, type IsoDate, listDates } from '@core/common/dates';
-import { STREAK_BADGE_LEVELS } from '@core/habits/streaks';
+import { addDays, getTrailingRange, type IsoDate } from '@core/common/dates';
 import { getGoalMeasurementField } from '@core/progress/goals';
 import { type Goal, MEASUREMENT_FIELDS, type MeasurementField } from '@core/progress/schemas';
 import { type Change, type CollectionName, selectRecords } from '@core/sync/collections';
 import { DEPENDENT_GOAL_TYPES, listAffectedGoals } from '@core/sync/deriveChanges';
 import type { RecordReader } from '@core/sync/RecordSet';
 
-import { type RecordSelection, selectIds, selectLiveRecords } from './recordQueries';
+import {
+  type RecordSelection,
+  selectDateRange,
+  selectIds,
+  selectLiveRecords,
+  TEXT_ARRAY_PARAMETER,
+} from './recordQueries';
+import { selectStreakInputs } from './streakInputs';
 
 // `deriveChanges` reads from memory. These selections cover what it can read for a batch, and
 // stay independent of the length of the member's history.
@@ -38,42 +44,27 @@ function selectWorkoutInputs(stored: RecordReader, changes: readonly Change[]): 
   ];
 }
 
-function selectStreakInputs(changes: readonly Change[]): RecordSelection[] {
-  const habitIds = [
-    ...new Set(selectRecords(changes, 'habitChecks').map((check) => check.habitId)),
-  ];
-  if (habitIds.length === 0) return [];
-  return [
-    selectIds(
-      'badges',
-      habitIds.flatMap((habitId) =>
-        STREAK_BADGE_LEVELS.map((level) => `streak${level}:${habitId}`),
-      ),
-    ),
-    {
-      collection: 'habitChecks',
-      condition: 'habit_id = any(?) and done and deleted_at is null',
-      values: [habitIds],
-    },
-  ];
+function selectWindows(
+  collection: CollectionName,
+  dayCount: number,
+  endDates: readonly IsoDate[],
+): RecordSelection[] {
+  return [...new Set(endDates)].map((date) =>
+    selectDateRange(collection, getTrailingRange(date, dayCount)),
+  );
 }
 
-function selectDates(collection: CollectionName, dates: readonly IsoDate[]): RecordSelection[] {
-  return dates.length === 0
-    ? []
-    : [{ collection, condition: 'deleted_at is null and date = any(?)', values: [dates] }];
-}
-
-/** Each change can remove one measurement, so `rowCount` rows always include the next latest. */
-function selectLatestMeasurements(field: MeasurementField, rowCount: number): RecordSelection {
-  const latestDates = `
+/** Ignores `changedIds`, because the batch can remove them and they are in memory already. */
+function selectLatestMeasurements(field: MeasurementField, changedIds: string[]): RecordSelection {
+  const latestDate = `
     select date from measurements
-    where member_id = $1 and deleted_at is null and not is_hidden and ${toSnakeCase(field)} is not null
-    order by date desc limit ?`;
+    where member_id = $1 and deleted_at is null and not is_hidden
+      and ${toSnakeCase(field)} is not null and id <> all(${TEXT_ARRAY_PARAMETER})
+    order by date desc limit 1`;
   return {
     collection: 'measurements',
-    condition: `deleted_at is null and date = any(array(${latestDates}))`,
-    values: [rowCount],
+    condition: `deleted_at is null and date = (${latestDate})`,
+    values: [changedIds],
   };
 }
 
@@ -87,21 +78,22 @@ function selectGoalInputs(
   const fields = MEASUREMENT_FIELDS.filter((field) =>
     bodyGoals.some((goal) => getGoalMeasurementField(goal) === field),
   );
-  const listWindowDates = (type: Goal['type'], endOffsetDays: number): IsoDate[] =>
-    goals
-      .filter((goal) => goal.type === type)
-      .flatMap((goal) => [today, goal.achievedOn ?? today])
-      .flatMap((date) => listDates(getTrailingRange(addDays(date, endOffsetDays), 7)));
+  const changedIds = selectRecords(changes, 'measurements').map(({ id }) => id);
+  const listWindowEnds = (type: Goal['type']): IsoDate[] =>
+    goals.filter((goal) => goal.type === type).flatMap((goal) => [today, goal.achievedOn ?? today]);
   return [
-    ...fields.map((field) =>
-      selectLatestMeasurements(field, selectRecords(changes, 'measurements').length + 1),
-    ),
-    ...selectDates(
+    ...fields.map((field) => selectLatestMeasurements(field, changedIds)),
+    ...selectWindows(
       'measurements',
+      1,
       bodyGoals.flatMap((goal) => goal.achievedOn ?? []),
     ),
-    ...selectDates('dailyMetrics', listWindowDates('steps', -1)),
-    ...selectDates('workoutLogs', listWindowDates('workoutsPerWeek', 0)),
+    ...selectWindows(
+      'dailyMetrics',
+      7,
+      listWindowEnds('steps').map((date) => addDays(date, -1)),
+    ),
+    ...selectWindows('workoutLogs', 7, listWindowEnds('workoutsPerWeek')),
   ];
 }
 
@@ -113,7 +105,7 @@ export function selectDerivationHistory(
 ): RecordSelection[] {
   return [
     ...selectWorkoutInputs(stored, changes),
-    ...selectStreakInputs(changes),
+    ...selectStreakInputs(stored, changes),
     ...selectGoalInputs(stored, changes, today),
   ];
 }

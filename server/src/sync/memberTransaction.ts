@@ -1,27 +1,29 @@
 import type { IsoDate } from '@core/common/dates';
-import { COLLECTION_NAMES } from '@core/sync/collections';
-import type { RecordSet } from '@core/sync/RecordSet';
 
 import { getDateInTimezone } from '../accounts/timezones';
 import type { ServerContext } from '../context';
-import { runTransaction, type Transaction } from '../db/database';
+import { type Queryable, runTransaction, type Transaction } from '../db/database';
 import { createNotFoundError } from '../http/RequestError';
 import { signalRecordsChanged } from '../realtime/signals';
-import { COLLECTION_SQL } from './recordTables';
 
-export interface LockedMember {
+export interface VersionedMember {
   id: string;
   coachId: string | null;
   timezone: string;
-  /** Advances with each record that the transaction writes. */
+  /** Advances with each record that is written. */
   syncVersion: number;
 }
 
-/** A transaction that holds the member's row lock, so versions commit in ascending order. */
-export interface MemberTransaction {
-  database: Transaction;
-  member: LockedMember;
+/** What `applyMutations` needs to read and write one member's records. */
+export interface MemberScope {
+  database: Queryable;
+  member: VersionedMember;
   today: IsoDate;
+}
+
+/** Holds the member's row lock, so no other writer can advance her version. */
+export interface MemberTransaction extends MemberScope {
+  database: Transaction;
 }
 
 const LOCK_MEMBER_QUERY = {
@@ -39,7 +41,7 @@ export async function runMemberTransaction<Result>(
   operation: (transaction: MemberTransaction) => Promise<Result>,
 ): Promise<Result> {
   const { result, changedMember } = await runTransaction(context.database, async (database) => {
-    const { rows } = await database.$client.query<LockedMember>({
+    const { rows } = await database.$client.query<VersionedMember>({
       ...LOCK_MEMBER_QUERY,
       values: [memberId],
     });
@@ -51,25 +53,4 @@ export async function runMemberTransaction<Result>(
   });
   if (changedMember) signalRecordsChanged(context, changedMember);
   return result;
-}
-
-/** Stores each record under the member's next version, with one statement per collection. */
-export async function writeVersionedRecords(
-  { database, member }: MemberTransaction,
-  changedRecords: RecordSet,
-): Promise<void> {
-  for (const collection of COLLECTION_NAMES) {
-    const records = changedRecords.listIncludingDeleted(collection);
-    if (records.length === 0) continue;
-    const rows = records.map((record, index) => ({
-      ...record,
-      version: member.syncVersion + index + 1,
-    }));
-    member.syncVersion += rows.length;
-    await database.$client.query({
-      name: `upsert_${collection}`,
-      text: `with counter as (update users set sync_version = $2 where id = $3) ${COLLECTION_SQL[collection].upsertStatement}`,
-      values: [JSON.stringify(rows), member.syncVersion, member.id],
-    });
-  }
 }

@@ -5,11 +5,15 @@ import { isCollectionName } from '@core/sync/collections';
 import type { Mutation, MutationResult } from '@core/sync/protocol';
 import { getCollectionRules, type Writer } from '@core/sync/registry';
 
+import type { Principal } from '../accounts/principal';
+import { getDateInTimezone } from '../accounts/timezones';
 import type { ServerContext } from '../context';
 import { getConstraintViolation } from '../db/database';
+import { signalRecordsChanged } from '../realtime/signals';
 import { applyMutations } from './applyMutations';
 import { getMutationId } from './evaluateMutation';
 import { runMemberTransaction } from './memberTransaction';
+import { VersionConflictError } from './writeRecords';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
@@ -52,5 +56,27 @@ export async function pushMutations(
     for (const mutation of mutations)
       results.push(...(await pushMutations(context, memberId, writer, [mutation])));
     return results;
+  }
+}
+
+/**
+ * Saves the three round trips of a transaction by relying on the version that was read with the
+ * session. After a conflict or a constraint violation nothing is written, and `pushMutations` runs.
+ */
+export async function pushOptimistically(
+  context: ServerContext,
+  { userId, role, coachId, timezone, syncVersion }: Principal,
+  mutations: readonly Mutation[],
+): Promise<MutationResult[]> {
+  const writer = role === 'watch' ? 'watch' : 'member';
+  const member = { id: userId, coachId, timezone, syncVersion };
+  const scope = { database: context.database, member, today: getDateInTimezone(timezone) };
+  try {
+    const results = await applyMutations(scope, writer, mutations);
+    if (member.syncVersion > syncVersion) signalRecordsChanged(context, member);
+    return results;
+  } catch (error) {
+    if (!(error instanceof VersionConflictError) && !getConstraintViolation(error)) throw error;
+    return pushMutations(context, userId, writer, mutations);
   }
 }

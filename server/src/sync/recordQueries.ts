@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
 
+import type { QueryConfig } from 'pg';
+
 import type { DateRange } from '@core/common/dates';
 import {
   type Change,
@@ -13,7 +15,10 @@ import type { Queryable } from '../db/database';
 import { COLLECTION_SQL } from './recordTables';
 
 /** A connection keeps every prepared statement, and larger combinations rarely repeat. */
-const MAX_PREPARED_SELECTION_COUNT = 5;
+const MAX_PREPARED_SUBQUERY_COUNT = 5;
+
+/** Hides the array's length. PostgreSQL would otherwise plan the statement again on every call. */
+export const TEXT_ARRAY_PARAMETER = '(select ?::text[])::text[]';
 
 /** Selects part of a collection. Each `?` in the constant `condition` binds one of `values`. */
 export interface RecordSelection {
@@ -39,7 +44,25 @@ export function selectDateRange(
 
 /** Includes tombstones. */
 export function selectIds(collection: CollectionName, ids: readonly string[]): RecordSelection {
-  return { collection, condition: 'id = any(?)', values: [ids] };
+  // With an array of unknown length, the plan can filter all of the member's rows instead.
+  return ids.length === 1
+    ? { collection, condition: 'id = ?', values: [...ids] }
+    : { collection, condition: `id = any(${TEXT_ARRAY_PARAMETER})`, values: [ids] };
+}
+
+/** Binds `memberId` to `$1` in `template`, and each of `values` to one `?`. */
+export function createMemberQuery(
+  memberId: string,
+  {
+    template,
+    values,
+    subqueryCount,
+  }: { template: string; values: unknown[]; subqueryCount: number },
+): QueryConfig {
+  let parameterNumber = 1;
+  const text = template.replaceAll('?', () => `$${++parameterNumber}`);
+  const name = subqueryCount <= MAX_PREPARED_SUBQUERY_COUNT ? hash('sha1', text) : undefined;
+  return { name, text, values: [memberId, ...values] };
 }
 
 /** Reads all `selections` of one member in one statement, and so from one snapshot. */
@@ -49,17 +72,17 @@ export async function readChanges(
   selections: readonly RecordSelection[],
 ): Promise<Change[]> {
   if (selections.length === 0) return [];
-  let parameterNumber = 1;
-  const text = selections
-    .map(
-      ({ collection, condition }) =>
-        `(${COLLECTION_SQL[collection].selectStatement} and (${condition}))`,
-    )
-    .join(' union all ')
-    .replaceAll('?', () => `$${++parameterNumber}`);
-  const values = [memberId, ...selections.flatMap((selection) => selection.values ?? [])];
-  const name = selections.length <= MAX_PREPARED_SELECTION_COUNT ? hash('sha1', text) : undefined;
-  const { rows } = await database.$client.query<Change>({ name, text, values });
+  const subqueries = selections.map(
+    ({ collection, condition }) =>
+      `(${COLLECTION_SQL[collection].selectStatement} and (${condition}))`,
+  );
+  const { rows } = await database.$client.query<Change>(
+    createMemberQuery(memberId, {
+      template: subqueries.join(' union all '),
+      values: selections.flatMap((selection) => selection.values ?? []),
+      subqueryCount: subqueries.length,
+    }),
+  );
   return rows.map(({ collection, record }) => ({ collection, record }) as Change);
 }
 

@@ -43,7 +43,7 @@ export interface CollectionSql {
   tableName: string;
   /** Selects `collection`, `version` and the `record` in its wire format for the member `$1`. */
   selectStatement: string;
-  /** Inserts or replaces the versioned records in the JSON array `$1`. */
+  /** Upserts the versioned records in the JSON array `?`, if the CTE `counter` has a row. */
   upsertStatement: string;
 }
 
@@ -73,7 +73,7 @@ function buildCollectionSql(collection: CollectionName): CollectionSql {
       from ${tableName} where member_id = $1`,
     upsertStatement: `
       insert into ${tableName} (${columnNames.join()})
-      select * from json_to_recordset($1) as records (${columnDefinitions.join()})
+      select records.* from counter, json_to_recordset(?) as records (${columnDefinitions.join()})
       on conflict (member_id, id) do update
       set ${columnNames.map((name) => `${name} = excluded.${name}`).join()}`,
   };

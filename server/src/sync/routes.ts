@@ -15,7 +15,7 @@ import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
 import { readVisibleRecords, saveClientRecords } from './memberRecords';
 import { pullChanges, pullCursorSchema } from './pullChanges';
-import { pushMutations } from './pushMutations';
+import { pushOptimistically } from './pushMutations';
 
 const recordFilterSchema = z
   .object({
@@ -44,10 +44,9 @@ export function registerSyncRoutes(app: App, context: ServerContext): void {
         response: { 200: pushResponseSchema },
       },
     },
-    async ({ principal, body }) => {
-      const writer = principal.role === 'watch' ? 'watch' : 'member';
-      return { results: await pushMutations(context, principal.userId, writer, body.mutations) };
-    },
+    async ({ principal, body }) => ({
+      results: await pushOptimistically(context, principal, body.mutations),
+    }),
   );
 
   app.get(

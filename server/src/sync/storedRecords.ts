@@ -10,8 +10,9 @@ import { getParentKey } from '@core/sync/registry';
 
 import { selectDerivationState } from './derivationInputs';
 import { getMutationId } from './evaluateMutation';
-import type { MemberTransaction } from './memberTransaction';
+import type { MemberScope } from './memberTransaction';
 import { readChanges, type RecordSelection, selectIds } from './recordQueries';
+import { selectStreakBadges } from './streakInputs';
 
 function listMutationKeys(mutation: Mutation): RecordKey[] {
   const { collection, record } = mutation;
@@ -22,16 +23,21 @@ function listMutationKeys(mutation: Mutation): RecordKey[] {
     .filter(({ id }) => recordIdSchema.safeParse(id).success);
 }
 
+/** A habit comes with its badges, which determine whether a check needs the habit's history. */
 function selectKeys(keys: readonly RecordKey[]): RecordSelection[] {
   return COLLECTION_NAMES.flatMap((collection) => {
     const ids = keys.filter((key) => key.collection === collection).map(({ id }) => id);
-    return ids.length > 0 ? [selectIds(collection, ids)] : [];
+    if (ids.length === 0) return [];
+    return [
+      selectIds(collection, ids),
+      ...(collection === 'habits' ? [selectStreakBadges(ids)] : []),
+    ];
   });
 }
 
 /** Reads the records that `mutations` replace, their parents, and the state that they can affect. */
 export async function readStoredRecords(
-  { database, member }: MemberTransaction,
+  { database, member }: MemberScope,
   mutations: readonly Mutation[],
 ): Promise<Change[]> {
   const keys = mutations.flatMap(listMutationKeys);

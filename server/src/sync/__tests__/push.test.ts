@@ -4,6 +4,9 @@ import { createMutation } from '@dev/testing/fixtures';
 import { it } from '@dev/testing/serverFixture';
 import { fetchRecords, pushMutations } from '@dev/testing/testUsers';
 
+import { authenticateToken } from '../../accounts/principal';
+import { pushOptimistically } from '../pushMutations';
+
 const EARLIER = '2025-01-06T10:00:00.000Z';
 const LATER = '2025-01-06T11:00:00.000Z';
 
@@ -76,6 +79,30 @@ describe('POST /sync/push', () => {
       { status: 'rejected', error: { details: [{ field }] } },
       { status: 'applied' },
     ]);
+  });
+
+  it('keeps the latest of concurrent edits to one record', async ({ member }) => {
+    const edits = [69, 68, 67, 66, 65, 64].map((weightKg) =>
+      createWeighIn(weightKg, new Date(Date.parse(LATER) + weightKg).toISOString()),
+    );
+
+    await Promise.all(edits.map((edit) => pushMutations(member, [edit])));
+
+    expect(await fetchRecords(member, 'measurements')).toMatchObject([{ weightKg: 69 }]);
+  });
+
+  it('takes the next version when another write follows the session check', async ({
+    server,
+    member,
+  }) => {
+    const principal = await authenticateToken(server.context, member.accessToken);
+    await pushMutations(member, [createMutation('mealEntries')]);
+    const { cursor } = (await member.api.get('/sync/pull')).data;
+
+    await pushOptimistically(server.context, principal, [createWeighIn(65, LATER)]);
+
+    const { changes } = (await member.api.get('/sync/pull', { params: { cursor } })).data;
+    expect(changes).toMatchObject([{ record: { id: 'weigh-in' } }]);
   });
 
   it('refuses more than 500 mutations', async ({ member }) => {
