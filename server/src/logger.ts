@@ -17,6 +17,14 @@ function serializeRequest(request: FastifyRequest): object {
   return { method: request.method, route: request.routeOptions.url };
 }
 
-export function createLogger(level: string, destination?: DestinationStream): FastifyBaseLogger {
+/** A write per line would block the event loop on every request. pino also flushes on exit. */
+function createBufferedStdout(): DestinationStream {
+  return pino.destination({ sync: false, minLength: 4096, periodicFlush: 200 });
+}
+
+export function createLogger(
+  level: string,
+  destination: DestinationStream = createBufferedStdout(),
+): FastifyBaseLogger {
   return pino({ level, serializers: { err: serializeError, req: serializeRequest } }, destination);
 }

@@ -1,6 +1,5 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -10,13 +9,12 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 
-import { SERVER_TIME_HEADER } from '@core/sync/protocol';
-
 import type { ServerDependencies } from '../context';
 import { compileSerializer } from './compileSerializer';
 import { handleError } from './errorHandler';
 import { createNotFoundError } from './RequestError';
 import { RequestLogController } from './RequestLogController';
+import { setResponseHeaders } from './responseHeaders';
 
 export type App = FastifyInstance<
   Server,
@@ -45,21 +43,8 @@ export async function createApp({ configuration, logger }: ServerDependencies): 
   app.setNotFoundHandler((request) => {
     throw createNotFoundError('route', `${request.method} ${request.url}`);
   });
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header(SERVER_TIME_HEADER, Date.now()).header('cache-control', 'no-store');
-    done();
-  });
+  app.addHook('onRequest', setResponseHeaders);
 
-  await app.register(helmet, {
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        mediaSrc: ["'self'", 'blob:'],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
   await app.register(rateLimit, {
     max: configuration.rateLimits.requestsPerMinute,
     timeWindow: '1 minute',
