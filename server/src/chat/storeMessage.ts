@@ -21,10 +21,14 @@ interface StoredMessage {
   isReadOnly: boolean;
 }
 
+const HAS_VALID_ATTACHMENTS_SQL = `
+  ($5::text is null or exists (
+    select from media_files where owner_id = $1 and path = $5 and purpose = 'chat'))
+  and ($6::text is null or ${buildWorkoutSql('threads.member_id', '$6')} is not null)`;
+
 /** The update locks the thread's row, so that sequences commit in order and without gaps. */
-const INSERT_QUERY = {
-  name: 'insert_chat_message',
-  text: `
+function buildInsertSql(attachmentCondition: string): string {
+  return `
     with thread as (
       update chat_threads threads set
         version = version + 1,
@@ -36,9 +40,7 @@ const INSERT_QUERY = {
       where id = (
           select threads.id from ${ACCESSIBLE_THREADS_SQL}
             and threads.id = $2 and not ${IS_READ_ONLY_SQL})
-        and ($5::text is null or exists (
-          select from media_files where owner_id = $1 and path = $5 and purpose = 'chat'))
-        and ($6::text is null or ${buildWorkoutSql('threads.member_id', '$6')} is not null)
+        and ${attachmentCondition}
       returning *
     ), messages as (
       insert into chat_messages
@@ -48,7 +50,14 @@ const INSERT_QUERY = {
     )
     select ${THREAD_STATUS_SQL}, to_json(message) as message
     from thread threads,
-      lateral (select ${buildMessageSql('threads.member_id')} from messages) message`,
+      lateral (select ${buildMessageSql('threads.member_id')} from messages) message`;
+}
+
+// PostgreSQL would plan a single statement again for each message without attachments.
+const TEXT_INSERT_QUERY = { name: 'insert_text_message', text: buildInsertSql('true') };
+const ATTACHMENT_INSERT_QUERY = {
+  name: 'insert_attachment_message',
+  text: buildInsertSql(HAS_VALID_ATTACHMENTS_SQL),
 };
 
 /** Returns null when the request is refused or its `clientId` is already stored. */
@@ -59,7 +68,7 @@ async function insertMessage(
 ): Promise<StoredMessage | null> {
   try {
     const { rows } = await database.$client.query<ThreadStatus & { message: MessageRow }>({
-      ...INSERT_QUERY,
+      ...(imagePath || workoutLogId ? ATTACHMENT_INSERT_QUERY : TEXT_INSERT_QUERY),
       values: [senderId, threadId, clientId, text || null, imagePath, workoutLogId],
     });
     if (!rows[0]) return null;

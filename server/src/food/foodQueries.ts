@@ -13,10 +13,21 @@ const MAX_CANDIDATE_COUNT = 80;
 const MAX_TERM_COUNT = 8;
 const MIN_SIMILARITY = 0.4;
 
+const IS_SIMILAR_SQL = `
+  known.term % typed.term and similarity(known.term, typed.term) >= ${MIN_SIMILARITY}`;
+
+function buildCorrectionSql(condition: string): string {
+  return `
+    select known.term from food_terms known where ${condition}
+    order by similarity(known.term, typed.term) + 0.2 * known.is_everyday::int desc, known.term
+    limit 1`;
+}
+
 /**
  * Trigram similarity is costly per row, so it runs on the vocabulary rather than on food names,
- * and only for a term that no known term starts with. A single character is not a prefix, because it
- * would rank most of the catalog. `$2` is the tsquery operator between terms.
+ * and only for a term that is neither a prefix nor within one edit of a known term. A single
+ * character is not a prefix, because it would rank most of the catalog.
+ * `$2` is the tsquery operator between terms.
  */
 const SEARCH_QUERY = {
   name: 'search_foods',
@@ -25,12 +36,8 @@ const SEARCH_QUERY = {
       select coalesce(
         (select typed.term from food_terms known
           where known.term ~>=~ typed.term and known.term ~<~ (typed.term || '~') limit 1),
-        (select known.term from food_terms known
-          where known.deletion_variants && typed.variants
-            or (known.term % typed.term and similarity(known.term, typed.term) >= ${MIN_SIMILARITY})
-          order by known.deletion_variants && typed.variants desc,
-            similarity(known.term, typed.term) + 0.2 * known.is_everyday::int desc, known.term
-          limit 1)
+        (${buildCorrectionSql('known.deletion_variants && typed.variants')}),
+        (${buildCorrectionSql(IS_SIMILAR_SQL)})
       ) as term
       from (
         select * from jsonb_to_recordset($1) as terms(term text, variants text[]) limit ${MAX_TERM_COUNT}
@@ -41,12 +48,12 @@ const SEARCH_QUERY = {
           as prefixes
       from corrected where term is not null
     ), candidates as (
-      select foods.* from query join foods on search_vector @@ prefixes
+      select foods.ctid as row_address from query join foods on search_vector @@ prefixes
       order by is_everyday desc, sort_order
       limit ${MAX_CANDIDATE_COUNT}
     )
     select id, name, per_100_g as "per100g", portions
-    from query, candidates
+    from query, candidates join foods on foods.ctid = row_address
     order by
       case when name_terms <@ terms then cardinality(name_terms) else 0 end desc,
       is_everyday desc,
