@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, eq, gt, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, lt, ne, sql } from 'drizzle-orm';
 
 import type { SessionResponse } from '@core/accounts/schemas';
 import { DAY_MS } from '@core/common/dates';
 
 import type { ServerContext } from '../context';
-import { runTransaction, type Transaction } from '../db/database';
-import { createUnauthorizedError } from '../http/RequestError';
+import { type Database, runTransaction, type Transaction } from '../db/database';
+import { createUnauthorizedError, type RequestError } from '../http/RequestError';
 import { getSessionRoom } from '../realtime/signals';
 import { signAccessToken } from './accessTokens';
 import { createSecret, hashSecret } from './secrets';
@@ -32,7 +32,7 @@ async function issueTokens(
   const { sessionId, userId, predecessorHash } = grant;
   const [account] = await transaction.select().from(users).where(eq(users.id, userId));
   if (!account || account.deletedAt)
-    throw createUnauthorizedError('unauthorized', 'The account was deleted');
+    throw createUnauthorizedError('account_deleted', 'The account was deleted');
   if (account.suspendedAt)
     throw createUnauthorizedError('account_suspended', 'The account is suspended');
 
@@ -61,6 +61,17 @@ export function startSession(
   });
 }
 
+/** A phone erases its data on `account_deleted`, so an unknown token must never get that code. */
+async function createRefusalError(transaction: Transaction, hash: string): Promise<RequestError> {
+  const detachedTokenCount = await transaction.$count(
+    refreshTokens,
+    and(eq(refreshTokens.hash, hash), isNull(refreshTokens.sessionId)),
+  );
+  return detachedTokenCount > 0
+    ? createUnauthorizedError('account_deleted', 'The account was deleted')
+    : createUnauthorizedError('unauthorized', 'refreshToken is unknown, expired or revoked');
+}
+
 /**
  * A refresh token stays valid until a successor is used, so a lost response is harmless.
  * A watch receives only the tokens, because it may not read the profile.
@@ -77,8 +88,7 @@ export function refreshSession(
       .innerJoin(sessions, eq(sessions.id, refreshTokens.sessionId))
       .where(and(eq(refreshTokens.hash, hash), gt(refreshTokens.expiresAt, sql`now()`)))
       .for('update', { of: sessions });
-    if (!session)
-      throw createUnauthorizedError('unauthorized', 'refreshToken is unknown, expired or revoked');
+    if (!session) throw await createRefusalError(transaction, hash);
 
     const isNotSuccessor = sql`${refreshTokens.predecessorHash} is distinct from ${hash}`;
     await transaction
@@ -96,6 +106,22 @@ export function refreshSession(
   });
 }
 
+/** Keeps the token hashes of a deleted account until they expire, with no reference to it. */
+async function detachTokensIfDeleted(database: Database, userId: string): Promise<void> {
+  const sessionIds = database
+    .select({ id: sessions.id })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(users.id, userId), isNotNull(users.deletedAt)));
+  await database
+    .update(refreshTokens)
+    .set({ sessionId: null })
+    .where(inArray(refreshTokens.sessionId, sessionIds));
+  await database
+    .delete(refreshTokens)
+    .where(and(isNull(refreshTokens.sessionId), lt(refreshTokens.expiresAt, sql`now()`)));
+}
+
 interface SessionFilter {
   userId: string;
   sessionId?: string;
@@ -107,6 +133,7 @@ export async function endSessions(
   { database, sockets }: ServerContext,
   { userId, sessionId, exceptSessionId }: SessionFilter,
 ): Promise<void> {
+  await detachTokensIfDeleted(database, userId);
   const endedSessions = await database
     .delete(sessions)
     .where(

@@ -82,9 +82,8 @@ export const refreshTokens = pgTable(
   'refresh_tokens',
   {
     hash: text().primaryKey(),
-    sessionId: uuid()
-      .notNull()
-      .references(() => sessions.id, { onDelete: 'cascade' }),
+    /** Null once the account is deleted. The token's holder then learns of the deletion. */
+    sessionId: uuid().references(() => sessions.id, { onDelete: 'cascade' }),
     predecessorHash: text(),
     expiresAt: isoTimestamp().notNull(),
   },
