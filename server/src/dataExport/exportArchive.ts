@@ -41,6 +41,9 @@ export async function createExportArchive(
   const output = archive.pipe(new PassThrough());
   // After a cancelled download, draining lets the archiver close the photo that it is reading.
   output.once('close', () => archive.abort().resume());
-  archive.finalize().catch((error: Error) => output.destroy(error));
+  const destroyOutput = (error: Error): void => void output.destroy(error);
+  // A failed read of a photo emits `error` without rejecting `finalize`.
+  archive.on('error', destroyOutput);
+  archive.finalize().catch(destroyOutput);
   return output;
 }

@@ -1,11 +1,17 @@
+import { rm, writeFile } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+
 import { strFromU8, unzipSync } from 'fflate';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 
 import { COLLECTION_NAMES } from '@core/sync/collections';
 import { createMutation } from '@dev/testing/fixtures';
 import { it } from '@dev/testing/serverFixture';
 import { uploadTestImage } from '@dev/testing/testImages';
 import { connectSocket, createTestMember, pushMutations } from '@dev/testing/testUsers';
+
+import { getMediaFilePath } from '../../media/mediaPaths';
+import { createExportArchive } from '../exportArchive';
 
 async function downloadExport(member) {
   const { data } = await member.api.get('/account/export', { responseType: 'arraybuffer' });
@@ -82,5 +88,20 @@ describe('GET /account/export', () => {
         (text) => exportText.includes(text),
       ),
     ).toEqual([]);
+  });
+});
+
+describe('createExportArchive', () => {
+  it('fails the stream when a photo cannot be read', async ({ server: { context }, member }) => {
+    const paths = [await uploadTestImage(member, 'meal'), await uploadTestImage(member, 'meal')];
+    const filePaths = paths.map((path) => getMediaFilePath(context.configuration, member.id, path));
+    // The first photo fills the stream's buffers, so the second is listed but not yet opened.
+    for (const filePath of filePaths) await writeFile(filePath, Buffer.alloc(8_000_000));
+    const archive = await createExportArchive(context, member.id);
+    await vi.waitUntil(() => archive.read(100_000), { timeout: 15_000 });
+
+    for (const filePath of filePaths) await rm(filePath);
+
+    await expect(buffer(archive)).rejects.toThrow('ENOENT');
   });
 });
