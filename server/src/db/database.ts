@@ -7,6 +7,17 @@ export type Transaction = NodePgDatabase & { $client: PoolClient };
 export type Queryable = Database | Transaction;
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+const KEEPALIVE_DELAY_SEC = 30;
+
+const SESSION_SETTINGS = [
+  // JIT compilation takes longer than any of the server's statements runs.
+  'jit=off',
+  // `Date` parses timestamps, and cannot read the offsets with seconds that some zones once had.
+  'timezone=UTC',
+  'datestyle=ISO',
+  // Releases the locks of a process whose host has failed.
+  `tcp_keepalives_idle=${KEEPALIVE_DELAY_SEC}`,
+];
 
 export function createConnectionError(
   databaseUrl: string,
@@ -26,9 +37,10 @@ export async function openDatabase(
     connectionString: databaseUrl,
     max: 10,
     connectionTimeoutMillis: 10_000,
-    // JIT compilation takes longer than any of the server's statements runs. In other zones than
-    // UTC, an old timestamp can have an offset with seconds, which `Date` cannot parse.
-    options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
+    // The LISTEN connection sends nothing, so only a probe detects that its peer is gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEPALIVE_DELAY_SEC * 1000,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   const logConnectionError = (err: Error): void => logger.warn({ err }, 'Database connection lost');
   // Without these listeners, a dropped connection is an uncaught exception.
