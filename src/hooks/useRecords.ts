@@ -3,8 +3,11 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { DateRange } from '@core/common/dates';
-import type { CollectionName, RecordOf } from '@core/sync/collections';
+import { sumValues } from '@core/common/numbers';
+import { COLLECTION_NAMES, type CollectionName, type RecordOf } from '@core/sync/collections';
 import type { DatedCollectionName, RecordReader } from '@core/sync/RecordSet';
+
+import type { RevisionKey } from '@/lib/sync/revisions';
 
 import { useAccount } from './useAccount';
 
@@ -17,15 +20,23 @@ export function useRecordSelector<Result>(selectResult: (records: RecordReader) 
   );
 }
 
+/** Returns a number that increases, and renders again, when the records under `keys` change. */
+export function useRecordRevision(keys: readonly RevisionKey[]): number {
+  return useStore(useAccount().records.state, ({ revisions }) =>
+    sumValues(keys.map((key) => revisions[key] ?? 0)),
+  );
+}
+
 /**
- * Computes a value with nested objects, which `useRecordSelector` cannot compare. Runs again after
- * any record changes. Memoize `computeResult` with `useCallback`.
+ * Computes a costly value, or one with nested objects, which `useRecordSelector` cannot compare.
+ * `keys` must cover every record that `computeResult` reads. Memoize it with `useCallback`.
  */
 export function useRecordComputation<Result>(
   computeResult: (records: RecordReader) => Result,
+  keys: readonly RevisionKey[] = COLLECTION_NAMES,
 ): Result {
   const { records } = useAccount();
-  const revision = useStore(records.state, (state) => state.revision);
+  const revision = useRecordRevision(keys);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `revision` tracks the mutable record set.
   return useMemo(() => computeResult(records.visible), [computeResult, records, revision]);
 }

@@ -1,3 +1,4 @@
+import { getMonth } from '@core/common/dates';
 import { type Change, COLLECTION_NAMES, type CollectionName } from '@core/sync/collections';
 import { getPartitionKey, RecordSet } from '@core/sync/RecordSet';
 import { getCollectionRules } from '@core/sync/registry';
@@ -7,8 +8,17 @@ import type { JsonStorage } from './JsonStorage';
 const KEY_PREFIX = 'records:';
 const CURSOR_KEY = 'cursor';
 
-function getStorageKey({ collection, record }: Change): string {
-  return `${KEY_PREFIX}${collection}:${getPartitionKey(record)}`;
+/** Undated records that accumulate with workouts, and that launch does not read, also get a month. */
+function getStoredPartitionKey({ collection, record }: Change): string {
+  if (collection === 'badges' && record.kind === 'pb') return getMonth(record.earnedAt);
+  if (collection === 'workoutOverrides' && record.movedToDate === null && !record.isSkipped) {
+    return getMonth(record.updatedAt);
+  }
+  return getPartitionKey(record);
+}
+
+function getStorageKey(change: Change): string {
+  return `${KEY_PREFIX}${change.collection}:${getStoredPartitionKey(change)}`;
 }
 
 function parseStorageKey(storageKey: string): [collection: CollectionName, partitionKey: string] {
@@ -27,10 +37,9 @@ export class RecordCache {
   async open(firstRecentMonth: string): Promise<{ recentKeys: string[]; historyKeys: string[] }> {
     this.cursor = await this.storage.readValue<string>(CURSOR_KEY);
     const keys = await this.storage.listKeys(KEY_PREFIX);
-    const isHistoryKey = (key: string): boolean => {
-      const [collection, month] = parseStorageKey(key);
-      return getCollectionRules(collection).dating !== undefined && month < firstRecentMonth;
-    };
+    // `UNDATED_PARTITION` sorts after every month.
+    const isHistoryKey = (key: string): boolean =>
+      key.slice(key.lastIndexOf(':') + 1) < firstRecentMonth;
     return {
       recentKeys: keys.filter((key) => !isHistoryKey(key)),
       historyKeys: keys.filter(isHistoryKey),
@@ -67,7 +76,7 @@ export class RecordCache {
       this.records.put(change);
     }
     await this.storage.writeValues(
-      [...changedKeys].map((key) => [key, this.records.listPartition(...parseStorageKey(key))]),
+      [...changedKeys].map((key) => [key, this.listStoredRecords(key)]),
     );
   }
 
@@ -88,5 +97,15 @@ export class RecordCache {
     await this.storeCursor('');
     await this.storage.removeValues(await this.storage.listKeys(KEY_PREFIX));
     this.records = new RecordSet();
+  }
+
+  private listStoredRecords(storageKey: string): Change['record'][] {
+    const [collection, partitionKey] = parseStorageKey(storageKey);
+    if (getCollectionRules(collection).dating) {
+      return this.records.listPartition(collection, partitionKey);
+    }
+    return this.records
+      .listIncludingDeleted(collection)
+      .filter((record) => getStoredPartitionKey({ collection, record } as Change) === partitionKey);
   }
 }

@@ -7,6 +7,9 @@ import { getHabitCheckId, type Habit, type HabitCheck } from './schemas';
 
 export const STREAK_BADGE_LEVELS = [7, 30, 100] as const;
 
+/** A longer streak earns no further badge. */
+const MAX_BADGE_LEVEL = Math.max(...STREAK_BADGE_LEVELS);
+
 /** Bounds the scan through an inactive period that has no end. */
 const MAX_UNSCHEDULED_DAY_COUNT = 3 * 366;
 
@@ -15,17 +18,18 @@ export function isHabitDone(records: RecordReader, habitId: string, date: IsoDat
 }
 
 /** Counts consecutive checked scheduled days before (-1) or after (1) `origin`, exclusive. */
-function countAdjacentChecks(
+export function countAdjacentChecks(
   records: RecordReader,
   habit: Habit,
   origin: IsoDate,
   direction: 1 | -1,
+  maxCheckCount = Infinity,
 ): number {
   const pauses = records.list('pauses');
   let checkCount = 0;
   let unscheduledDayCount = 0;
   let date = origin;
-  while (unscheduledDayCount < MAX_UNSCHEDULED_DAY_COUNT) {
+  while (checkCount < maxCheckCount && unscheduledDayCount < MAX_UNSCHEDULED_DAY_COUNT) {
     date = addDays(date, direction);
     if (!isHabitScheduled(habit, date, pauses)) {
       unscheduledDayCount += 1;
@@ -39,15 +43,21 @@ function countAdjacentChecks(
   return checkCount;
 }
 
-/** An unchecked `today` does not break the streak. */
+export function extendsStreak(records: RecordReader, habit: Habit, date: IsoDate): boolean {
+  return (
+    isHabitDone(records, habit.id, date) && isHabitScheduled(habit, date, records.list('pauses'))
+  );
+}
+
+/** An unchecked `today` does not break the streak. Counts at most `maxPastCount` earlier days. */
 export function calculateCurrentStreak(
   records: RecordReader,
   habit: Habit,
   today: IsoDate,
+  maxPastCount = Infinity,
 ): number {
-  const includesToday =
-    isHabitScheduled(habit, today, records.list('pauses')) && isHabitDone(records, habit.id, today);
-  return countAdjacentChecks(records, habit, today, -1) + (includesToday ? 1 : 0);
+  const pastCount = countAdjacentChecks(records, habit, today, -1, maxPastCount);
+  return pastCount + Number(extendsStreak(records, habit, today));
 }
 
 /** Returns the longest streak up to `today`. */
@@ -82,9 +92,10 @@ export function findNextBadgeLevel(records: RecordReader, habitId: string): numb
 export function deriveStreakBadges(records: RecordReader, check: HabitCheck): Change[] {
   const habit = records.get('habits', check.habitId);
   if (!habit || !isHabitDone(records, habit.id, check.date)) return [];
+  if (findNextBadgeLevel(records, habit.id) === undefined) return [];
   const streak =
-    calculateCurrentStreak(records, habit, check.date) +
-    countAdjacentChecks(records, habit, check.date, 1);
+    calculateCurrentStreak(records, habit, check.date, MAX_BADGE_LEVEL) +
+    countAdjacentChecks(records, habit, check.date, 1, MAX_BADGE_LEVEL);
   return STREAK_BADGE_LEVELS.filter((level) => streak >= level).flatMap((level) =>
     awardBadge(
       records,

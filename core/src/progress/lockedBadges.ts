@@ -28,7 +28,7 @@ function findLockedStreak(
     .filter((habit) => habit.active && !earnedHabitIds.includes(habit.id))
     .map((habit) => ({
       habitTitle: habit.title,
-      dayCount: calculateCurrentStreak(records, habit, today),
+      dayCount: calculateCurrentStreak(records, habit, today, level),
     }))
     .sort((left, right) => right.dayCount - left.dayCount);
   if (!nearest && earnedHabitIds.length > 0) return null;

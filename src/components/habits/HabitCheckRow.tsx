@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { IsoDate } from '@core/common/dates';
 import { getHabitCheckId, type Habit } from '@core/habits/schemas';
-import { calculateCurrentStreak, isHabitDone } from '@core/habits/streaks';
+import { isHabitDone } from '@core/habits/streaks';
 
 import { useCheckHabit } from '@/hooks/habits/useCheckHabit';
+import { useCurrentStreak } from '@/hooks/habits/useCurrentStreak';
 import { useIsOnline } from '@/hooks/useAccount';
-import { useRecordComputation, useRecordSelector } from '@/hooks/useRecords';
+import { useRecordSelector } from '@/hooks/useRecords';
 import { useSyncError } from '@/hooks/useSyncStatus';
 import { t } from '@/i18n';
 import { SPACING } from '@/theme';
@@ -25,9 +26,7 @@ export function HabitCheckRow({ habit, today }: { habit: Habit; today: IsoDate }
   const { id: habitId, title } = habit;
   const checkHabit = useCheckHabit(habitId);
   const isChecked = useRecordSelector((records) => isHabitDone(records, habitId, today));
-  const streak = useRecordComputation(
-    useCallback((records) => calculateCurrentStreak(records, habit, today), [habit, today]),
-  );
+  const streak = useCurrentStreak(habit, today);
   // While sync works, a Pending tag would only flash and move the rows under her finger.
   const isOnline = useIsOnline();
   const isSyncDelayed = useSyncError() !== null || !isOnline;

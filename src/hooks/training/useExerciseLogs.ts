@@ -45,5 +45,5 @@ export function useExerciseLogs(exerciseId: string): ExerciseLogs {
     },
     [exerciseId, chosenPeriod, today],
   );
-  return { ...useRecordComputation(readPeriodLogs), setPeriod };
+  return { ...useRecordComputation(readPeriodLogs, ['workoutLogs']), setPeriod };
 }

@@ -12,6 +12,7 @@ export function useLogHistory(): LogHistory & { loadNextPage: () => void } {
   const [pageCount, setPageCount] = useState(1);
   const history = useRecordComputation(
     useCallback((records) => readLogHistory(records, pageCount), [pageCount]),
+    ['workoutLogs'],
   );
 
   function loadNextPage(): void {
@@ -31,5 +32,6 @@ export function useDistinctLogs(range: DateRange): WorkoutLog[] {
 export function usePreviousSets(exerciseId: string): LoggedSet[] {
   return useRecordComputation(
     useCallback((records) => findPreviousSets(records, exerciseId), [exerciseId]),
+    ['workoutLogs'],
   );
 }

@@ -8,14 +8,26 @@ import type { ScheduleEntry } from '@core/training/schedule';
 import { useToday } from '../useClock';
 import { useRecordComputation, useRecordSelector } from '../useRecords';
 
+const SCHEDULE_COLLECTIONS = [
+  'planAssignments',
+  'scheduledWorkouts',
+  'workoutOverrides',
+  'workoutLogs',
+  'pauses',
+] as const;
+
 export function useCurrentPlan(): CurrentPlan | null {
   const today = useToday();
-  return useRecordComputation(useCallback((records) => readCurrentPlan(records, today), [today]));
+  return useRecordComputation(
+    useCallback((records) => readCurrentPlan(records, today), [today]),
+    SCHEDULE_COLLECTIONS,
+  );
 }
 
 export function useTodayEntries(today: IsoDate): ScheduleEntry[] {
   return useRecordComputation(
     useCallback((records) => readSchedule(records, { from: today, to: today }, today), [today]),
+    SCHEDULE_COLLECTIONS,
   );
 }
 

@@ -32,6 +32,17 @@ export function toNotification(reminder: Reminder): ScheduledNotification {
   };
 }
 
+/** Returns the `notifications` that are missing from `others` or differ from their copy there. */
+function subtractNotifications(
+  notifications: readonly ScheduledNotification[],
+  others: readonly ScheduledNotification[],
+): ScheduledNotification[] {
+  const othersById = new Map(others.map((other) => [other.id, other]));
+  return notifications.filter(
+    (notification) => !shallow(notification, othersById.get(notification.id)),
+  );
+}
+
 /** Makes the gateway hold exactly the nearest future `reminders`, changing only what differs. */
 export async function reconcileNotifications(
   pushGateway: PushGateway,
@@ -48,12 +59,8 @@ export async function reconcileNotifications(
   // Android can deliver late, so a due reminder stays scheduled until its item is finished.
   const retained = [...notifications.filter(({ fireAtMs }) => fireAtMs <= nowMs), ...upcoming];
 
-  for (const notification of scheduled) {
-    if (!retained.some((other) => shallow(other, notification)))
-      await pushGateway.cancel(notification.id);
-  }
-  for (const notification of upcoming) {
-    if (!scheduled.some((other) => shallow(other, notification)))
-      await pushGateway.schedule(notification);
+  for (const { id } of subtractNotifications(scheduled, retained)) await pushGateway.cancel(id);
+  for (const notification of subtractNotifications(upcoming, scheduled)) {
+    await pushGateway.schedule(notification);
   }
 }

@@ -15,22 +15,18 @@ import { RecordCache } from '@/storage/RecordCache';
 import { getToday } from '../clock';
 import { AppError } from '../errors';
 import { listLostChanges } from './lostChanges';
-import { isEntryOf, restampFutureEntries } from './outboxEntries';
+import { isEntryOf, listEntryChanges, restampFutureEntries } from './outboxEntries';
+import { advanceRevisions, type Revisions } from './revisions';
 
 /** The days before today that Today needs. Older records load after the first render. */
 export const RECENT_DAY_COUNT = 35;
-const HISTORY_KEYS_PER_READ = 24;
+const HISTORY_KEYS_PER_READ = 6;
 
 interface RecordStoreState {
   outbox: readonly OutboxEntry[];
   /** False on a new device until the recent weeks have arrived. */
   hasRecentRecords: boolean;
-  /** Increases whenever `visible` changes. */
-  revision: number;
-}
-
-function listEntryChanges(entries: readonly OutboxEntry[]): Change[] {
-  return entries.flatMap(({ change, derivedChanges }) => [change, ...derivedChanges]);
+  revisions: Revisions;
 }
 
 /** The member's records as she sees them: the server's records with the outbox laid over them. */
@@ -39,11 +35,12 @@ export class RecordStore {
   readonly state = createStore<RecordStoreState>()(() => ({
     outbox: [],
     hasRecentRecords: false,
-    revision: 0,
+    revisions: {},
   }));
   private readonly cache: RecordCache;
   private readonly outbox: Outbox;
   private readonly writeMutex = new Mutex();
+  private revisions: Revisions = {};
   private historyKeys: string[] = [];
 
   constructor(
@@ -74,17 +71,14 @@ export class RecordStore {
 
   /** Reads in small batches, so that touches are handled in between. Must precede any pull. */
   async loadHistory(): Promise<void> {
-    const batches: Change[][] = [];
-    for (let index = 0; index < this.historyKeys.length; index += HISTORY_KEYS_PER_READ) {
-      batches.push(
-        await this.cache.loadPartitions(
-          this.historyKeys.slice(index, index + HISTORY_KEYS_PER_READ),
-        ),
-      );
+    if (this.historyKeys.length === 0) return;
+    while (this.historyKeys.length > 0) {
+      const keys = this.historyKeys.slice(0, HISTORY_KEYS_PER_READ);
+      const changes = await this.cache.loadPartitions(keys);
+      await this.writeMutex.runExclusive(() => this.updateVisibleRecords(changes));
+      this.historyKeys = this.historyKeys.slice(keys.length);
     }
-    this.historyKeys = [];
-    if (batches.length > 0)
-      await this.writeMutex.runExclusive(() => this.publishChanges(batches.flat()));
+    await this.writeMutex.runExclusive(() => this.publishChanges([]));
   }
 
   /** Resolves once all `edits` are stored, to the bests, badges and goal states that they caused. */
@@ -105,8 +99,10 @@ export class RecordStore {
   /** Stores the entries that `selectUpdates` returns in place of those with the same sequence. */
   updateEntries(selectUpdates: (entries: readonly OutboxEntry[]) => OutboxEntry[]): Promise<void> {
     return this.writeMutex.runExclusive(async () => {
-      await this.outbox.putEntries(selectUpdates(this.outbox.entries));
-      this.publishChanges([]);
+      const entries = selectUpdates(this.outbox.entries);
+      if (entries.length === 0) return;
+      await this.outbox.putEntries(entries);
+      this.publishChanges(listEntryChanges(entries));
     });
   }
 
@@ -179,7 +175,8 @@ export class RecordStore {
   }
 
   /** Resets the records of `changes` to their confirmed state, then lays the outbox over them. */
-  private publishChanges(changes: readonly Change[]): void {
+  private updateVisibleRecords(changes: readonly Change[]): void {
+    this.revisions = advanceRevisions(this.revisions, changes, getToday());
     for (const { collection, record } of changes) {
       const confirmedRecord = this.cache.records.getIncludingDeleted(collection, record.id);
       if (confirmedRecord) this.visible.put({ collection, record: confirmedRecord } as Change);
@@ -190,10 +187,14 @@ export class RecordStore {
       if (current && current.updatedAt > change.record.updatedAt) continue;
       [change, ...derivedChanges].forEach((pendingChange) => this.visible.put(pendingChange));
     }
-    this.state.setState(({ revision }) => ({
+  }
+
+  private publishChanges(changes: readonly Change[]): void {
+    this.updateVisibleRecords(changes);
+    this.state.setState({
       outbox: this.outbox.entries,
       hasRecentRecords: this.cache.cursor !== undefined,
-      revision: revision + 1,
-    }));
+      revisions: this.revisions,
+    });
   }
 }

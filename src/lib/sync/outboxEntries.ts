@@ -18,6 +18,10 @@ export function isEntryOf({ change }: OutboxEntry, { collection, id }: RecordKey
   return change.record.id === id && change.collection === collection;
 }
 
+export function listEntryChanges(entries: readonly OutboxEntry[]): Change[] {
+  return entries.flatMap(({ change, derivedChanges }) => [change, ...derivedChanges]);
+}
+
 /** Returns the path of the record's image if it has not been uploaded yet. */
 export function getLocalMediaPath({ collection, record }: Change): string | null {
   const { media } = getCollectionRules(collection);
