@@ -1,17 +1,23 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { STREAK_BADGE_LEVELS } from '@core/habits/streaks';
 import { createFakeAccountsApi } from '@dev/standIns/accountsApi';
-import { createUser, TEST_MEMBER_ID } from '@dev/testing/fixtures';
+import { createChange, createUser, TEST_MEMBER_ID } from '@dev/testing/fixtures';
 import { FAKE_PASSWORD, renderApp } from '@dev/testing/renderApp';
 import { createHabitHistory } from '@dev/testing/testHabits';
 
 /** Signs in with a five-year streak. The last page of history arrives on `sendLastPage`. */
 async function signInWithPendingHistory() {
   const [habit, ...checks] = createHabitHistory(1826);
+  const badges = STREAK_BADGE_LEVELS.map((level) =>
+    createChange('badges', { id: `streak${level}:${habit.record.id}`, kind: `streak${level}` }),
+  );
   const sendAccountRequest = createFakeAccountsApi(
     [{ user: createUser(), password: FAKE_PASSWORD }],
     {
-      [`GET /members/${TEST_MEMBER_ID}/records`]: { items: [habit, ...checks.slice(-35)] },
+      [`GET /members/${TEST_MEMBER_ID}/records`]: {
+        items: [habit, ...badges, ...checks.slice(-35)],
+      },
       'GET /sync/pull': {
         changes: checks.slice(0, 730),
         cursor: 'page-1',
