@@ -14,7 +14,7 @@ import { encodeImage } from './encodeImage';
 import { getMediaFilePath, getUserMediaDirectory } from './mediaPaths';
 import { mediaFiles } from './tables';
 
-function convertWriteError(error: unknown): unknown {
+export function convertWriteError(error: unknown): unknown {
   const { code } = error as NodeJS.ErrnoException;
   return code === 'ENOSPC' || code === 'EDQUOT'
     ? new RequestError(507, {
