@@ -1,13 +1,20 @@
 import { awardBadge } from '../progress/badges';
 import type { Change } from '../sync/collections';
 import type { RecordReader } from '../sync/RecordSet';
-import { findBestSet, getBestBadgeId, improvesOnBest, isEligibleLog } from './personalBests';
+import {
+  findBestSet,
+  getBestBadgeId,
+  improvesOnBest,
+  isEligibleLog,
+  retainsBest,
+} from './personalBests';
 import type { WorkoutLog } from './schemas';
 
 function derivePersonalBest(records: RecordReader, log: WorkoutLog, exerciseId: string): Change[] {
   const storedBest = records.get('personalBests', exerciseId);
   const isRecordHolder = storedBest?.workoutLogId === log.id;
-  // The history is read only when the log that holds the best is edited or deleted.
+  if (isRecordHolder && retainsBest(log, storedBest)) return [];
+  // The history is read only when the set that holds the best is edited or deleted.
   const otherBest = isRecordHolder
     ? findBestSet(
         records.list('workoutLogs').filter(({ id }) => id !== log.id),

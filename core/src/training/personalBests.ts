@@ -52,6 +52,14 @@ export function findBestSet(logs: readonly WorkoutLog[], exerciseId: string): Be
   return bestSet;
 }
 
+/** Returns true if the best set of `log` is still `best`, as it is after an edit of the note. */
+export function retainsBest(log: WorkoutLog, best: BestSet): boolean {
+  const logBest = findBestSet([log], best.exerciseId);
+  return (
+    logBest?.reps === best.reps && logBest.loadKg === best.loadKg && logBest.date === best.date
+  );
+}
+
 export function getBestBadgeId(workoutLogId: string, exerciseId: string): string {
   return `pb:${workoutLogId}:${exerciseId}`;
 }
