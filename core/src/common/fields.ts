@@ -7,7 +7,8 @@ const STORABLE_TEXT_PATTERN = /^[^\0\ud800-\udfff]*$/u;
 const SUPPORTED_YEAR_PATTERN = /^(19|2\d)\d\d-/;
 const YEAR_MESSAGE = 'year must be between 1900 and 2999';
 
-export const uuidSchema = z.uuid();
+/** Lowercased, because ids are compared with those that PostgreSQL returns. */
+export const uuidSchema = z.uuid().toLowerCase();
 export const recordIdSchema = z
   .string()
   .min(1)
@@ -21,8 +22,8 @@ export const weekdaySchema = z.int().min(1).max(7);
 /** Normalized to UTC with milliseconds, so that timestamps sort as strings. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .regex(SUPPORTED_YEAR_PATTERN, YEAR_MESSAGE)
-  .overwrite((timestamp) => new Date(timestamp).toISOString());
+  .overwrite((timestamp) => new Date(timestamp).toISOString())
+  .regex(SUPPORTED_YEAR_PATTERN, YEAR_MESSAGE);
 
 /** Text that a user types. The length limits apply after trimming. */
 export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
