@@ -34,7 +34,7 @@ test('a member joins, posts a photo, comments, deletes her post and leaves', asy
   await expectImageLoaded(page, /Photo from Maya T./);
   await expect(getButton(page, 'Write a post')).toBeVisible();
 
-  await getButton(page, 'Comment').click();
+  await getText(page, 'My first 5 km.').click();
   await getField(page, 'Comment').fill('In the rain, too.');
   await getButton(page, 'Send comment').click();
   await expect(getButton(page, 'Options for the comment by Maya T.')).toBeVisible();

@@ -82,7 +82,7 @@ export const SAMPLE_GROUPS: SampleGroup[] = [
   },
   {
     name: 'Dana’s strength circle',
-    description: 'Weekly wins and honest check-ins.',
+    description: 'Our wins of the week.',
     open: false,
     illustration: 'squat',
     coach: 'Dana',

@@ -11,12 +11,12 @@ import { Illustration } from '../Illustration';
 import { Column } from '../Layout';
 import { Text } from '../Text';
 
-const MAX_SCREEN_WIDTH = 430;
+const MAX_SCREEN_WIDTH = 400;
 
 /** `heightRatio` is relative to the screen width. A horizontal pose is drawn smaller. */
 const ILLUSTRATION_STYLES = {
-  deadlift: { tone: 'nutrition', heightRatio: 0.31, right: '-6%' },
-  squat: { tone: 'training', heightRatio: 0.31, right: '-6%' },
+  deadlift: { tone: 'nutrition', heightRatio: 0.28, right: '-6%' },
+  squat: { tone: 'training', heightRatio: 0.28, right: '-6%' },
   lunge: { tone: 'habit', heightRatio: 0.28, right: '-3%' },
   plank: { tone: 'body', heightRatio: 0.24, right: '0%' },
   stretch: { tone: 'body', heightRatio: 0.27, right: '-2%' },

@@ -6,11 +6,11 @@ import { type ReactNode, useState } from 'react';
 
 import type { Group } from '@core/community/schemas';
 
+import { useCloseOwnScreen } from '@/hooks/community/useCloseOwnScreen';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { t } from '@/i18n';
-import { closeScreen } from '@/lib/navigation';
 
 import { ActionSheet } from '../ActionSheet';
 import { Icon } from '../Icon';
@@ -22,6 +22,7 @@ import { RulesSheet } from './RulesSheet';
 /** The menu of a group that the user has joined. */
 export function GroupMenu({ group }: { group: Group }): ReactNode {
   const { community } = useAccount();
+  const closeScreen = useCloseOwnScreen();
   const confirmAction = useConfirm();
   const [overlay, setOverlay] = useState<'menu' | 'rules' | null>(null);
   const closeOverlay = (): void => setOverlay(null);

@@ -26,7 +26,7 @@ export function GroupRow({ group }: { group: Group }): ReactNode {
       subtitle={group.description}
       leading={
         <View style={[styles.thumbnail, { backgroundColor: PALETTES.light[tone].tint }]}>
-          <Illustration name={group.illustration} height={THUMBNAIL_SIZE * 0.85} />
+          <Illustration name={group.illustration} height={THUMBNAIL_SIZE * 0.75} />
         </View>
       }
       onPress={() => router.push(`/group/${group.id}`)}

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import type { Post } from '@core/community/schemas';
 
+import { useCloseOwnScreen } from '@/hooks/community/useCloseOwnScreen';
 import { t } from '@/i18n';
-import { closeScreen } from '@/lib/navigation';
 import { SPACING } from '@/theme';
 
 import { Card } from '../Card';
@@ -30,6 +30,8 @@ export const PostCard = memo(function PostCard({
   isModerator,
   isDetail,
 }: PostCardProps): ReactNode {
+  const closeScreen = useCloseOwnScreen();
+  const openPost = (): void => router.push(`/post/${post.id}`);
   return (
     <Card role="article" style={styles.card}>
       <AuthorRow content={post}>
@@ -41,10 +43,12 @@ export const PostCard = memo(function PostCard({
           onRemoved={isDetail ? closeScreen : undefined}
         />
       </AuthorRow>
-      <Text selectable={isDetail}>{post.text}</Text>
+      <Text suppressHighlighting selectable={isDetail} onPress={isDetail ? undefined : openPost}>
+        {post.text}
+      </Text>
       {post.imagePath ? <PostImage path={post.imagePath} authorName={post.authorName} /> : null}
       {!isDetail && (
-        <Touchable onPress={() => router.push(`/post/${post.id}`)} style={styles.commentLink}>
+        <Touchable onPress={openPost} style={styles.commentLink}>
           <Row gap="sm">
             <Icon icon={MessageSquare} size={16} color="secondary" />
             <Text variant="captionMedium" color="secondary">

@@ -3,10 +3,10 @@ import { useEffect, useRef } from 'react';
 import { type PostInput, postInputSchema } from '@core/community/schemas';
 
 import { playSuccessHaptic } from '@/lib/haptics';
-import { closeScreen } from '@/lib/navigation';
 
 import { useAccount } from '../useAccount';
 import { type SchemaForm, useSchemaForm, useSubmit } from '../useSchemaForm';
+import { useCloseOwnScreen } from './useCloseOwnScreen';
 import { useContentDraft } from './useContentDraft';
 
 interface PostForm {
@@ -18,6 +18,7 @@ interface PostForm {
 /** A form that starts from the group's stored draft, and stores each edit. */
 export function usePostForm(groupId: string): PostForm {
   const { community } = useAccount();
+  const closeScreen = useCloseOwnScreen();
   const [draft, setDraft] = useContentDraft(groupId);
   const form = useSchemaForm(postInputSchema, {
     text: draft?.text ?? '',
