@@ -12,6 +12,7 @@ const MAX_FONT_SCALE = 2;
 const MAX_LINE_COUNT = 5;
 
 interface ComposerInputProps {
+  'aria-label'?: string;
   value: string;
   placeholder: string;
   onChangeText: (text: string) => void;
