@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -97,6 +98,9 @@ export const workoutLogs = pgTable(
   (table) => [
     ...createRecordIndexes(table),
     index().on(table.memberId, table.workoutId),
+    index('workout_logs_pain_report_index')
+      .on(table.memberId, table.date)
+      .where(sql`${table.hasReportedPain}`),
     referenceRecord(
       'workout_logs_workout_fk',
       [table.memberId, table.workoutId],
