@@ -1,0 +1,1 @@
+CREATE INDEX "workout_logs_pain_report_index" ON "workout_logs" USING btree ("member_id","date") WHERE "workout_logs"."has_reported_pain";
