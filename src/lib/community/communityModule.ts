@@ -7,7 +7,7 @@ import { PersistedValue } from '@/storage/PersistedValue';
 import type { AccountContext, AccountModule } from '../accounts/AccountContext';
 import type { MediaModule } from '../media/mediaModule';
 import { getContentListUrl } from './communityQueries';
-import { evictInaccessibleData, refreshOfflineCopy } from './offlineCopy';
+import { evictInaccessibleData, refreshOfflineCopy, subscribeToRemovedImages } from './offlineCopy';
 
 export interface ContentDraft {
   text: string;
@@ -21,7 +21,7 @@ export interface ContentDraft {
 export class CommunityModule implements AccountModule {
   /** Keyed by `parentId`: the group of a post, or the post of a comment. */
   readonly drafts: PersistedValue<Record<string, ContentDraft | undefined>>;
-  private stopEviction?: () => void;
+  private unsubscribeFunctions: (() => void)[] = [];
 
   constructor(
     private readonly context: AccountContext,
@@ -34,9 +34,16 @@ export class CommunityModule implements AccountModule {
   }
 
   async load(): Promise<void> {
+    const { queryClient, reportError, socket } = this.context;
     await this.drafts.load();
-    this.stopEviction = evictInaccessibleData(this.context.queryClient);
-    this.context.socket.on('resource:changed', ({ resource }) => {
+    this.unsubscribeFunctions = [
+      evictInaccessibleData(queryClient),
+      subscribeToRemovedImages(
+        queryClient,
+        (path) => void this.media.evictImage(path).catch(reportError),
+      ),
+    ];
+    socket.on('resource:changed', ({ resource }) => {
       if (resource === COMMUNITY_RESOURCE) void this.refresh();
     });
   }
@@ -46,7 +53,7 @@ export class CommunityModule implements AccountModule {
   }
 
   stop(): void {
-    this.stopEviction?.();
+    this.unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }
 
   /** Removes an empty draft. The draft stays in memory if it cannot be stored. */

@@ -4,7 +4,12 @@ import { COMMUNITY_RESOURCE, CONTENT_TYPES, type ContentType } from '@core/commu
 
 import type { AccountContext } from '../accounts/AccountContext';
 import { getErrorBody } from '../errors';
-import { createContentListQuery, createGroupsQuery, getContentListKey } from './communityQueries';
+import {
+  createContentListQuery,
+  createGroupsQuery,
+  getContentListKey,
+  listCachedPosts,
+} from './communityQueries';
 
 /** Each retained list costs one request per refresh. */
 const MAX_LIST_COUNTS: Record<ContentType, number> = { post: 8, comment: 3 };
@@ -52,5 +57,23 @@ export function evictInaccessibleData(queryClient: QueryClient): () => void {
     const isStored = query.meta?.isPersisted && data !== undefined;
     if (type !== 'updated' || query.queryKey[0] !== COMMUNITY_RESOURCE || !isStored) return;
     if (error && getErrorBody(error).code === 'not_found') cache.remove(query);
+  });
+}
+
+function collectImagePaths(queryClient: QueryClient): Set<string> {
+  return new Set(listCachedPosts(queryClient).flatMap(({ imagePath }) => imagePath ?? []));
+}
+
+/** Reports each image whose post leaves the cached feeds. Returns a function that unsubscribes. */
+export function subscribeToRemovedImages(
+  queryClient: QueryClient,
+  onRemoved: (path: string) => void,
+): () => void {
+  let previousPaths = collectImagePaths(queryClient);
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (query.queryKey[0] !== COMMUNITY_RESOURCE || !['updated', 'removed'].includes(type)) return;
+    const paths = collectImagePaths(queryClient);
+    for (const path of previousPaths) if (!paths.has(path)) onRemoved(path);
+    previousPaths = paths;
   });
 }

@@ -48,6 +48,11 @@ export class ImageCache {
     return this.writeFile(fileName, () => this.directory.copyFile(sourceUri, fileName));
   }
 
+  async removeImage(path: string): Promise<void> {
+    for (const variant of IMAGE_VARIANTS)
+      await this.directory.removeFile(getFileName(path, variant));
+  }
+
   /** Downloads those of `paths` that are not cached yet. */
   async prefetchImages(paths: readonly string[]): Promise<void> {
     for (const path of paths) {

@@ -17,6 +17,8 @@ export interface MediaModule extends AccountModule {
   /** Returns the server's path. A repeated call does not upload again. */
   uploadImage: (localPath: string, purpose: MediaPurpose) => Promise<string>;
   discardImage: (localPath: string) => Promise<void>;
+  /** Removes the cached copies of a server path. */
+  evictImage: (path: string) => Promise<void>;
   /** Keeps the images of a queue other than the outbox from being removed as unreferenced. */
   retainImages: (listLocalPaths: LocalPathLister) => void;
   /** Returns a URI that an image view can load, for a local path or a server path. */
@@ -53,6 +55,7 @@ export function createMediaModule(context: AccountContext): MediaModule {
     importImage: (image) => localImages.importImage(image),
     uploadImage: localImages.uploadImage,
     discardImage: (localPath) => localImages.discardImage(localPath),
+    evictImage: (path) => cache.removeImage(path),
     retainImages: (listLocalPaths) => void pathListers.push(listLocalPaths),
     resolveImageUri(path, variant) {
       const serverPath = isLocalMediaPath(path) ? localImages.findServerPath(path) : path;

@@ -2,7 +2,7 @@ import { describe, expect } from 'vitest';
 
 import { it } from '@dev/testing/communityFixture';
 import { createTestGroup, createTestPost, fetchFeed } from '@dev/testing/testCommunity';
-import { importTestImage } from '@dev/testing/testImages';
+import { importTestImage, uploadTestImage } from '@dev/testing/testImages';
 
 import { createContentListQuery, listCachedPosts } from '../communityQueries';
 
@@ -46,6 +46,20 @@ describe('the offline copy', () => {
       await expect.poll(() => readStorage(device)).not.toContain(post.id);
     },
   );
+
+  it("loses a deleted post's image", async ({ device, author, group }) => {
+    const imagePath = await uploadTestImage(author, 'post');
+    const post = await createTestPost(author, group.id, { imagePath });
+    await storeFeed(device, post);
+    await device.account.media.resolveImageUri(imagePath, 'full');
+    const directory = device.services.openImageDirectory(device.account.userId, 'cache');
+    expect(await directory.listFiles()).toHaveLength(1);
+
+    await author.api.delete(`/posts/${post.id}`);
+    await device.account.refresh();
+
+    await expect.poll(() => directory.listFiles()).toEqual([]);
+  });
 
   it('loses the feed of a closed group from which she was removed', async ({
     device,
