@@ -1,11 +1,12 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { getTrailingRange } from '@core/common/dates';
 import { rankFrequentFoods } from '@core/food/frequentFoods';
+import { listMeals } from '@core/food/meals';
 import type { MealEntry, MealSlot } from '@core/food/schemas';
 
 import { useToday } from '../useClock';
-import { useMealsInRange } from './useMeals';
+import { useRecordComputation } from '../useRecords';
 
 const HISTORY_DAY_COUNT = 180;
 
@@ -20,7 +21,13 @@ export function useFrequentFoods(
   excludedEntries: readonly MealEntry[],
 ): FrequentFoods {
   const today = useToday();
-  const recentEntries = useMealsInRange(getTrailingRange(today, HISTORY_DAY_COUNT));
+  const recentEntries = useRecordComputation(
+    useCallback(
+      (records) => listMeals(records, getTrailingRange(today, HISTORY_DAY_COUNT)),
+      [today],
+    ),
+    ['mealEntries'],
+  );
   return useMemo(() => {
     const history = recentEntries.filter((entry) => !excludedEntries.includes(entry));
     return {
