@@ -42,6 +42,14 @@ describe('deriveFromWorkoutLog', () => {
     });
   });
 
+  it('changes nothing when the note of a tied record holder is edited', () => {
+    const editedLog = createSquatLog('a', 10, 60, { note: 'Felt strong' });
+    const records = new RecordSet([editedLog, createSquatLog('b', 10, 60)]);
+    deriveFromWorkoutLog(records, editedLog.record).forEach((derived) => records.put(derived));
+
+    expect(deriveFromWorkoutLog(records, editedLog.record)).toEqual([]);
+  });
+
   it('awards nothing for an equal estimate', () => {
     expect(applyLogs(createSquatLog('a', 10, 35), createSquatLog('b', 5, 40)).badgeIds).toEqual([
       'firstWorkout',
