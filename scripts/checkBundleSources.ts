@@ -18,9 +18,10 @@ function checkBundle(exportDirectory: string, platform: string): void {
   if (devSources.length > 0)
     throw new Error(`The ${platform} bundle contains ${devSources.join(', ')}`);
 
+  // Hermes moves debug information to the source map, so an export without maps is larger.
   const sizeMb = statSync(mapPath.replace(/\.map$/, '')).size / 1e6;
   console.log(
-    `${platform}: ${sources.length} modules, none from dev/, ${sizeMb.toFixed(2)} MB of bytecode`,
+    `${platform}: ${sources.length} modules, none from dev/, ${sizeMb.toFixed(2)} MB of bytecode without debug information`,
   );
 }
 
