@@ -21,6 +21,17 @@ function listReaderIds({ memberId, coachId }: ThreadStatus, isReadOnly: boolean)
   return isReadOnly ? [memberId] : [memberId, coachId];
 }
 
+/** Emits to this process's sockets first, because the adapter would hold them until its NOTIFY returns. */
+function emitMessage(
+  socket: ServerSocket,
+  rooms: string[],
+  event: { message: Message; thread: ThreadStatus },
+): void {
+  const localSocketIds = rooms.flatMap((room) => [...(socket.nsp.adapter.rooms.get(room) ?? [])]);
+  socket.local.to(rooms).emit('message:new', event);
+  socket.to(rooms).except(localSocketIds).emit('message:new', event);
+}
+
 async function handleMessage(
   context: ServerContext,
   socket: ServerSocket,
@@ -35,7 +46,7 @@ async function handleMessage(
   const readerIds = listReaderIds(thread, isReadOnly);
   // The process that stored the original may have stopped before it emitted the message.
   if (isDuplicate) signalResourceChanged(context, readerIds, 'threads');
-  else socket.to(readerIds.map(getUserRoom)).emit('message:new', { message, thread });
+  else emitMessage(socket, readerIds.map(getUserRoom), { message, thread });
   return { message };
 }
 
