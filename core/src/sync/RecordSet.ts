@@ -65,9 +65,13 @@ export class RecordSet {
     range: DateRange,
   ): RecordOf<Name>[] {
     const monthRange = { from: getMonth(range.from), to: getMonth(range.to) };
-    const records = [...this.getIndex(collection).partitions.keys()]
-      .filter((month) => isDateInRange(month, monthRange))
-      .flatMap((month) => this.listPartition(collection, month));
+    const months =
+      monthRange.from === monthRange.to
+        ? [monthRange.from]
+        : [...this.getIndex(collection).partitions.keys()].filter((month) =>
+            isDateInRange(month, monthRange),
+          );
+    const records = months.flatMap((month) => this.listPartition(collection, month));
     return sortByDate(
       records.filter((record) => isLive(record) && isDateInRange(record.date, range)),
     );

@@ -6,6 +6,8 @@ import { type Goal, MEASUREMENT_FIELDS, type MeasurementField } from '@core/prog
 import { type Change, type CollectionName, selectRecords } from '@core/sync/collections';
 import { DEPENDENT_GOAL_TYPES, listAffectedGoals } from '@core/sync/deriveChanges';
 import type { RecordReader } from '@core/sync/RecordSet';
+import { getBestBadgeId, retainsBest } from '@core/training/personalBests';
+import type { WorkoutLog } from '@core/training/schemas';
 
 import {
   type RecordSelection,
@@ -30,17 +32,37 @@ export function selectDerivationState(collections: readonly CollectionName[]): R
   ];
 }
 
+/** Returns the exercises whose best set `logs` can change or remove in the log that holds it. */
+function listAlteredBestIds(stored: RecordReader, logs: readonly WorkoutLog[]): string[] {
+  const storedBestIds = stored
+    .list('personalBests')
+    .filter((best) => logs.some((log) => log.id === best.workoutLogId && !retainsBest(log, best)))
+    .map(({ exerciseId }) => exerciseId);
+  // A log that occurs twice in the batch can gain a best and then alter it.
+  const repeatedSets = logs
+    .filter((log) => logs.some((otherLog) => otherLog !== log && otherLog.id === log.id))
+    .flatMap((log) => log.sets);
+  return [...new Set([...storedBestIds, ...repeatedSets.map(({ exerciseId }) => exerciseId)])];
+}
+
+function selectExerciseLogs(exerciseIds: readonly string[]): RecordSelection {
+  return {
+    collection: 'workoutLogs',
+    condition: 'deleted_at is null and sets @> any((select ?::jsonb[])::jsonb[])',
+    values: [exerciseIds.map((exerciseId) => JSON.stringify([{ exerciseId }]))],
+  };
+}
+
 function selectWorkoutInputs(stored: RecordReader, changes: readonly Change[]): RecordSelection[] {
   const logs = selectRecords(changes, 'workoutLogs');
   if (logs.length === 0) return [];
-  const badgeIds = logs.flatMap((log) => log.sets.map((set) => `pb:${log.id}:${set.exerciseId}`));
-  const logIds = new Set(logs.map((log) => log.id));
-  const editsRecordHolder =
-    logIds.size < logs.length ||
-    stored.list('personalBests').some((best) => logIds.has(best.workoutLogId));
+  const badgeIds = logs.flatMap((log) =>
+    log.sets.map((set) => getBestBadgeId(log.id, set.exerciseId)),
+  );
+  const alteredBestIds = listAlteredBestIds(stored, logs);
   return [
     selectIds('badges', ['firstWorkout', ...new Set(badgeIds)]),
-    ...(editsRecordHolder ? [selectLiveRecords('workoutLogs')] : []),
+    ...(alteredBestIds.length > 0 ? [selectExerciseLogs(alteredBestIds)] : []),
   ];
 }
 
