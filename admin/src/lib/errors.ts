@@ -32,6 +32,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   invalid_credentials: "That email and password don't match.",
   invalid_image: "This isn't a complete JPEG, PNG or WebP picture.",
   mail_unavailable: "Sorrel can't send email right now, so nothing was changed. Try again soon.",
+  media_storage_full: "The server's storage is full. Free some space, then upload it again.",
   not_found: 'This no longer exists. Someone may have just removed it.',
   payload_too_large: 'This file is too large for the server.',
   rate_limited: 'Too many tries. Wait a few minutes, then try again.',

@@ -11,12 +11,30 @@ import type { ServerContext } from '../context';
 import { createFileUrl, FILE_URL_PREFIX, getFileDirectory } from '../exercises/exerciseFiles';
 import { exercises } from '../exercises/tables';
 import { encodeImage } from '../media/encodeImage';
+import { convertWriteError } from '../media/uploads';
 import { validateVideo } from './validateVideo';
 
 const FILE_EXTENSIONS: Record<ExerciseFileType, string> = { video: 'mp4', thumbnail: 'jpg' };
 
 /** The time that an admin has between uploading a file and saving its exercise. */
 const MIN_FILE_LIFETIME_MS = DAY_MS;
+
+/** The rename is atomic, so a repeated upload never truncates a file that is being served. */
+async function writeFileAtomically(
+  directory: string,
+  fileName: string,
+  content: Buffer,
+): Promise<void> {
+  const temporaryPath = path.join(directory, `${randomUUID()}.tmp`);
+  try {
+    await mkdir(directory, { recursive: true });
+    await writeFile(temporaryPath, content, { flush: true });
+    await rename(temporaryPath, path.join(directory, fileName));
+  } catch (error) {
+    await rm(temporaryPath, { force: true });
+    throw convertWriteError(error);
+  }
+}
 
 /** Validates a video or re-encodes a thumbnail, and returns the URL of the stored file. */
 export async function storeExerciseFile(
@@ -29,12 +47,7 @@ export async function storeExerciseFile(
   const contentHash = createHash('sha256').update(content).digest('hex');
   const fileName = `${contentHash}.${FILE_EXTENSIONS[fileType]}`;
   const directory = getFileDirectory(configuration, 'uploaded');
-
-  // The rename is atomic, so a repeated upload never truncates a file that is being served.
-  const temporaryPath = path.join(directory, `${randomUUID()}.tmp`);
-  await mkdir(directory, { recursive: true });
-  await writeFile(temporaryPath, content);
-  await rename(temporaryPath, path.join(directory, fileName));
+  await writeFileAtomically(directory, fileName, content);
   return createFileUrl('uploaded', fileName, content);
 }
 
