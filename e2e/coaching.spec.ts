@@ -40,7 +40,7 @@ test("a coach's habit, goal and targets reach the member's open app", async ({
   await expect(getText(memberPhone, 'Reach 66 kg')).toBeVisible();
 });
 
-test('reported pain is listed until the coach replies to the workout', async ({
+test('reported pain is listed until the coach opens the workout to reply', async ({
   openPhone,
   coach,
   member,

@@ -1,10 +1,4 @@
-import {
-  countDaysBetween,
-  DAY_MS,
-  getTrailingRange,
-  type IsoDate,
-  listDates,
-} from '../common/dates';
+import { countDaysBetween, DAY_MS, getTrailingRange, listDates } from '../common/dates';
 import { isPausedOn, type PausePeriod } from '../wellbeing/pauses';
 import {
   type Adherence,
@@ -17,15 +11,15 @@ export const LOW_ADHERENCE_PERCENT = 50;
 /** Below this many scheduled items, one miss would already count as low adherence. */
 const MIN_SCHEDULED_COUNT = 3;
 const INACTIVE_DAY_COUNT = 5;
-const PAIN_REPORT_DAY_COUNT = 7;
+/** A new coach also gets the pain reports of this many days before her assignment. */
+export const PAIN_LOOKBACK_DAY_COUNT = 7;
 const PLAN_ENDING_DAY_COUNT = 7;
 /** A read message expires, because a closing message such as "Thanks" never gets a reply. */
 const READ_MESSAGE_TIMEOUT_MS = 3 * DAY_MS;
 
 export interface AttentionSignals {
-  /** Her latest workout log that reports pain. */
-  painReport: { logId: string; date: IsoDate; reportedAtMs: number } | null;
-  lastCoachMessageAtMs: number | null;
+  /** Her latest workout log with a pain report that the coach has not read. */
+  painLogId: string | null;
   /** The time of the thread's last message if the client sent it, otherwise null. */
   unansweredMessageAtMs: number | null;
   hasUnreadCheckIn: boolean;
@@ -38,14 +32,6 @@ export type AttentionInput = AttentionSignals &
   > & {
     pauses: readonly PausePeriod[];
   };
-
-function hasOpenPainReport({ painReport, lastCoachMessageAtMs, today }: AttentionInput): boolean {
-  return (
-    painReport !== null &&
-    countDaysBetween(painReport.date, today) < PAIN_REPORT_DAY_COUNT &&
-    painReport.reportedAtMs >= (lastCoachMessageAtMs ?? 0)
-  );
-}
 
 function isAwaitingReply(
   { unansweredMessageAtMs, unreadCount }: AttentionInput,
@@ -78,7 +64,7 @@ export function listAttentionReasons(input: AttentionInput, nowMs: number): Atte
   const { today, planEndDate } = input;
   const inactive = isInactive(input);
   const conditions: Record<AttentionReason, boolean> = {
-    reportedPain: hasOpenPainReport(input),
+    reportedPain: input.painLogId !== null,
     awaitingReply: isAwaitingReply(input, nowMs),
     inactive,
     unreadCheckIn: input.hasUnreadCheckIn,

@@ -1,4 +1,5 @@
 import { ADHERENCE_DAY_COUNT } from '@core/coaching/adherence';
+import { PAIN_LOOKBACK_DAY_COUNT } from '@core/coaching/attention';
 import type { ClientActivity } from '@core/coaching/summarizeClient';
 import { addDays, getUtcDate } from '@core/common/dates';
 
@@ -45,17 +46,15 @@ const ASSIGNMENT_SQL = `
   from plan_assignments where member_id = client.id and status = 'active' and deleted_at is null
   limit 1`;
 
-const PAIN_REPORT_SQL = `
-  select json_build_object(
-    'logId', id, 'date', date, 'reportedAtMs', ${buildEpochMsSql('updated_at')})
-  from workout_logs
-  where member_id = client.id and date between $2 and $3 and has_reported_pain and deleted_at is null
-  order by date desc, updated_at desc limit 1`;
-
-const LAST_COACH_MESSAGE_SQL = `
-  select ${buildEpochMsSql('sent_at')} from chat_messages
-  where thread_id = thread.id and sender_id <> client.id
-  order by sequence desc limit 1`;
+/** Has no fixed date range, so that a log that syncs late is listed. It reads a partial index. */
+const UNREAD_PAIN_LOG_SQL = `
+  select id from workout_logs log
+  where member_id = client.id and has_reported_pain and deleted_at is null
+    and date >= coalesce(client.coach_assigned_at, client.created_at)::date - ${PAIN_LOOKBACK_DAY_COUNT}
+    and updated_at is distinct from (
+      select log_updated_at from pain_report_reads
+      where member_id = client.id and log_id = log.id and coach_id = $1)
+  order by date desc limit 1`;
 
 const UNREAD_CHECK_IN_SQL = `
   select updated_at is distinct from (
@@ -81,12 +80,11 @@ const CLIENT_ACTIVITY_QUERY = {
       (${HABITS_SQL}) as habits,
       (${PAUSES_SQL}) as pauses,
       (${ASSIGNMENT_SQL}) as "activeAssignment",
-      (${PAIN_REPORT_SQL}) as "painReport",
+      (${UNREAD_PAIN_LOG_SQL}) as "painLogId",
       coalesce((${UNREAD_CHECK_IN_SQL}), false) as "hasUnreadCheckIn",
       coalesce(thread.unread_coach, 0) as "unreadCount",
       case when thread.last_sender_id = client.id
-        then ${buildEpochMsSql('thread.last_message_at')} end as "unansweredMessageAtMs",
-      (${LAST_COACH_MESSAGE_SQL}) as "lastCoachMessageAtMs"
+        then ${buildEpochMsSql('thread.last_message_at')} end as "unansweredMessageAtMs"
     from users client
     left join chat_threads thread on thread.member_id = client.id and thread.coach_id = $1
     where client.coach_id = $1 and client.deleted_at is null

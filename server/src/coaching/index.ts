@@ -53,7 +53,7 @@ export async function registerCoaching(app: App, { database }: ServerContext): P
         client: {
           ...summarizeClient(activity, nowMs),
           adherenceGrid: buildAdherenceGrid(activity),
-          painLogId: activity.painReport?.logId ?? null,
+          painLogId: activity.painLogId,
         },
       };
     },

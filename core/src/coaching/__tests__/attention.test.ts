@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { DAY_MS, HOUR_MS } from '../../common/dates';
+import { DAY_MS } from '../../common/dates';
 import { summarizeClient } from '../summarizeClient';
 
 const NOW_MS = Date.parse('2025-01-20T12:00:00Z');
@@ -18,18 +18,13 @@ function listReasons(fields) {
     workouts: [],
     habits: [],
     pauses: [],
-    painReport: null,
+    painLogId: null,
     unreadCount: 0,
-    lastCoachMessageAtMs: null,
     unansweredMessageAtMs: null,
     hasUnreadCheckIn: false,
     ...fields,
   };
   return summarizeClient(activity, NOW_MS).attentionReasons;
-}
-
-function createPainReport(date) {
-  return { date, reportedAtMs: Date.parse(`${date}T09:00:00Z`) };
 }
 
 function createOneWeekAssignment(startDate) {
@@ -38,12 +33,7 @@ function createOneWeekAssignment(startDate) {
 
 describe('attention reasons', () => {
   it.each([
-    ['reportedPain', 'pain six days ago', { painReport: createPainReport('2025-01-14') }],
-    [
-      'reportedPain',
-      "pain after the coach's last message",
-      { painReport: createPainReport('2025-01-20'), lastCoachMessageAtMs: NOW_MS - DAY_MS },
-    ],
+    ['reportedPain', 'an unread pain report', { painLogId: 'log' }],
     [
       'awaitingReply',
       'a read message without a reply',
@@ -83,11 +73,6 @@ describe('attention reasons', () => {
   });
 
   it.each([
-    ['pain a week ago', { painReport: createPainReport('2025-01-13') }],
-    [
-      "pain before the coach's last message",
-      { painReport: createPainReport('2025-01-20'), lastCoachMessageAtMs: NOW_MS - HOUR_MS },
-    ],
     ['a read message from three days ago', { unansweredMessageAtMs: NOW_MS - 3 * DAY_MS }],
     ['a last log four days ago', { lastLogDate: '2025-01-16' }],
     ['a new client without a log', { lastLogDate: null, coachAssignedDate: '2025-01-19' }],
