@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ScreenQueryView } from '@/components/coaching/ScreenQueryView';
 import { AssignPlanEditor } from '@/components/plans/assign/AssignPlanEditor';
-import { PendingScreen } from '@/components/plans/PendingScreen';
 import { useClients } from '@/hooks/coaching/useClients';
 import { usePlans } from '@/hooks/plans/usePlans';
 import { t } from '@/i18n';
@@ -11,16 +11,22 @@ export default function AssignPlanScreen(): ReactNode {
   const { planId, memberId } = useLocalSearchParams<{ planId?: string; memberId?: string }>();
   const plansQuery = usePlans();
   const clientsQuery = useClients();
+  const title = t('plans.assign.title');
 
-  if (!plansQuery.data) return <PendingScreen title={t('plans.assign.title')} query={plansQuery} />;
-  if (!clientsQuery.data)
-    return <PendingScreen title={t('plans.assign.title')} query={clientsQuery} />;
   return (
-    <AssignPlanEditor
-      plans={plansQuery.data.filter(({ workoutCount }) => workoutCount > 0)}
-      clients={clientsQuery.data}
-      initialPlanId={planId}
-      initialMemberId={memberId}
-    />
+    <ScreenQueryView title={title} query={plansQuery}>
+      {(plans) => (
+        <ScreenQueryView title={title} query={clientsQuery}>
+          {(clients) => (
+            <AssignPlanEditor
+              plans={plans.filter(({ workoutCount }) => workoutCount > 0)}
+              clients={clients}
+              initialPlanId={planId}
+              initialMemberId={memberId}
+            />
+          )}
+        </ScreenQueryView>
+      )}
+    </ScreenQueryView>
   );
 }

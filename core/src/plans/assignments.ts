@@ -38,7 +38,10 @@ export function isWorkoutEditable(
   );
 }
 
-function listWorkouts(records: RecordReader, assignmentId: string): ScheduledWorkout[] {
+export function listAssignmentWorkouts(
+  records: RecordReader,
+  assignmentId: string,
+): ScheduledWorkout[] {
   return records
     .list('scheduledWorkouts')
     .filter((workout) => workout.assignmentId === assignmentId);
@@ -52,12 +55,13 @@ function createWorkoutEdit({ id, startDate }: AssignmentStart, workout: PlanWork
       id: `${id}-${getSlotKey(workout)}`,
       assignmentId: id,
       date: getWorkoutDate(startDate, workout),
+      isCustomized: false,
       deletedAt: null,
     },
   };
 }
 
-function createRemovalEdit({ id }: ScheduledWorkout, deletedAt: string): Edit {
+export function createRemovalEdit({ id }: ScheduledWorkout, deletedAt: string): Edit {
   return { collection: 'scheduledWorkouts', record: { id, deletedAt } };
 }
 
@@ -70,26 +74,13 @@ export function createStartEdits(plan: Plan, start: AssignmentStart): Edit[] {
   ];
 }
 
-/** An assignment with its workouts and their overrides and logs, at one instant. */
+/** The active assignment at one instant. */
 export interface AssignmentState {
   assignment: PlanAssignment;
+  /** Its workouts and every other upcoming workout, with their overrides and logs. */
   records: RecordReader;
   today: IsoDate;
   timestamp: string;
-}
-
-/** Ends an assignment. It is completed if it has reached its last week and no workout is left. */
-export function createEndEdits({ assignment, records, today, timestamp }: AssignmentState): Edit[] {
-  const remainingWorkouts = listWorkouts(records, assignment.id).filter((workout) =>
-    isWorkoutEditable(records, workout, today),
-  );
-  const lastWeekStart = getWorkoutDate(assignment.startDate, { week: assignment.weeks, day: 1 });
-  const status =
-    today >= lastWeekStart && remainingWorkouts.length === 0 ? 'completed' : 'cancelled';
-  return [
-    { collection: 'planAssignments', record: { id: assignment.id, status } },
-    ...remainingWorkouts.map((workout) => createRemovalEdit(workout, timestamp)),
-  ];
 }
 
 /** Returns the edits that make the editable, uncustomized workouts match `plan`. */
@@ -97,7 +88,7 @@ export function createPropagationEdits(
   { assignment, records, today, timestamp }: AssignmentState,
   plan: PlanContent,
 ): Edit[] {
-  const storedWorkouts = listWorkouts(records, assignment.id);
+  const storedWorkouts = listAssignmentWorkouts(records, assignment.id);
   const storedBySlot = new Map(storedWorkouts.map((workout) => [getSlotKey(workout), workout]));
   const plannedSlots = new Set(plan.workouts.map(getSlotKey));
   const isLocked = (workout: ScheduledWorkout): boolean =>

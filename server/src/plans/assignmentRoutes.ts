@@ -16,7 +16,7 @@ export function registerAssignmentRoutes(app: App, context: ServerContext): void
     {
       config: { access: ['coach'] },
       schema: {
-        summary: 'Assign a plan to clients, replacing their active assignments',
+        summary: 'Assign a plan to clients, replacing their workouts from its start date',
         params: planParamsSchema,
         body: assignPlanRequestSchema,
         response: { 200: z.object({}) },

@@ -2,10 +2,11 @@ import { createFieldError } from '@core/common/api';
 import { isDateInRange, type IsoDate } from '@core/common/dates';
 import {
   type AssignmentStart,
-  createEndEdits,
+  createPropagationEdits,
   createStartEdits,
   getStartDateRange,
 } from '@core/plans/assignments';
+import { createCancellationEdits, createReplacementEdits } from '@core/plans/endAssignment';
 import type { AssignPlanRequest } from '@core/plans/schemas';
 
 import { getDateInTimezone } from '../accounts/timezones';
@@ -17,7 +18,7 @@ import { saveRecords } from '../sync/applyMutations';
 import { type MemberTransaction, runMemberTransaction } from '../sync/memberTransaction';
 import { readChanges, selectIds } from '../sync/recordQueries';
 import { readActiveAssignment } from './activeAssignment';
-import { getPlan, type PlanKey } from './planQueries';
+import { findPlan, getPlan, type PlanKey } from './planQueries';
 
 async function hasAssignment(
   { database, member }: MemberTransaction,
@@ -50,7 +51,7 @@ export function startAssignment(
       throw new RequestError(400, createFieldError('empty_plan', 'planId', 'has no workouts'));
     const previousState = await readActiveAssignment(transaction);
     await saveRecords(transaction, 'server', [
-      ...(previousState ? createEndEdits(previousState) : []),
+      ...(previousState ? createReplacementEdits(previousState, start.startDate) : []),
       ...createStartEdits(plan, start),
     ]);
   });
@@ -72,6 +73,17 @@ export async function assignPlan(
   signalResourceChanged(context, [key.coachId], 'plans');
 }
 
+/** Gives an assignment that is active again the workouts that its successor had removed. */
+async function restoreResumedWorkouts(
+  transaction: MemberTransaction,
+  coachId: string,
+): Promise<void> {
+  const state = await readActiveAssignment(transaction);
+  if (!state) return;
+  const plan = await findPlan(transaction.database, { coachId, planId: state.assignment.planId });
+  if (plan) await saveRecords(transaction, 'server', createPropagationEdits(state, plan));
+}
+
 /** Does nothing if the assignment is no longer active. */
 export async function cancelAssignment(
   context: ServerContext,
@@ -83,8 +95,9 @@ export async function cancelAssignment(
     if (!(await hasAssignment(transaction, assignmentId)))
       throw createNotFoundError('assignmentId', assignmentId);
     const state = await readActiveAssignment(transaction);
-    if (state?.assignment.id === assignmentId)
-      await saveRecords(transaction, 'server', createEndEdits(state));
+    if (state?.assignment.id !== assignmentId) return;
+    await saveRecords(transaction, 'server', createCancellationEdits(state));
+    await restoreResumedWorkouts(transaction, coachId);
   });
   signalResourceChanged(context, [coachId], 'plans');
 }

@@ -21,13 +21,22 @@ export function matchPlan({ coachId, planId }: PlanKey): SQL | undefined {
   return and(eq(plans.id, planId), eq(plans.coachId, coachId));
 }
 
+export async function findPlan(
+  database: Queryable,
+  key: PlanKey,
+  lockStrength?: LockStrength,
+): Promise<Plan | undefined> {
+  const query = database.select().from(plans).where(matchPlan(key));
+  const [plan] = await (lockStrength ? query.for(lockStrength) : query);
+  return plan;
+}
+
 export async function getPlan(
   database: Queryable,
   key: PlanKey,
   lockStrength?: LockStrength,
 ): Promise<Plan> {
-  const query = database.select().from(plans).where(matchPlan(key));
-  const [plan] = await (lockStrength ? query.for(lockStrength) : query);
+  const plan = await findPlan(database, key, lockStrength);
   if (!plan) throw createNotFoundError('planId', key.planId);
   return plan;
 }

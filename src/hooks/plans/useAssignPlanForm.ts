@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import type * as z from 'zod';
 
+import type { ClientSummary } from '@core/coaching/schemas';
 import { uuidSchema } from '@core/common/fields';
 import { assignPlanRequestSchema } from '@core/plans/schemas';
 
@@ -9,6 +10,7 @@ import { getToday } from '@/lib/clock';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { createId } from '@/lib/ids';
 import { closeScreen } from '@/lib/navigation';
+import { getDefaultStartDate } from '@/lib/plans/assignOptions';
 import { showToast } from '@/lib/toast';
 
 import { type SchemaForm, useSchemaForm, useSubmit } from '../useSchemaForm';
@@ -17,18 +19,18 @@ import { useAssignmentActions } from './useAssignmentActions';
 const formSchema = assignPlanRequestSchema
   .omit({ assignmentId: true })
   .extend({ planId: uuidSchema });
-export type AssignPlanValues = z.infer<typeof formSchema>;
+type AssignPlanValues = z.infer<typeof formSchema>;
 export type AssignPlanForm = SchemaForm<AssignPlanValues, AssignPlanValues>;
 
 export function useAssignPlanForm(
   initialPlanId: string | undefined,
-  initialMemberIds: string[],
+  initialClients: readonly ClientSummary[],
 ): { form: AssignPlanForm; submitForm: () => Promise<void>; isSubmitting: boolean } {
   const { assignPlan } = useAssignmentActions();
   const form = useSchemaForm(formSchema, {
     planId: initialPlanId ?? '',
-    memberIds: initialMemberIds,
-    startDate: getToday(),
+    memberIds: initialClients.map(({ id }) => id),
+    startDate: getDefaultStartDate(initialClients, getToday()),
   });
   // A retry with the same plan and date reuses its id, so a lost response assigns nothing twice.
   const lastAttemptRef = useRef<{ key: string; assignmentId: string } | null>(null);

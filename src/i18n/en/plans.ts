@@ -6,6 +6,7 @@ export const plans = {
   weekCount: { one: '1 week', other: '%{count} weeks' },
   workoutCount: { one: '1 workout', other: '%{count} workouts' },
   clientCount: { one: '1 client', other: '%{count} clients' },
+  interimTitle: 'Before the next plan',
   replaceWarning: {
     one: "This replaces 1 workout you've already written.",
     other: "This replaces %{count} workouts you've already written.",
@@ -137,6 +138,7 @@ export const plans = {
     draftWarning: "Your draft isn't included. Clients get it once you save the plan.",
     startDate: 'Start date',
     nextMonday: 'Next Monday',
+    afterPlans: { one: 'After her plan', other: 'After their plans' },
     pastStart: 'Workouts before today will show as missed.',
     endDate: 'Week %{week} ends on %{date}.',
     emptyWeeks: {
@@ -147,8 +149,8 @@ export const plans = {
     noPlan: 'No current plan',
     currentPlan: '%{title} · until %{date}',
     replacesPlan: 'Replaces %{title}',
-    replaceWarning:
-      'This ends the current plan now for %{clients}, and removes its upcoming workouts.',
+    followsPlan: 'Follows %{title}, which ends on %{date}',
+    replaceWarning: 'For %{clients}, this replaces the workouts planned from %{date}.',
     namePair: '%{first} and %{second}',
     chooseClients: 'Choose clients',
     confirm: 'Assign to %{clients}',
@@ -157,6 +159,7 @@ export const plans = {
   client: {
     emptyTitle: 'No current plan',
     emptyMessage: 'Assign one, and %{name} sees week 1 straight away.',
+    startsOn: 'Starts on %{date}',
     assignAnother: 'Assign another plan',
     adjustHint: 'Tap an upcoming workout to adjust it for her alone.',
     adjusted: 'Adjusted for her',
@@ -167,6 +170,8 @@ export const plans = {
     cancel: 'Cancel plan',
     keep: 'Keep plan',
     cancelTitle: 'Cancel this plan for %{name}?',
+    cancelUpcomingMessage:
+      'Its workouts are removed. If she is still on an earlier plan, that one carries on.',
     cancelMessage: "Her upcoming workouts are removed. Everything she's started or logged stays.",
   },
   adjust: {

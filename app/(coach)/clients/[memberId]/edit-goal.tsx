@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { FormQueryView } from '@/components/coaching/FormQueryView';
+import { ScreenQueryView } from '@/components/coaching/ScreenQueryView';
 import { GoalForm } from '@/components/progress/GoalForm';
 import { useClientGoalRecords } from '@/hooks/coaching/useClientGoalRecords';
 import { useSaveClientEdits } from '@/hooks/useClientRecords';
@@ -11,10 +11,10 @@ export default function EditClientGoalScreen(): ReactNode {
   const query = useClientGoalRecords(memberId);
   const saveEdits = useSaveClientEdits(memberId);
   return (
-    <FormQueryView query={query}>
+    <ScreenQueryView dismissal="close" query={query}>
       {(records) => (
         <GoalForm records={records} goal={records.get('goals', goalId)} onSave={saveEdits} />
       )}
-    </FormQueryView>
+    </ScreenQueryView>
   );
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { FormQueryView } from '@/components/coaching/FormQueryView';
+import { ScreenQueryView } from '@/components/coaching/ScreenQueryView';
 import { HabitForm } from '@/components/habits/HabitForm';
 import { useClientRecords, useSaveClientEdits } from '@/hooks/useClientRecords';
 
@@ -10,8 +10,8 @@ export default function EditClientHabitScreen(): ReactNode {
   const query = useClientRecords(memberId, { collections: ['habits'] });
   const saveEdits = useSaveClientEdits(memberId);
   return (
-    <FormQueryView query={query}>
+    <ScreenQueryView dismissal="close" query={query}>
       {(records) => <HabitForm habit={records.get('habits', habitId)} onSave={saveEdits} />}
-    </FormQueryView>
+    </ScreenQueryView>
   );
 }

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { FormQueryView } from '@/components/coaching/FormQueryView';
+import { ScreenQueryView } from '@/components/coaching/ScreenQueryView';
 import { NutritionTargetForm } from '@/components/food/NutritionTargetForm';
 import { useClientRecords, useSaveClientEdits } from '@/hooks/useClientRecords';
 
@@ -10,8 +10,8 @@ export default function EditClientTargetsScreen(): ReactNode {
   const query = useClientRecords(memberId, { collections: ['nutritionTargets'] });
   const saveEdits = useSaveClientEdits(memberId);
   return (
-    <FormQueryView query={query}>
+    <ScreenQueryView dismissal="close" query={query}>
       {(records) => <NutritionTargetForm records={records} onSave={saveEdits} />}
-    </FormQueryView>
+    </ScreenQueryView>
   );
 }

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ScreenQueryView } from '@/components/coaching/ScreenQueryView';
 import { ClientWorkoutForm } from '@/components/plans/client/ClientWorkoutForm';
-import { PendingScreen } from '@/components/plans/PendingScreen';
 import { useClient } from '@/hooks/coaching/useClients';
 import { useClientWorkout } from '@/hooks/plans/useClientWorkout';
 import { t } from '@/i18n';
@@ -12,11 +12,15 @@ export default function EditClientWorkoutScreen(): ReactNode {
     useLocalSearchParams<Record<'memberId' | 'workoutId' | 'date', string>>();
   const clientQuery = useClient(memberId);
   const workoutQuery = useClientWorkout(memberId, workoutId, date);
-  const title = t('plans.adjust.title');
+  const headerProps = { title: t('plans.adjust.title'), dismissal: 'close' } as const;
 
-  if (!clientQuery.data) return <PendingScreen title={title} query={clientQuery} />;
-  if (!workoutQuery.data) return <PendingScreen title={title} query={workoutQuery} />;
   return (
-    <ClientWorkoutForm clientName={clientQuery.data.name} workout={workoutQuery.data} date={date} />
+    <ScreenQueryView {...headerProps} query={clientQuery}>
+      {({ name }) => (
+        <ScreenQueryView {...headerProps} query={workoutQuery}>
+          {(workout) => <ClientWorkoutForm clientName={name} workout={workout} date={date} />}
+        </ScreenQueryView>
+      )}
+    </ScreenQueryView>
   );
 }

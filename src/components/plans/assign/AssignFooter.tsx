@@ -1,12 +1,15 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { getFirstName } from '@core/accounts/profile';
 import type { ClientSummary } from '@core/coaching/schemas';
 
 import type { AssignPlanForm } from '@/hooks/plans/useAssignPlanForm';
+import { useToday } from '@/hooks/useClock';
 import { t } from '@/i18n';
+import { formatShortDate } from '@/lib/formatDate';
+import { isPlanReplaced } from '@/lib/plans/assignOptions';
 
 import { Button } from '../../Button';
 import { FormError } from '../../forms/FormError';
@@ -34,14 +37,19 @@ export function AssignFooter({
   onSubmit,
 }: AssignFooterProps): ReactNode {
   const { isSubmitSuccessful } = useFormState({ control: form.control });
-  const clientsWithPlan = clients.filter(({ planTitle }) => planTitle !== null);
+  const startDate = useWatch({ control: form.control, name: 'startDate' });
+  const today = useToday();
+  const affectedClients = clients.filter((client) => isPlanReplaced(client, startDate));
   const hasClients = clients.length > 0;
   return (
     <>
-      {clientsWithPlan.length > 0 && !isSubmitSuccessful && (
+      {affectedClients.length > 0 && !isSubmitSuccessful && (
         <Notice
           icon={TriangleAlert}
-          message={t('plans.assign.replaceWarning', { clients: formatClients(clientsWithPlan) })}
+          message={t('plans.assign.replaceWarning', {
+            clients: formatClients(affectedClients),
+            date: formatShortDate(startDate > today ? startDate : today),
+          })}
         />
       )}
       <FormError control={form.control} />

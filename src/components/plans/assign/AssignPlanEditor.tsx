@@ -1,24 +1,29 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { filterClients } from '@core/coaching/filterClients';
 import type { ClientSummary } from '@core/coaching/schemas';
 import type { PlanSummary } from '@core/plans/schemas';
 
 import { useAssignPlanForm } from '@/hooks/plans/useAssignPlanForm';
 import { t } from '@/i18n';
+import { sortAssignableClients } from '@/lib/plans/assignOptions';
 import { SPACING } from '@/theme';
 
 import { ListCardItem } from '../../Card';
 import { Column } from '../../Layout';
 import { NavigationHeader } from '../../NavigationHeader';
 import { Screen, SCREEN_CONTENT_STYLE } from '../../Screen';
+import { SearchInput } from '../../SearchInput';
 import { Section } from '../../Section';
 import { Text } from '../../Text';
 import { AssignFooter } from './AssignFooter';
 import { ClientOption } from './ClientOption';
 import { PlanChoice } from './PlanChoice';
 import { PlanDates } from './PlanDates';
+
+const MIN_SEARCHABLE_CLIENT_COUNT = 10;
 
 interface AssignPlanEditorProps {
   plans: PlanSummary[];
@@ -34,20 +39,18 @@ export function AssignPlanEditor({
   initialMemberId,
 }: AssignPlanEditorProps): ReactNode {
   const initialClients = clients.filter(({ id }) => id === initialMemberId);
-  const otherClients = clients
-    .filter(({ id }) => id !== initialMemberId)
-    .sort((left, right) => left.name.localeCompare(right.name));
-  const { form, submitForm, isSubmitting } = useAssignPlanForm(
-    initialPlanId,
-    initialClients.map(({ id }) => id),
-  );
-  const { planId, memberIds } = form.watch();
+  const { form, submitForm, isSubmitting } = useAssignPlanForm(initialPlanId, initialClients);
+  const [searchText, setSearchText] = useState('');
+  const { planId, memberIds, startDate } = form.watch();
   const plan = plans.find(({ id }) => id === planId);
   const selectedClients = clients.filter(({ id }) => memberIds.includes(id));
+  const listedClients = sortAssignableClients(filterClients(clients, searchText), initialMemberId);
 
   function toggleClient(memberId: string): void {
     const otherIds = selectedClients.map(({ id }) => id).filter((id) => id !== memberId);
     form.setValue('memberIds', memberIds.includes(memberId) ? otherIds : [...otherIds, memberId]);
+    // The dates are hidden during a search, and the coach must see them before she confirms.
+    setSearchText('');
   }
 
   const listHeader = (
@@ -57,19 +60,26 @@ export function AssignPlanEditor({
         selectedPlan={plan}
         onChange={(id) => form.setValue('planId', id)}
       />
-      {plan && <PlanDates form={form} plan={plan} />}
-      {plan && (
-        <Section title={t('common.tabs.clients')}>
-          {clients.length === 0 && <Text color="secondary">{t('plans.assign.noClients')}</Text>}
-        </Section>
-      )}
+      {plan && <PlanDates form={form} plan={plan} clients={selectedClients} />}
+      {plan && <Section title={t('common.tabs.clients')} />}
     </Column>
   );
 
   return (
     <Screen
       isScrollable={false}
-      header={<NavigationHeader title={t('plans.assign.title')} />}
+      header={
+        <>
+          <NavigationHeader title={t('plans.assign.title')} />
+          {plan && clients.length >= MIN_SEARCHABLE_CLIENT_COUNT && (
+            <SearchInput
+              label={t('coaching.clients.search')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          )}
+        </>
+      }
       footer={
         plan && (
           <AssignFooter
@@ -82,16 +92,27 @@ export function AssignPlanEditor({
       }
     >
       <FlashList
-        data={plan ? [...initialClients, ...otherClients] : []}
+        data={plan ? listedClients : []}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={SCREEN_CONTENT_STYLE}
-        ListHeaderComponent={listHeader}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // Without the header, the matches appear above the keyboard.
+        ListHeaderComponent={searchText === '' ? listHeader : null}
+        ListEmptyComponent={
+          plan && (
+            <Text color="secondary">
+              {t(searchText ? 'coaching.clients.noMatchTitle' : 'plans.assign.noClients')}
+            </Text>
+          )
+        }
         renderItem={({ item: client, index }) => (
-          <ListCardItem isFirst={index === 0} isLast={index === clients.length - 1}>
+          <ListCardItem isFirst={index === 0} isLast={index === listedClients.length - 1}>
             <ClientOption
               client={client}
               isSelected={memberIds.includes(client.id)}
+              startDate={startDate}
               onPress={() => toggleClient(client.id)}
             />
           </ListCardItem>

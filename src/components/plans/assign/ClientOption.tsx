@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
 import type { ClientSummary } from '@core/coaching/schemas';
+import type { IsoDate } from '@core/common/dates';
 
 import { t } from '@/i18n';
 import { formatShortDate } from '@/lib/formatDate';
+import { isPlanReplaced } from '@/lib/plans/assignOptions';
 
 import { Avatar } from '../../Avatar';
 import { CheckMark } from '../../Checkbox';
@@ -15,21 +17,24 @@ import { IntakeSummaryLine } from '../../wellbeing/IntakeSummaryLine';
 interface ClientOptionProps {
   client: ClientSummary;
   isSelected: boolean;
+  startDate: IsoDate;
   onPress: () => void;
 }
 
-function describeCurrentPlan(
-  { planTitle, planEndDate }: ClientSummary,
-  isSelected: boolean,
-): string {
-  if (planTitle === null || planEndDate === null) return t('plans.assign.noPlan');
-  return t(isSelected ? 'plans.assign.replacesPlan' : 'plans.assign.currentPlan', {
-    title: planTitle,
+function describeCurrentPlan({ client, isSelected, startDate }: ClientOptionProps): string {
+  const { planTitle: title, planEndDate } = client;
+  if (planEndDate === null) return t('plans.assign.noPlan');
+  if (isSelected && isPlanReplaced(client, startDate))
+    return t('plans.assign.replacesPlan', { title });
+  return t(isSelected ? 'plans.assign.followsPlan' : 'plans.assign.currentPlan', {
+    title,
     date: formatShortDate(planEndDate),
   });
 }
 
-export function ClientOption({ client, isSelected, onPress }: ClientOptionProps): ReactNode {
+export function ClientOption(props: ClientOptionProps): ReactNode {
+  const { client, isSelected, startDate, onPress } = props;
+  const isWarning = isSelected && isPlanReplaced(client, startDate);
   return (
     <Touchable role="checkbox" aria-checked={isSelected} onPress={onPress}>
       <ListRow
@@ -37,8 +42,8 @@ export function ClientOption({ client, isSelected, onPress }: ClientOptionProps)
         leading={<Avatar name={client.name} />}
         trailing={<CheckMark isChecked={isSelected} />}
       >
-        <Text variant="caption" color={isSelected && client.planTitle ? 'habit' : 'tertiary'}>
-          {describeCurrentPlan(client, isSelected)}
+        <Text variant="caption" color={isWarning ? 'habit' : 'tertiary'}>
+          {describeCurrentPlan(props)}
         </Text>
         {isSelected && <IntakeSummaryLine memberId={client.id} />}
       </ListRow>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import type { ClientSummary } from '@core/coaching/schemas';
 import { addDays, getWeekRange, type IsoDate } from '@core/common/dates';
 import { getStartDateRange } from '@core/plans/assignments';
 import type { Plan, PlanSummary } from '@core/plans/schemas';
@@ -12,10 +13,11 @@ import { usePlan } from '@/hooks/plans/usePlans';
 import { useToday } from '@/hooks/useClock';
 import { t } from '@/i18n';
 import { formatFullDate, formatRelativeDate } from '@/lib/formatDate';
+import { getDateAfterPlans } from '@/lib/plans/assignOptions';
 import { SPACING } from '@/theme';
 
 import { Card } from '../../Card';
-import { SingleChoiceChips } from '../../Chips';
+import { type Option, SingleChoiceChips } from '../../Chips';
 import { DateTimeField } from '../../forms/DateTimeField';
 import { Column, Row } from '../../Layout';
 import { QueryView } from '../../QueryView';
@@ -54,15 +56,30 @@ function DatePreview({ plan, startDate }: { plan: Plan; startDate: IsoDate }): R
   );
 }
 
-export function PlanDates({ form, plan }: { form: AssignPlanForm; plan: PlanSummary }): ReactNode {
+interface PlanDatesProps {
+  form: AssignPlanForm;
+  plan: PlanSummary;
+  /** The selected clients. */
+  clients: readonly ClientSummary[];
+}
+
+/** Lists each date once, because every chip with the chosen date would be selected. */
+function listStartPresets(clients: readonly ClientSummary[], today: IsoDate): Option<IsoDate>[] {
+  const labelsByDate = new Map([
+    [today, t('common.today')],
+    [addDays(getWeekRange(today).to, 1), t('plans.assign.nextMonday')],
+  ]);
+  const dateAfterPlans = getDateAfterPlans(clients);
+  if (dateAfterPlans)
+    labelsByDate.set(dateAfterPlans, t('plans.assign.afterPlans', { count: clients.length }));
+  return [...labelsByDate].map(([value, label]) => ({ value, label }));
+}
+
+export function PlanDates({ form, plan, clients }: PlanDatesProps): ReactNode {
   const today = useToday();
   const planQuery = usePlan(plan.id);
   const startDate = useWatch({ control: form.control, name: 'startDate' });
   const { from, to } = getStartDateRange(today);
-  const presets = [
-    { value: today, label: t('common.today') },
-    { value: addDays(getWeekRange(today).to, 1), label: t('plans.assign.nextMonday') },
-  ];
   return (
     <Column gap="xs">
       <DateTimeField
@@ -76,7 +93,7 @@ export function PlanDates({ form, plan }: { form: AssignPlanForm; plan: PlanSumm
       />
       <SingleChoiceChips
         label={t('plans.assign.startDate')}
-        options={presets}
+        options={listStartPresets(clients, today)}
         value={startDate}
         onChange={(date) => form.setValue('startDate', date, { shouldValidate: true })}
       />

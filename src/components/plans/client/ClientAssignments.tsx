@@ -2,56 +2,44 @@ import type { ReactNode } from 'react';
 
 import { getFirstName } from '@core/accounts/profile';
 import type { ClientSummary } from '@core/coaching/schemas';
-import { compareStrings } from '@core/common/dates';
+import { findActiveAssignment, readInterimSchedule } from '@core/plans/interimSchedule';
 import type { RecordReader } from '@core/sync/RecordSet';
-import type { PlanAssignment } from '@core/training/schemas';
+import { readCurrentPlan } from '@core/training/currentPlan';
 
+import { useClientSchedule } from '@/hooks/plans/useClientSchedule';
 import { t } from '@/i18n';
-import { formatShortDate } from '@/lib/formatDate';
 
-import { ListCard } from '../../Card';
 import { IllustratedCard } from '../../IllustratedCard';
-import { ListRow } from '../../ListRow';
-import { Section } from '../../Section';
-import { Tag } from '../../Tag';
+import { QueryView } from '../../QueryView';
+import { InterimSchedule } from '../InterimSchedule';
 import { ActiveAssignment } from './ActiveAssignment';
+import { ClientScheduleRow } from './ClientScheduleRow';
+import { EarlierAssignments } from './EarlierAssignments';
 
-function EarlierAssignmentRow({ assignment }: { assignment: PlanAssignment }): ReactNode {
-  const isCompleted = assignment.status === 'completed';
-  return (
-    <ListRow
-      title={assignment.title}
-      subtitle={t('plans.client.lengthFromDate', {
-        count: assignment.weeks,
-        date: formatShortDate(assignment.startDate),
-      })}
-      trailing={
-        <Tag
-          tone={isCompleted ? 'nutrition' : 'neutral'}
-          label={t(isCompleted ? 'plans.client.completed' : 'plans.client.cancelled')}
-        />
-      }
-    />
-  );
-}
-
-export function ClientAssignments({
-  client,
-  records,
-}: {
+interface ClientAssignmentsProps {
   client: ClientSummary;
   records: RecordReader;
-}): ReactNode {
-  const assignments = records.list('planAssignments');
-  const activeAssignment = assignments.find(({ status }) => status === 'active');
-  const earlierAssignments = assignments
-    .filter((assignment) => assignment !== activeAssignment)
-    .sort((left, right) => compareStrings(right.updatedAt, left.updatedAt));
+}
+
+function AssignmentSections({ client, records }: ClientAssignmentsProps): ReactNode {
+  const { today } = client;
+  const plan = readCurrentPlan(records, today);
+  const interimEntries = readInterimSchedule(records, today);
+  const interimAssignmentIds = interimEntries.map(({ workout }) => workout.assignmentId);
+  const earlierAssignments = records
+    .list('planAssignments')
+    .filter(({ id, status }) => status !== 'active' && !interimAssignmentIds.includes(id));
 
   return (
     <>
-      {activeAssignment ? (
-        <ActiveAssignment key={activeAssignment.id} client={client} assignment={activeAssignment} />
+      <InterimSchedule
+        entries={interimEntries}
+        renderEntry={(entry) => (
+          <ClientScheduleRow key={entry.workout.id} entry={entry} records={records} today={today} />
+        )}
+      />
+      {plan?.assignment.status === 'active' ? (
+        <ActiveAssignment key={plan.assignment.id} client={client} plan={plan} records={records} />
       ) : (
         <IllustratedCard
           illustration="squat"
@@ -59,15 +47,17 @@ export function ClientAssignments({
           message={t('plans.client.emptyMessage', { name: getFirstName(client.name) })}
         />
       )}
-      {earlierAssignments.length > 0 && (
-        <Section title={t('plans.client.earlierPlans')}>
-          <ListCard>
-            {earlierAssignments.map((assignment) => (
-              <EarlierAssignmentRow key={assignment.id} assignment={assignment} />
-            ))}
-          </ListCard>
-        </Section>
-      )}
+      <EarlierAssignments assignments={earlierAssignments} />
     </>
+  );
+}
+
+/** `records` needs only her assignments, whose active one bounds the schedule to read. */
+export function ClientAssignments({ client, records }: ClientAssignmentsProps): ReactNode {
+  const query = useClientSchedule(client, findActiveAssignment(records)?.startDate);
+  return (
+    <QueryView query={query}>
+      {(scheduleRecords) => <AssignmentSections client={client} records={scheduleRecords} />}
+    </QueryView>
   );
 }

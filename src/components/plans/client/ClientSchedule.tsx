@@ -12,7 +12,7 @@ import { ListRow } from '../../ListRow';
 import { Text } from '../../Text';
 import { PlanProgressCard } from '../../training/plan/PlanProgressCard';
 import { WeekStepper } from '../../WeekPicker';
-import { ClientWorkoutRow } from './ClientWorkoutRow';
+import { ClientScheduleRow } from './ClientScheduleRow';
 
 interface ClientScheduleProps {
   plan: CurrentPlan;
@@ -38,7 +38,7 @@ export function ClientSchedule({ plan, records, today }: ClientScheduleProps): R
       />
       <ListCard>
         {entries.map((entry) => (
-          <ClientWorkoutRow key={entry.workout.id} entry={entry} records={records} today={today} />
+          <ClientScheduleRow key={entry.workout.id} entry={entry} records={records} today={today} />
         ))}
         {entries.length === 0 && (
           <ListRow titleVariant="bodyMedium" title={t('schedule.restWeek')} />

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { getIsoWeekday, type IsoDate } from '@core/common/dates';
+import type { IsoDate } from '@core/common/dates';
 import { isWorkoutEditable } from '@core/plans/assignments';
 import type { RecordReader } from '@core/sync/RecordSet';
 import type { ScheduleEntry } from '@core/training/schedule';
 
 import { t } from '@/i18n';
-import { formatWeekday } from '@/lib/formatDate';
+import { formatDate } from '@/lib/formatDate';
 import { formatLogSummary, formatWorkoutSummary } from '@/lib/training/formatTraining';
 
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
@@ -15,22 +15,22 @@ import { ListRow } from '../../ListRow';
 import { Text } from '../../Text';
 import { WorkoutStatusTag } from '../../training/plan/WorkoutStatusTag';
 
-interface ClientWorkoutRowProps {
+interface ClientScheduleRowProps {
   entry: ScheduleEntry;
   records: RecordReader;
   today: IsoDate;
 }
 
 /** Returns the route of the workout's log or editor, or null if it has neither. */
-function getEntryRoute({ entry, records, today }: ClientWorkoutRowProps): string | null {
+function getEntryRoute({ entry, records, today }: ClientScheduleRowProps): string | null {
   const { workout, log, date } = entry;
   const clientRoute = `/clients/${workout.memberId}`;
-  if (log) return `${clientRoute}/workout-log/${encodeURIComponent(log.id)}?date=${log.date}`;
+  if (log) return `${clientRoute}/workout-log/${encodeURIComponent(log.id)}`;
   if (!isWorkoutEditable(records, workout, today)) return null;
   return `${clientRoute}/edit-workout?workoutId=${workout.id}&date=${date}`;
 }
 
-export function ClientWorkoutRow(props: ClientWorkoutRowProps): ReactNode {
+export function ClientScheduleRow(props: ClientScheduleRowProps): ReactNode {
   const { entry, records } = props;
   const { workout, log } = entry;
   const route = getEntryRoute(props);
@@ -40,7 +40,7 @@ export function ClientWorkoutRow(props: ClientWorkoutRowProps): ReactNode {
   const status = isInProgress ? 'inProgress' : entry.status;
   return (
     <ListRow
-      overline={formatWeekday(getIsoWeekday(entry.date), 'long')}
+      overline={formatDate(entry.date)}
       title={workout.title}
       subtitle={log ? formatLogSummary(log) : formatWorkoutSummary(workout.items)}
       leading={<ExerciseThumbnail exerciseId={workout.items[0]?.exerciseId ?? ''} />}
