@@ -4,10 +4,10 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { filterClients } from '@core/coaching/filterClients';
-import { compareStrings } from '@core/common/dates';
 
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
+import { sortInboxThreads } from '@/lib/chat/sortInboxThreads';
 import type { LocalThread } from '@/lib/chat/ThreadStore';
 import { SPACING } from '@/theme';
 
@@ -25,17 +25,11 @@ interface InboxListProps {
   onRefresh: () => Promise<unknown>;
 }
 
-function compareByLatestMessage(left: LocalThread, right: LocalThread): number {
-  return compareStrings(right.lastMessage?.sentAt ?? '', left.lastMessage?.sentAt ?? '');
-}
-
 export function InboxList({ threads, onRefresh }: InboxListProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [refreshThreads, isRefreshing] = useAction(onRefresh);
   const clients = threads.map((thread) => ({ name: thread.memberName, thread }));
-  const matches = filterClients(clients, searchText)
-    .map(({ thread }) => thread)
-    .sort(compareByLatestMessage);
+  const matches = sortInboxThreads(filterClients(clients, searchText).map(({ thread }) => thread));
 
   return (
     <>

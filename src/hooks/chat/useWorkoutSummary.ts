@@ -4,6 +4,7 @@ import { useCallback } from 'react';
 import type { Thread, WorkoutSummary } from '@core/chat/schemas';
 import { summarizeWorkout } from '@core/chat/summarizeWorkout';
 import type { RecordReader } from '@core/sync/RecordSet';
+import { getBestBadgeId } from '@core/training/personalBests';
 
 import { useAccount } from '../useAccount';
 import { useRecordComputation } from '../useRecords';
@@ -13,7 +14,7 @@ function summarizeOwnLog(records: RecordReader, workoutLogId: string): WorkoutSu
   if (!log) return null;
   const bestExerciseIds = log.sets
     .map(({ exerciseId }) => exerciseId)
-    .filter((exerciseId) => records.get('badges', `pb:${log.id}:${exerciseId}`));
+    .filter((exerciseId) => records.get('badges', getBestBadgeId(log.id, exerciseId)));
   return summarizeWorkout({ ...log, bestExerciseIds });
 }
 
