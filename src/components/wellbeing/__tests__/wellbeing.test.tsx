@@ -86,3 +86,31 @@ describe('Cycle log', () => {
     expect(sharingSwitch).not.toBeOnTheScreen();
   });
 });
+
+describe('The switch for all photos', () => {
+  const PHOTO_IDS = ['first', 'second'];
+
+  async function turnSwitchOn(isConfirmed) {
+    const responses = PHOTO_IDS.map((id) => [
+      `PUT /progress-photos/${id}/sharing`,
+      { photo: createChange('progressPhotos', { id, sharedWithCoach: true, version: 2 }).record },
+    ]);
+    const { connection, records, services } = await openScreen('/settings/coach-access', {
+      user: COACH_FIELDS,
+      changes: PHOTO_IDS.map((id) => createChange('progressPhotos', { id, version: 1 })),
+      responses: Object.fromEntries(responses),
+    });
+    jest.spyOn(services.systemUi, 'confirmAction').mockResolvedValue(isConfirmed);
+    act(() => connection.setState({ isOnline: true }));
+    await pressControl('switch', 'Progress photos');
+    return records.visible.list('progressPhotos').map(({ sharedWithCoach }) => sharedWithCoach);
+  }
+
+  it('shares every photo once she confirms', async () => {
+    expect(await turnSwitchOn(true)).toEqual([true, true]);
+  });
+
+  it('shares no photo when she declines', async () => {
+    expect(await turnSwitchOn(false)).toEqual([false, false]);
+  });
+});
