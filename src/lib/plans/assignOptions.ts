@@ -24,13 +24,13 @@ export function isPlanReplaced({ planEndDate }: ClientSummary, startDate: IsoDat
   return planEndDate !== null && startDate <= planEndDate;
 }
 
-/** Orders `firstMemberId` first, then the clients who need a plan, and each group by name. */
+/** Orders `pinnedIds` first, then the clients who need a plan, and each group by name. */
 export function sortAssignableClients(
   clients: readonly ClientSummary[],
-  firstMemberId: string | undefined,
+  pinnedIds: readonly string[],
 ): ClientSummary[] {
   function getRank({ id, attentionReasons }: ClientSummary): number {
-    if (id === firstMemberId) return 0;
+    if (pinnedIds.includes(id)) return 0;
     return attentionReasons.includes('noPlan') || attentionReasons.includes('planEnding') ? 1 : 2;
   }
   return [...clients].sort(

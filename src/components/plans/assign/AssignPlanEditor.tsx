@@ -41,15 +41,18 @@ export function AssignPlanEditor({
   const initialClients = clients.filter(({ id }) => id === initialMemberId);
   const { form, submitForm, isSubmitting } = useAssignPlanForm(initialPlanId, initialClients);
   const [searchText, setSearchText] = useState('');
+  const [pinnedIds, setPinnedIds] = useState(initialClients.map(({ id }) => id));
   const { planId, memberIds, startDate } = form.watch();
   const plan = plans.find(({ id }) => id === planId);
   const selectedClients = clients.filter(({ id }) => memberIds.includes(id));
-  const listedClients = sortAssignableClients(filterClients(clients, searchText), initialMemberId);
+  const listedClients = sortAssignableClients(filterClients(clients, searchText), pinnedIds);
 
   function toggleClient(memberId: string): void {
     const otherIds = selectedClients.map(({ id }) => id).filter((id) => id !== memberId);
     form.setValue('memberIds', memberIds.includes(memberId) ? otherIds : [...otherIds, memberId]);
-    // The dates are hidden during a search, and the coach must see them before she confirms.
+    if (searchText === '') return;
+    // Shows the dates again, with this client's intake directly below them.
+    setPinnedIds([...pinnedIds, memberId]);
     setSearchText('');
   }
 

@@ -27,7 +27,7 @@ describe('getDateAfterPlans', () => {
 });
 
 describe('sortAssignableClients', () => {
-  it('orders the preselected client, then those who need a plan, then the others', () => {
+  it('orders a pinned client, then those who need a plan, then the others', () => {
     const clients = [
       { id: 'ana', name: 'Ana', attentionReasons: [] },
       { id: 'zoe', name: 'Zoe', attentionReasons: [] },
@@ -35,7 +35,7 @@ describe('sortAssignableClients', () => {
       { id: 'jo', name: 'Jo', attentionReasons: ['planEnding'] },
     ];
 
-    const ids = sortAssignableClients(clients, 'zoe').map(({ id }) => id);
+    const ids = sortAssignableClients(clients, ['zoe']).map(({ id }) => id);
 
     expect(ids).toEqual(['zoe', 'jo', 'sade', 'ana']);
   });
