@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ClientDetail, DayStatus } from '@core/coaching/schemas';
 import { getIsoWeekday, type IsoDate } from '@core/common/dates';
@@ -16,6 +16,8 @@ import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
 const CELL_SIZE = 22;
+/** Scales with the font, so that large text moves the cells to a line of their own. */
+const MIN_TITLE_WIDTH = 60;
 
 interface StatusRowProps {
   title: string;
@@ -36,20 +38,30 @@ function StatusCell({ status, tone }: { status: DayStatus; tone: Tone }): ReactN
 }
 
 function StatusRow({ title, tone, dates, statuses }: StatusRowProps): ReactNode {
+  const minWidth = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
   const dayLabels = dates.map((date, index) => {
     const statusLabel = t(`coaching.week.statuses.${statuses[index] ?? 'unscheduled'}`);
     return `${formatWeekday(getIsoWeekday(date), 'long')} ${statusLabel}`;
   });
   return (
-    <Row accessible role="img" aria-label={`${title}: ${dayLabels.join(', ')}`} gap="xs">
-      <Column fill>
+    <Row
+      accessible
+      role="img"
+      aria-label={`${title}: ${dayLabels.join(', ')}`}
+      gap="xs"
+      wrap
+      justify="flex-end"
+    >
+      <Column fill style={{ minWidth }}>
         <Text variant="caption" color="secondary">
           {title}
         </Text>
       </Column>
-      {statuses.map((status, index) => (
-        <StatusCell key={index} status={status} tone={tone} />
-      ))}
+      <Row gap="xs">
+        {statuses.map((status, index) => (
+          <StatusCell key={index} status={status} tone={tone} />
+        ))}
+      </Row>
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { IsoDate } from '@core/common/dates';
 
 import { useInterimSchedule } from '@/hooks/plans/useInterimSchedule';
-import { formatDate } from '@/lib/formatDate';
+import { formatFullDate } from '@/lib/formatDate';
 
 import { ScheduleEntryRow } from '../training/plan/ScheduleEntryRow';
 import { InterimSchedule } from './InterimSchedule';
@@ -14,7 +14,11 @@ export function MemberInterimSchedule({ today }: { today: IsoDate }): ReactNode 
     <InterimSchedule
       entries={entries}
       renderEntry={(entry) => (
-        <ScheduleEntryRow key={entry.workout.id} entry={entry} overline={formatDate(entry.date)} />
+        <ScheduleEntryRow
+          key={entry.workout.id}
+          entry={entry}
+          overline={formatFullDate(entry.date)}
+        />
       )}
     />
   );

@@ -32,7 +32,7 @@ export const coaching = {
     openChat: 'Message her',
   },
   notices: {
-    reportedPain: { message: 'She reported pain in a workout.', action: 'View' },
+    reportedPain: { message: "She reported pain in a workout you haven't opened.", action: 'View' },
     awaitingReply: { message: 'She is waiting for a reply.', action: 'Open chat' },
     inactive: { message: "She hasn't logged for a while.", action: 'Message' },
     unreadCheckIn: { message: 'Her weekly check-in is here.', action: 'Read' },

@@ -6,7 +6,7 @@ export const plans = {
   weekCount: { one: '1 week', other: '%{count} weeks' },
   workoutCount: { one: '1 workout', other: '%{count} workouts' },
   clientCount: { one: '1 client', other: '%{count} clients' },
-  interimTitle: 'Before the next plan',
+  interimTitle: 'Before the new plan starts',
   replaceWarning: {
     one: "This replaces 1 workout you've already written.",
     other: "This replaces %{count} workouts you've already written.",

@@ -7,7 +7,7 @@ import type { RecordReader } from '@core/sync/RecordSet';
 import type { ScheduleEntry } from '@core/training/schedule';
 
 import { t } from '@/i18n';
-import { formatDate } from '@/lib/formatDate';
+import { formatFullDate } from '@/lib/formatDate';
 import { formatLogSummary, formatWorkoutSummary } from '@/lib/training/formatTraining';
 
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
@@ -40,7 +40,7 @@ export function ClientScheduleRow(props: ClientScheduleRowProps): ReactNode {
   const status = isInProgress ? 'inProgress' : entry.status;
   return (
     <ListRow
-      overline={formatDate(entry.date)}
+      overline={formatFullDate(entry.date)}
       title={workout.title}
       subtitle={log ? formatLogSummary(log) : formatWorkoutSummary(workout.items)}
       leading={<ExerciseThumbnail exerciseId={workout.items[0]?.exerciseId ?? ''} />}
