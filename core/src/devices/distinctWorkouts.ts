@@ -21,3 +21,14 @@ export function listDistinctWorkouts(logs: readonly WorkoutLog[]): WorkoutLog[] 
   }
   return distinctLogs.filter((log) => !log.isHidden).sort(compareLogs);
 }
+
+/**
+ * A planned workout that was logged on both the watch and the phone counts once. Both logs stay
+ * listed, because each holds sets that the member entered.
+ */
+export function countDistinctWorkouts(logs: readonly WorkoutLog[]): number {
+  const keys = listDistinctWorkouts(logs).map(({ id, date, workoutId }) =>
+    workoutId ? `${date}:${workoutId}` : id,
+  );
+  return new Set(keys).size;
+}
