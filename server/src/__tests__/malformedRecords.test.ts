@@ -75,3 +75,9 @@ describe('a pushed record with an edge value in one field', () => {
     },
   );
 });
+
+it('rejects a timestamp whose year is out of range in UTC', async ({ member }) => {
+  const mutation = createMutation('habits', { updatedAt: '1900-01-01T00:00:00+14:00' });
+
+  expect(await pushMutations(member, [mutation])).toMatchObject([{ status: 'rejected' }]);
+});
