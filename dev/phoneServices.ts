@@ -9,8 +9,7 @@ import { createFakeBilling } from './standIns/billing';
 export function createDevServices(apiPort: string): Services {
   const [hostname] = (Constants.expoConfig?.hostUri ?? 'localhost').split(':');
   return {
-    ...createNativeServices(`http://${hostname}:${apiPort}`),
+    ...createNativeServices(`http://${hostname}:${apiPort}`, { reportError: console.error }),
     billing: createFakeBilling(),
-    crashReporter: { reportError: console.error },
   };
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { billingWithoutProducts } from './billing';
-import { createCrashReporter } from './crashReporter';
+import type { CrashReporter } from './crashReporter';
 import { createDataExportServices } from './dataExport';
 import { NativeDateTimePicker } from './dateTimePicker';
 import { deviceEvents } from './deviceEvents';
@@ -14,7 +14,7 @@ import { createSocket } from './socket';
 import { nativeSystemUi } from './systemUi';
 import { createVideoServices } from './video';
 
-export function createNativeServices(apiUrl: string): Services {
+export function createNativeServices(apiUrl: string, crashReporter: CrashReporter): Services {
   return {
     apiUrl,
     httpAdapter: 'xhr',
@@ -24,7 +24,7 @@ export function createNativeServices(apiUrl: string): Services {
     deviceEvents,
     systemUi: nativeSystemUi,
     DateTimePicker: NativeDateTimePicker,
-    crashReporter: createCrashReporter(),
+    crashReporter,
     billing: billingWithoutProducts,
     ...createDataExportServices(),
     ...createDeviceServices(),
