@@ -9,14 +9,18 @@ import { FormError } from '@/components/forms/FormError';
 import { PasswordField } from '@/components/forms/PasswordField';
 import { createNextKeyProps } from '@/components/forms/TextField';
 import { Introduction } from '@/components/Introduction';
+import { Row } from '@/components/Layout';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { Screen } from '@/components/Screen';
+import { TextLink } from '@/components/TextLink';
+import { useOpenServerPage } from '@/hooks/accounts/useOpenServerPage';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSchemaForm, useSubmit } from '@/hooks/useSchemaForm';
 import { t } from '@/i18n';
 
 export default function SignUpScreen(): ReactNode {
   const { session } = useRuntime();
+  const openPrivacyPolicy = useOpenServerPage('/privacy-policy');
   const form = useSchemaForm(signUpRequestSchema, { email: '', password: '' });
   const [submitForm, isSubmitting] = useSubmit(form, (credentials) => session.signUp(credentials));
 
@@ -43,6 +47,9 @@ export default function SignUpScreen(): ReactNode {
       />
       <FormError control={form.control} />
       <MembershipBenefits />
+      <Row justify="center">
+        <TextLink isSmall label={t('settings.privacy.policy')} onPress={openPrivacyPolicy} />
+      </Row>
     </Screen>
   );
 }

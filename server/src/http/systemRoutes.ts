@@ -39,6 +39,12 @@ export function registerSystemRoutes(app: App, { configuration, database }: Serv
     }),
   );
 
+  app.get(
+    '/privacy-policy',
+    { config: { access: 'public' }, schema: { hide: true } },
+    (_request, reply) => reply.redirect(configuration.privacyPolicyUrl),
+  );
+
   app.get('/openapi.json', { config: { access: 'public' }, schema: { hide: true } }, () =>
     app.swagger(),
   );

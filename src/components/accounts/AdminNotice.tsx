@@ -1,9 +1,7 @@
-import { openURL } from 'expo-linking';
 import Monitor from 'lucide-react-native/icons/monitor';
 import type { ReactNode } from 'react';
 
-import { useAction } from '@/hooks/useAction';
-import { useServices } from '@/hooks/useRuntime';
+import { useOpenServerPage } from '@/hooks/accounts/useOpenServerPage';
 import { t } from '@/i18n';
 
 import { EmptyState } from '../EmptyState';
@@ -11,8 +9,7 @@ import { Screen } from '../Screen';
 import { SetupHeader } from './SetupHeader';
 
 export function AdminNotice(): ReactNode {
-  const { apiUrl } = useServices();
-  const [openConsole] = useAction(() => openURL(`${apiUrl}/console`));
+  const openConsole = useOpenServerPage('/console');
   return (
     <Screen header={<SetupHeader />}>
       <EmptyState

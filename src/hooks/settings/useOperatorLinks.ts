@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { openURL } from 'expo-linking';
 
 import type { Operator } from '@core/accounts/operator';
 
 import { PERSISTED_QUERY } from '@/lib/api/queryClient';
-import { AppError } from '@/lib/errors';
+import { openExternalUrl } from '@/lib/openExternalUrl';
 
+import { useOpenServerPage } from '../accounts/useOpenServerPage';
 import { useAccount } from '../useAccount';
 import { useAction } from '../useAction';
 
@@ -23,14 +23,10 @@ export function useOperatorLinks(): OperatorLinks {
     queryFn: async () => (await api.get<Operator>('/operator')).data,
   };
   const { data } = useQuery(queryOptions);
-  const [openLink] = useAction(async (getUrl: (operator: Operator) => string) => {
-    await openURL(getUrl(await queryClient.ensureQueryData(queryOptions))).catch((error: Error) => {
-      throw new AppError({ code: 'no_url_handler', message: error.message });
-    });
+  const [contactSupport] = useAction(async () => {
+    const { supportEmail } = await queryClient.ensureQueryData(queryOptions);
+    await openExternalUrl(`mailto:${supportEmail}`);
   });
-  return {
-    supportEmail: data?.supportEmail,
-    contactSupport: () => openLink(({ supportEmail }) => `mailto:${supportEmail}`),
-    openPrivacyPolicy: () => openLink(({ privacyPolicyUrl }) => privacyPolicyUrl),
-  };
+  const openPrivacyPolicy = useOpenServerPage('/privacy-policy');
+  return { supportEmail: data?.supportEmail, contactSupport, openPrivacyPolicy };
 }
