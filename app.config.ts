@@ -9,14 +9,17 @@ const DARK_BACKGROUND = '#0F1618';
 const { APPLE_TEAM_ID, EXPO_PUBLIC_API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } =
   process.env;
 
-/** The Firebase plugins fail without their configuration files. */
-const firebasePlugins: NonNullable<ExpoConfig['plugins']> =
-  GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST
-    ? [
-        ['@react-native-firebase/app', { ios: { disableSPM: true } }],
-        '@react-native-firebase/crashlytics',
-      ]
-    : [];
+const hasFirebaseFiles = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
+
+/** These fail without the Firebase files. `react-native.config.js` then leaves Firebase unlinked. */
+const FIREBASE_PLUGINS: NonNullable<ExpoConfig['plugins']> = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+];
+const FIREBASE_POD_PROPERTIES = {
+  useFrameworks: 'static',
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+};
 
 const config: ExpoConfig = {
   name: 'Sorrel',
@@ -32,12 +35,14 @@ const config: ExpoConfig = {
     appleTeamId: APPLE_TEAM_ID,
     googleServicesFile: GOOGLE_SERVICES_PLIST,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
   },
   android: {
     package: APPLICATION_ID,
     googleServicesFile: GOOGLE_SERVICES_JSON,
     allowBackup: false,
-    permissions: healthPermissions,
+    // Without exact alarms, Android 12 and later delay reminders and the rest timer's alert.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', ...healthPermissions],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -45,14 +50,14 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-image',
     'expo-video',
     'expo-background-task',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#C15A39' }],
     [
       'expo-image-picker',
@@ -72,11 +77,17 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-icon-dark.png', backgroundColor: DARK_BACKGROUND },
       },
     ],
-    ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { useFrameworks: 'static' } }],
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: hasFirebaseFiles ? FIREBASE_POD_PROPERTIES : {} },
+    ],
     ...healthPlugins,
+    './plugins/withAppStorage',
+    './plugins/withoutUnusedPermissions',
+    ['./plugins/withHealthRationale', { apiUrl: EXPO_PUBLIC_API_URL }],
     ['./plugins/withWatchOsApp', { apiUrl: EXPO_PUBLIC_API_URL }],
     ['./plugins/withWearOsApp', { apiUrl: EXPO_PUBLIC_API_URL }],
-    ...firebasePlugins,
+    ...(hasFirebaseFiles ? FIREBASE_PLUGINS : []),
   ],
 };
 

@@ -13,7 +13,6 @@ exports.healthPermissions = HEALTH_CONNECT_PERMISSIONS.map(
 );
 
 exports.healthPlugins = [
-  'react-native-health-connect',
   [
     '@kingstinct/react-native-healthkit',
     {

@@ -8,7 +8,14 @@ import { AndroidConfig } from 'expo/config-plugins';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 const PROJECT_DIRECTORY = path.join(import.meta.dirname, '../..');
-const PREBUILD_INPUTS = ['app.config.ts', 'react-native.config.js', 'package.json', 'assets', 'plugins', 'targets'];
+const PREBUILD_INPUTS = [
+  'app.config.ts',
+  'react-native.config.js',
+  'package.json',
+  'assets',
+  'plugins',
+  'targets',
+];
 const PREBUILD_TIMEOUT_MS = 180_000;
 
 async function prebuildProject(outputDirectory: string) {

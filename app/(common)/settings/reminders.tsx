@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
+import { ExactAlarmSettings } from '@/components/reminders/ExactAlarmSettings';
 import { MeasurementReminderSettings } from '@/components/reminders/MeasurementReminderSettings';
 import { PermissionNotice } from '@/components/reminders/PermissionNotice';
 import { WorkoutReminderSettings } from '@/components/reminders/WorkoutReminderSettings';
@@ -33,6 +34,7 @@ export default function ReminderSettingsScreen(): ReactNode {
             </ListCard>
           </Section>
           <MeasurementReminderSettings />
+          <ExactAlarmSettings />
         </>
       )}
       <Section title={t('reminders.settings.messages')}>
