@@ -12,7 +12,7 @@ export function AccountProvider({ children }: { children: ReactNode }): ReactNod
   if (!account) return null;
   return (
     // Query observers keep their first client, so a new account remounts the screens.
-    <OpenAccountContext key={account.openedAtMs} value={account}>
+    <OpenAccountContext key={account.userId} value={account}>
       <QueryClientProvider client={account.queryClient}>{children}</QueryClientProvider>
     </OpenAccountContext>
   );

@@ -26,6 +26,7 @@ export const accounts = {
     title: 'Waiting for coach',
     message:
       "We're matching you with a coach. Your plan and chat open here as soon as she joins you.",
+    promptsTitle: 'While you wait',
   },
   signIn: {
     title: 'Get strong with a coach in your corner.',
@@ -136,6 +137,7 @@ export const accounts = {
     invalid_credentials: "That email and password don't match. Try again, or use a link.",
     email_taken: 'This email already has an account. Sign in instead.',
     account_suspended: 'This account is suspended. Contact support to restore it.',
+    account_deleted: 'This account has been deleted.',
     invalid_link: 'It has expired or was already used. Ask for a new one.',
     link_for_other_account: "It's for a different account. Sign out, then ask for a new link.",
     mail_unavailable: "We can't send email right now. Try again later.",

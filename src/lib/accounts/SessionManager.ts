@@ -2,25 +2,27 @@ import { Mutex } from 'async-mutex';
 import type { AxiosInstance } from 'axios';
 import { createStore } from 'zustand/vanilla';
 
-import type { Credentials, LinkRequest, SessionResponse, TokenPair } from '@core/accounts/schemas';
+import type { Credentials, LinkRequest, SessionResponse } from '@core/accounts/schemas';
 
 import type { Services } from '@/services/Services';
 import { JsonStorage } from '@/storage/JsonStorage';
 
 import { createConnectionStore, createHttpClient } from '../api/httpClient';
-import { TokenManager } from '../api/TokenManager';
-import { AppError } from '../errors';
+import { revokeSession, type Session, TokenManager } from '../api/TokenManager';
+import { AppError, getErrorBody } from '../errors';
 import { type Account, openAccount } from './openAccount';
 import { readStoredProfile, type StoredProfile, storeSignedInUser } from './ProfileStore';
 
 const SESSION_KEY = 'session';
 
-type StoredSession = TokenPair & { userId: string };
-
 interface SessionState {
   account: Account | null;
   /** The address of the account whose session the server ended, for the Sign in screen. */
   expiredEmail: string | null;
+}
+
+function toSession({ user, accessToken, refreshToken }: SessionResponse): Session {
+  return { userId: user.id, accessToken, refreshToken };
 }
 
 /** Signs in and out, and owns the open account. */
@@ -41,11 +43,10 @@ export class SessionManager {
   /** Opens the cached session, without the network. */
   restoreSession(): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const sessionJson = this.getAccount()
-        ? null
-        : await this.services.secureStore.getItem(SESSION_KEY);
+      if (this.getAccount()) return;
+      const sessionJson = await this.services.secureStore.getItem(SESSION_KEY);
       if (!sessionJson) return;
-      const session: StoredSession = JSON.parse(sessionJson);
+      const session: Session = JSON.parse(sessionJson);
       // The iOS keychain survives a reinstall, but the stored profile does not.
       const profile = await readStoredProfile(this.createStorage(session.userId));
       if (profile) await this.activateAccount(session, profile);
@@ -71,20 +72,8 @@ export class SessionManager {
   signInWithLink(code: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const account = this.getAccount();
-      // A current access token proves that she knows the password, which the server then keeps.
-      await account?.tokens.refreshTokens();
-      const { data } = await (account?.api ?? this.publicApi).post<SessionResponse>(
-        '/auth/link/verify',
-        { code },
-      );
-      if (account && account.userId !== data.user.id) {
-        throw new AppError({
-          code: 'link_for_other_account',
-          message: 'code belongs to an account other than the open one',
-        });
-      }
-      await this.startSession(data);
-      account?.tokens.revokeSession().catch(account.reportError);
+      if (account) return this.verifyLinkForAccount(account, code);
+      return this.startSession((await this.publicApi.post('/auth/link/verify', { code })).data);
     });
   }
 
@@ -95,7 +84,7 @@ export class SessionManager {
       if (!account) return;
       await this.deactivateAccount(account, null);
       await account.clearData();
-      account.tokens.revokeSession().catch(account.reportError);
+      revokeSession(this.publicApi, account.tokens.getSession()).catch(account.reportError);
     });
   }
 
@@ -114,29 +103,44 @@ export class SessionManager {
     return new JsonStorage(this.services.keyValueStore, userId);
   }
 
-  private storeSession(session: StoredSession): Promise<void> {
+  private storeSession(session: Session): Promise<void> {
     return this.services.secureStore.setItem(SESSION_KEY, JSON.stringify(session));
   }
 
-  private async startSession({ user, accessToken, refreshToken }: SessionResponse): Promise<void> {
-    const session = { userId: user.id, accessToken, refreshToken };
-    const profile = await storeSignedInUser(this.createStorage(user.id), user);
+  /** Keeps the account open, so that its screens keep their unsaved input. */
+  private async verifyLinkForAccount(account: Account, code: string): Promise<void> {
+    const { api, profile, tokens } = account;
+    // A current access token proves that she knows the password, which the server then keeps.
+    await tokens.refreshTokens();
+    const response = await api.post<SessionResponse>('/auth/link/verify', { code });
+    if (response.data.user.id !== account.userId) {
+      throw new AppError({
+        code: 'link_for_other_account',
+        message: 'code belongs to an account other than the open one',
+      });
+    }
+    const previousSession = tokens.getSession();
+    await tokens.replaceSession(toSession(response.data));
+    await profile.requestUser(async () => response);
+    revokeSession(this.publicApi, previousSession).catch(account.reportError);
+  }
+
+  private async startSession(response: SessionResponse): Promise<void> {
+    const session = toSession(response);
+    const profile = await storeSignedInUser(this.createStorage(session.userId), response.user);
     await this.storeSession(session);
     this.getAccount()?.close();
     await this.activateAccount(session, profile);
   }
 
-  private async activateAccount(
-    { userId, ...tokenPair }: StoredSession,
-    profile: StoredProfile,
-  ): Promise<void> {
-    const tokens: TokenManager = new TokenManager(this.publicApi, tokenPair, {
-      onRotated: (rotatedTokens) => this.storeSession({ userId, ...rotatedTokens }),
-      onExpired: () => void this.expireSession(tokens),
+  private async activateAccount(session: Session, profile: StoredProfile): Promise<void> {
+    const tokens = new TokenManager(this.publicApi, session, {
+      onRotated: (rotatedSession) => this.storeSession(rotatedSession),
+      onExpired: (expiredSession, error) => void this.expireSession(expiredSession, error),
     });
     const { services, connection } = this;
     const account = await openAccount(
-      { services, connection, tokens, storage: this.createStorage(userId) },
+      { services, connection, tokens, storage: this.createStorage(session.userId) },
       profile,
     );
     this.state.setState({ account, expiredEmail: null });
@@ -148,12 +152,14 @@ export class SessionManager {
     await this.services.secureStore.removeItem(SESSION_KEY);
   }
 
-  /** Keeps the stored data, so the outbox is sent after she signs in again. */
-  private expireSession(tokens: TokenManager): Promise<void> {
+  /** Keeps the stored data of an account that still exists, so its outbox is sent after sign-in. */
+  private expireSession(session: Session, error: unknown): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const account = this.getAccount();
-      if (account?.tokens === tokens)
-        await this.deactivateAccount(account, account.profile.getUser().email);
+      if (account?.tokens.getSession() !== session) return;
+      const isDeleted = getErrorBody(error).code === 'account_deleted';
+      await this.deactivateAccount(account, isDeleted ? null : account.profile.getUser().email);
+      if (isDeleted) await account.clearData();
     });
   }
 }

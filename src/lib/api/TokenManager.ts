@@ -7,31 +7,51 @@ import {
 
 import type { SessionResponse, TokenPair } from '@core/accounts/schemas';
 
+export type Session = TokenPair & { userId: string };
+
 interface TokenCallbacks {
-  onRotated: (tokens: TokenPair) => Promise<void>;
+  onRotated: (session: Session) => Promise<void>;
   /** Called when the server refuses the refresh token, never after a network failure. */
-  onExpired: () => void;
+  onExpired: (session: Session, error: unknown) => void;
 }
 
 type RetriableRequest = InternalAxiosRequestConfig & { isRetry?: boolean };
 
-/** Holds the tokens of one session, so that its requests can never carry another account's token. */
+async function rotateTokens(
+  publicApi: AxiosInstance,
+  { userId, refreshToken }: Session,
+): Promise<Session> {
+  const { data } = await publicApi.post<SessionResponse>('/auth/refresh', { refreshToken });
+  return { userId, accessToken: data.accessToken, refreshToken: data.refreshToken };
+}
+
+/** Ends `session` on the server. Rotates first, because the access token may have expired. */
+export async function revokeSession(publicApi: AxiosInstance, session: Session): Promise<void> {
+  const { accessToken } = await rotateTokens(publicApi, session);
+  await publicApi.post('/auth/logout', {}, { headers: { Authorization: `Bearer ${accessToken}` } });
+}
+
+/** Holds the tokens of one account, so that its requests can never carry another account's token. */
 export class TokenManager {
   private pendingRefresh: Promise<void> | null = null;
   private isClosed = false;
 
   constructor(
     private readonly publicApi: AxiosInstance,
-    private tokens: TokenPair,
+    private session: Session,
     private readonly callbacks: TokenCallbacks,
   ) {}
 
+  getSession(): Session {
+    return this.session;
+  }
+
   getAccessToken(): string {
-    return this.tokens.accessToken;
+    return this.session.accessToken;
   }
 
   getAuthorizationHeader(): string {
-    return `Bearer ${this.tokens.accessToken}`;
+    return `Bearer ${this.session.accessToken}`;
   }
 
   /** Concurrent callers share one request. */
@@ -40,6 +60,14 @@ export class TokenManager {
       this.pendingRefresh = null;
     });
     return this.pendingRefresh;
+  }
+
+  /** Continues with a new session of the same user. */
+  async replaceSession(session: Session): Promise<void> {
+    // A refresh in flight would otherwise bring the previous session back.
+    await this.pendingRefresh?.catch(() => undefined);
+    this.session = session;
+    await this.callbacks.onRotated(session);
   }
 
   /** Makes `client` send the access token, and repeat a request once after a 401. */
@@ -65,27 +93,16 @@ export class TokenManager {
     this.isClosed = true;
   }
 
-  /** Ends the session on the server. Refreshes first, because the access token may have expired. */
-  async revokeSession(): Promise<void> {
-    await this.refreshTokens();
-    await this.publicApi.post(
-      '/auth/logout',
-      {},
-      { headers: { Authorization: this.getAuthorizationHeader() } },
-    );
-  }
-
   private async requestTokens(): Promise<void> {
+    const { session } = this;
     try {
-      const { data } = await this.publicApi.post<SessionResponse>('/auth/refresh', {
-        refreshToken: this.tokens.refreshToken,
-      });
-      const tokens = { accessToken: data.accessToken, refreshToken: data.refreshToken };
+      const rotatedSession = await rotateTokens(this.publicApi, session);
       // Stored before first use, which invalidates the previous refresh token.
-      if (!this.isClosed) await this.callbacks.onRotated(tokens);
-      this.tokens = tokens;
+      if (!this.isClosed) await this.callbacks.onRotated(rotatedSession);
+      this.session = rotatedSession;
     } catch (error) {
-      if (isAxiosError(error) && error.status === 401 && !this.isClosed) this.callbacks.onExpired();
+      if (isAxiosError(error) && error.status === 401 && !this.isClosed)
+        this.callbacks.onExpired(session, error);
       throw error;
     }
   }

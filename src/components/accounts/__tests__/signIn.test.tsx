@@ -48,3 +48,15 @@ describe('Sign in', () => {
     expect(await screen.findByText('Waiting for coach')).toBeVisible();
   });
 });
+
+describe('onboarding', () => {
+  it('keeps her input when she opens the verification link', async () => {
+    const { session } = await renderApp({ user: { name: '' } });
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Maya Torres');
+    await session.requestLink({ email: 'maya@example.com', purpose: 'verifyEmail' });
+
+    await act(async () => router.push(`/open-link?code=${FIXED_LINK_CODE}`));
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Maya Torres');
+  });
+});

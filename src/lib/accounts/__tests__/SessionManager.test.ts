@@ -1,15 +1,26 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 
 import { createMutation } from '@dev/testing/fixtures';
 import { it } from '@dev/testing/serverFixture';
+import { getEmailedLink } from '@dev/testing/testServer';
 import { createTestMember, fetchRecords } from '@dev/testing/testUsers';
+import { deleteAccount } from '@server/accountDeletion/deleteAccount';
 import { endSessions } from '@server/accounts/sessions';
+import { users } from '@server/accounts/tables';
 
 async function expireSessionWithUnsentMeal(server, device) {
   await device.account.refresh();
   await endSessions(server.context, { userId: device.account.userId });
   await device.account.sync.saveEdits([createMutation('mealEntries')]);
   await expect.poll(() => device.session.getAccount()).toBeNull();
+}
+
+async function openEmailedLink(server, device, linkRequest) {
+  await device.session.requestLink(linkRequest);
+  await device.session.signInWithLink(
+    getEmailedLink(server, linkRequest.email).searchParams.get('code'),
+  );
 }
 
 describe('SessionManager', () => {
@@ -60,6 +71,63 @@ describe('SessionManager', () => {
     await device.session.signOut();
 
     expect(await device.services.keyValueStore.getAllKeys()).toEqual([]);
+  });
+
+  it('clears the stored data of an account that was deleted elsewhere', async ({
+    server,
+    device,
+    member,
+  }) => {
+    const { account } = device;
+    await deleteAccount(server.context, member.id);
+
+    await account.refresh();
+
+    await expect.poll(() => device.services.keyValueStore.getAllKeys()).toEqual([]);
+  });
+
+  it('keeps the outbox when a restored backup lacks her account', async ({
+    server,
+    device,
+    member,
+  }) => {
+    await device.account.refresh();
+    await server.context.database.delete(users).where(eq(users.id, member.id));
+
+    await device.account.sync.saveEdits([createMutation('mealEntries')]);
+    await expect.poll(() => device.session.state.getState().expiredEmail).toBe(member.email);
+
+    expect((await device.services.keyValueStore.getAllKeys()).join()).toContain('outbox');
+  });
+
+  it('stays signed in after a reset link has ended the previous session', async ({
+    server,
+    device,
+    member,
+  }) => {
+    await openEmailedLink(server, device, { email: member.email, purpose: 'resetPassword' });
+
+    await device.restart();
+
+    expect((await device.account.api.get('/me')).data.user.hasPassword).toBe(false);
+  });
+
+  it('revokes the session that a link replaces', async ({ server, device, member }) => {
+    const headers = { Authorization: device.account.tokens.getAuthorizationHeader() };
+
+    await openEmailedLink(server, device, { email: member.email, purpose: 'signIn' });
+
+    await expect.poll(async () => (await server.api.get('/me', { headers })).status).toBe(401);
+  });
+
+  it("refuses another account's link", async ({ server, device }) => {
+    const { email } = await createTestMember(server);
+
+    await expect(
+      openEmailedLink(server, device, { email, purpose: 'signIn' }),
+    ).rejects.toMatchObject({
+      body: { code: 'link_for_other_account' },
+    });
   });
 
   it('revokes the session on sign-out', async ({ server, device }) => {
