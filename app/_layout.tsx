@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AccountProvider } from '@/components/navigation/AccountStack';
 import { AppProviders } from '@/components/navigation/AppProviders';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
+import { TimezoneReloader } from '@/components/navigation/TimezoneReloader';
 import { NotificationRouter } from '@/components/reminders/NotificationRouter';
 import { useSessionStage } from '@/hooks/accounts/useSession';
 import { useAppStartup } from '@/hooks/useAppStartup';
@@ -38,6 +39,7 @@ export default function RootLayout(): ReactNode {
           <Stack.Screen name="(common)" />
         </Stack.Protected>
       </ScreenStack>
+      <TimezoneReloader />
       {hasTabs && (
         <AccountProvider>
           <NotificationRouter />

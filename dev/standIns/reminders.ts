@@ -19,6 +19,7 @@ export class FakePushGateway implements PushGateway {
   readonly calls: string[] = [];
   private readonly notificationsById = new Map<string, ScheduledNotification>();
   private readonly tapListeners = new Set<(url: string) => void>();
+  private launchUrl: string | null = null;
 
   constructor(public permission: NotificationPermission = 'granted') {}
 
@@ -54,6 +55,8 @@ export class FakePushGateway implements PushGateway {
   }
 
   addTapListener(listener: (url: string) => void): Subscription {
+    if (this.launchUrl) listener(this.launchUrl);
+    this.launchUrl = null;
     this.tapListeners.add(listener);
     return { remove: () => void this.tapListeners.delete(listener) };
   }
@@ -63,7 +66,13 @@ export class FakePushGateway implements PushGateway {
     const notification = this.notificationsById.get(id);
     if (!notification) throw new Error(`No notification with id ${id} is scheduled`);
     this.notificationsById.delete(id);
-    this.tapListeners.forEach((listener) => listener(notification.url));
+    this.tapNotification(notification.url);
+  }
+
+  /** A tap without a listener is the one that launches the app. */
+  tapNotification(url: string): void {
+    if (this.tapListeners.size === 0) this.launchUrl = url;
+    this.tapListeners.forEach((listener) => listener(url));
   }
 }
 

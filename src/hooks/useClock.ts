@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { type IsoDate, MINUTE_MS } from '@core/common/dates';
 
-import { getToday } from '@/lib/clock';
+import { getDeviceTimezone, getToday } from '@/lib/clock';
 
 const POLL_INTERVAL_MS = 15_000;
 
@@ -20,9 +20,13 @@ function getMinuteStartMs(): number {
   return Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
 }
 
-/** The device's date. Follows midnight and changes of time zone. */
+/** The device's date. Follows midnight. */
 export function useToday(): IsoDate {
   return useSyncExternalStore(subscribeToClock, getToday);
+}
+
+export function useDeviceTimezone(): string {
+  return useSyncExternalStore(subscribeToClock, getDeviceTimezone);
 }
 
 /** The start of the current minute in epoch milliseconds. */

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
@@ -11,7 +11,8 @@ import { useConfirm } from './useConfirm';
  * lifts the guard; call it after a save, before navigating.
  */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
-  const navigation = useNavigation();
+  // The screen's own `dispatch` names the screen as the source, which a parent navigator refuses.
+  const navigation = useNavigationContainerRef();
   const confirmAction = useConfirm();
   const isLiftedRef = useRef(false);
 

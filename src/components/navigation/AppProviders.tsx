@@ -1,3 +1,4 @@
+import { DarkTheme, DefaultTheme, type Theme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -6,9 +7,19 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/hooks/useRuntime';
-import { ColorSchemeContext } from '@/theme';
+import { type ColorScheme, ColorSchemeContext, PALETTES } from '@/theme';
 
 import { ToastHost } from '../ToastHost';
+
+/** The navigators paint this background behind their screens, where a transition reveals it. */
+function createNavigationTheme(baseTheme: Theme, scheme: ColorScheme): Theme {
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: PALETTES[scheme].background } };
+}
+
+const NAVIGATION_THEMES = {
+  light: createNavigationTheme(DefaultTheme, 'light'),
+  dark: createNavigationTheme(DarkTheme, 'dark'),
+};
 
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const appearance = useStore(useRuntime().appearance.store);
@@ -19,7 +30,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
       <KeyboardProvider>
         <ColorSchemeContext value={scheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          {children}
+          <ThemeProvider value={NAVIGATION_THEMES[scheme]}>{children}</ThemeProvider>
           <ToastHost />
         </ColorSchemeContext>
       </KeyboardProvider>

@@ -2,6 +2,12 @@ import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
 import { useServices } from '@/hooks/useRuntime';
+import { openTab } from '@/lib/navigation';
+
+function openNotificationUrl(url: string): void {
+  if (url === '/chat') openTab(url);
+  else router.navigate(url);
+}
 
 /** Opens the screen of a tapped notification. */
 export function NotificationRouter(): ReactNode {
@@ -11,7 +17,7 @@ export function NotificationRouter(): ReactNode {
 
   useEffect(() => {
     if (!hasLeftRootRoute) return undefined;
-    const subscription = pushGateway.addTapListener((url) => router.navigate(url));
+    const subscription = pushGateway.addTapListener(openNotificationUrl);
     return () => subscription.remove();
   }, [pushGateway, hasLeftRootRoute]);
 
