@@ -11,4 +11,7 @@ test('a new member finishes onboarding and sees an empty Today that waits for a 
   await completeOnboarding(page);
 
   await expect(getText(page, 'Waiting for coach')).toBeVisible();
+  await expect(getText(page, 'No habits yet')).toBeVisible();
+  await expect(getText(page, 'Nothing logged today')).toBeVisible();
+  await expect(getText(page, 'No steps or sleep yet')).toBeVisible();
 });

@@ -25,11 +25,27 @@ function describeRemainingEnergy(entries: readonly Nutrients[], target: Nutrient
     : t('food.summary.reached');
 }
 
+function FirstMealPrompt(): ReactNode {
+  return (
+    <ListCard>
+      <ListRow
+        title={t('food.summary.emptyTitle')}
+        subtitle={t('food.summary.emptyMessage')}
+        leading={<IconAvatar icon={Utensils} tone="nutrition" />}
+        trailing={<Icon icon={Plus} />}
+        onPress={() => router.push('/add-food')}
+      />
+    </ListCard>
+  );
+}
+
 export function TodayFood(): ReactNode {
   const today = useToday();
   const entries = useMealsOnDate(today);
   const target = useNutritionTarget(today);
   const { areCaloriesHidden } = useUser();
+  if (entries.length === 0 && !target) return <FirstMealPrompt />;
+
   return (
     <Section
       title={t('common.tabs.food')}
@@ -42,15 +58,7 @@ export function TodayFood(): ReactNode {
           onPress={() => router.navigate('/food')}
         />
       ) : (
-        <ListCard>
-          <ListRow
-            title={t('food.summary.emptyTitle')}
-            subtitle={t('food.summary.emptyMessage')}
-            leading={<IconAvatar icon={Utensils} tone="nutrition" />}
-            trailing={<Icon icon={Plus} />}
-            onPress={() => router.push('/add-food')}
-          />
-        </ListCard>
+        <FirstMealPrompt />
       )}
     </Section>
   );
