@@ -8,11 +8,17 @@ import { createStyles, RADII } from '@/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** The box alone, for a row that is itself the checkbox. */
-export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
+/** The box alone, for a row that is itself the checkbox or the radio button. */
+export function CheckMark({
+  isChecked,
+  isRadio,
+}: {
+  isChecked: boolean;
+  isRadio?: boolean;
+}): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.box, isChecked && styles.checkedBox]}>
+    <View style={[styles.box, isRadio && styles.radio, isChecked && styles.checkedBox]}>
       {isChecked && <Icon icon={Check} size={17} color="inverse" />}
     </View>
   );
@@ -58,5 +64,6 @@ const useStyles = createStyles((palette) => ({
     borderColor: palette.text.tertiary,
     borderRadius: RADII.control,
   },
+  radio: { borderRadius: RADII.round },
   checkedBox: { backgroundColor: palette.text.primary, borderColor: palette.text.primary },
 }));

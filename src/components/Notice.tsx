@@ -19,6 +19,8 @@ export function Notice({ icon, message, tone = 'habit', action }: NoticeProps): 
   const { fill, tint } = usePalette()[tone];
   return (
     <Row
+      wrap
+      justify="flex-end"
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: tint, borderColor: `${fill}40` }]}
     >
@@ -32,6 +34,13 @@ export function Notice({ icon, message, tone = 'habit', action }: NoticeProps): 
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingLeft: 14, paddingRight: SPACING.sm, borderWidth: 1, borderRadius: RADII.card },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  notice: {
+    rowGap: 0,
+    paddingLeft: 14,
+    paddingRight: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADII.card,
+  },
+  // With large text, the minimum width moves the action to its own line.
+  message: { flex: 1, minWidth: '40%', paddingVertical: SPACING.md },
 });

@@ -25,6 +25,12 @@ interface PickerDialogProps {
   onClose: () => void;
 }
 
+/** A picker shows the nearest allowed date without reporting a change. */
+function clampDate(date: IsoDate, minDate: IsoDate, maxDate: IsoDate | undefined): IsoDate {
+  if (date < minDate) return minDate;
+  return maxDate !== undefined && date > maxDate ? maxDate : date;
+}
+
 /** The system's date or time picker. It is open while it is mounted. */
 export function PickerDialog({
   mode,
@@ -37,7 +43,11 @@ export function PickerDialog({
 }: PickerDialogProps): ReactNode {
   const { DateTimePicker } = useServices();
   const [value, setValue] = useState(() =>
-    dayjs(mode === 'date' ? `${initialValue}T12:00` : `2000-01-01T${initialValue}`).toDate(),
+    dayjs(
+      mode === 'date'
+        ? `${clampDate(initialValue, minDate, maxDate)}T12:00`
+        : `2000-01-01T${initialValue}`,
+    ).toDate(),
   );
   const dateLimits = {
     minimumDate: dayjs(minDate).toDate(),

@@ -40,7 +40,10 @@ export function Sheet({ title, isVisible, onClose, onDismiss, children }: SheetP
         style={[styles.scrim, { paddingTop: insets.top + SPACING.xl }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
+        >
           <Row justify="space-between" style={styles.header}>
             <Text role="heading" variant="subheading">
               {title}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -9,11 +10,16 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Clears the tab bar and a pinned footer. */
-const BOTTOM_OFFSET = 136;
+const TAB_BAR_CLEARANCE = 58;
+const FOOTER_CLEARANCE = 78;
 
 function ToastMessage({ message, action }: { message?: string; action?: ToastAction }): ReactNode {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and there it covers the pinned footer.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const marginBottom =
+    Math.max(keyboardHeight, insets.bottom + TAB_BAR_CLEARANCE) + FOOTER_CLEARANCE;
 
   function runAction(): void {
     Toast.hide();
@@ -21,7 +27,7 @@ function ToastMessage({ message, action }: { message?: string; action?: ToastAct
   }
 
   return (
-    <Row style={styles.toast}>
+    <Row style={[styles.toast, { marginBottom }]}>
       <Text variant="bodyMedium" color="inverse" style={styles.message}>
         {message}
       </Text>
@@ -47,7 +53,8 @@ export function ToastHost(): ReactNode {
       type="message"
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+      bottomOffset={0}
+      avoidKeyboard={false}
     />
   );
 }

@@ -37,18 +37,19 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   children,
 }: FormScreenProps<Input, Output, Result>): ReactNode {
   const liftGuard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
-  // The button still receives taps during the closing animation.
-  const isSavedRef = useRef(false);
+  // The buttons still receive taps during the closing animation.
+  const isClosingRef = useRef(false);
 
   const [submitForm, isSubmitting] = useSubmit(form, async (values) => {
-    if (isSavedRef.current) return;
+    if (isClosingRef.current) return;
     const result = await onSave(values);
-    isSavedRef.current = true;
+    isClosingRef.current = true;
     liftGuard();
     onSaved(result);
   });
   const [runDestructiveAction, isRunningAction] = useAction(async () => {
-    if ((await destructiveAction?.onPress()) === false) return;
+    if (isClosingRef.current || (await destructiveAction?.onPress()) === false) return;
+    isClosingRef.current = true;
     liftGuard();
     closeScreen();
   });

@@ -68,7 +68,7 @@ export function GoalStep({ form, weightKg, ...stepProps }: GoalStepProps): React
               leading={<IconAvatar icon={icon} tone={tone} />}
               title={t(`accounts.onboarding.goal.${goal.type}.title`)}
               subtitle={t(`accounts.onboarding.goal.${goal.type}.message`)}
-              trailing={<CheckMark isChecked={goal.type === type} />}
+              trailing={<CheckMark isRadio isChecked={goal.type === type} />}
             />
           </Touchable>
         ))}
