@@ -3,7 +3,7 @@ import type { Edit } from '../sync/collections';
 import { type MergeContext, mergeRecord } from '../sync/mergeRecord';
 import { getImportId, type Provider } from '../sync/recordFields';
 import type { RecordReader } from '../sync/RecordSet';
-import { omitDuplicateMeals } from './duplicateMeals';
+import { omitProviderMeals } from './omitProviderMeals';
 import { convertSample, type HealthSample } from './samples';
 
 const FIRST_IMPORT_DAY_COUNT = 28;
@@ -62,21 +62,24 @@ function listDeletions(
   });
 }
 
+export function listLiveSamples({ samples, deletedIds }: HealthBatch): HealthSample[] {
+  const deletedIdSet = new Set(deletedIds);
+  return samples.filter(
+    (sample) => !('externalId' in sample && deletedIdSet.has(sample.externalId)),
+  );
+}
+
 /**
  * The import path of the phone and the server. Returns the edits that bring `records` up to date
- * with a batch, without its invalid, unchanged and duplicate samples.
+ * with a batch, without its invalid and unchanged samples.
  */
 export function planImport(
   records: RecordReader,
-  { samples, deletedIds }: HealthBatch,
+  batch: HealthBatch,
   context: ImportContext,
 ): Edit[] {
-  const deletedIdSet = new Set(deletedIds);
-  const liveSamples = samples.filter(
-    (sample) => !('externalId' in sample && deletedIdSet.has(sample.externalId)),
-  );
-  const edits = omitDuplicateMeals(records, context.provider, liveSamples)
+  const edits = omitProviderMeals(records, listLiveSamples(batch))
     .map((sample) => convertSample(context.provider, sample))
     .filter((edit) => isValidChange(records, edit, context));
-  return [...edits, ...listDeletions(records, deletedIds, context)];
+  return [...edits, ...listDeletions(records, batch.deletedIds, context)];
 }

@@ -1,5 +1,6 @@
 import { compareStrings, type DateRange, type IsoDate } from '../common/dates';
 import { dateSchema } from '../common/fields';
+import { listDistinctMeals } from '../devices/distinctMeals';
 import type { RecordReader } from '../sync/RecordSet';
 import type { Nutrients } from './nutrients';
 import { MEAL_SLOTS, type MealEntry, type MealSlot } from './schemas';
@@ -23,17 +24,14 @@ export function getMealContent({
   return { name, portion, kcal, proteinG, carbsG, fatG };
 }
 
-/** Returns the entries that are not hidden, in the order in which they were logged. */
+/** Returns the entries that are neither hidden nor duplicates, in the order in which they were logged. */
 export function listMeals(records: RecordReader, range: DateRange): MealEntry[] {
-  return records
-    .listInRange('mealEntries', range)
-    .filter((entry) => !entry.isHidden)
-    .sort(
-      (left, right) =>
-        compareStrings(left.date, right.date) ||
-        compareStrings(left.createdAt ?? left.updatedAt, right.createdAt ?? right.updatedAt) ||
-        compareStrings(left.id, right.id),
-    );
+  return listDistinctMeals(records.listInRange('mealEntries', range)).sort(
+    (left, right) =>
+      compareStrings(left.date, right.date) ||
+      compareStrings(left.createdAt ?? left.updatedAt, right.createdAt ?? right.updatedAt) ||
+      compareStrings(left.id, right.id),
+  );
 }
 
 /** Returns the slot that is most likely at `hour`, from 0 to 23. */

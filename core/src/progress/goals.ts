@@ -1,7 +1,7 @@
 import { addDays, getTrailingRange, type IsoDate } from '../common/dates';
 import { clampValue, sumValues } from '../common/numbers';
 import { getDailyMetricSeries } from '../devices/dailyMetrics';
-import { listDistinctWorkouts } from '../devices/distinctWorkouts';
+import { countDistinctWorkouts } from '../devices/distinctWorkouts';
 import type { Change } from '../sync/collections';
 import type { RecordReader } from '../sync/RecordSet';
 import { INTAKE_ID } from '../wellbeing/schemas';
@@ -56,8 +56,7 @@ function calculateActivityValue(
   date: IsoDate,
 ): number | null {
   if (goal.type === 'workoutsPerWeek') {
-    return listDistinctWorkouts(records.listInRange('workoutLogs', getTrailingRange(date, 7)))
-      .length;
+    return countDistinctWorkouts(records.listInRange('workoutLogs', getTrailingRange(date, 7)));
   }
   return goal.type === 'steps' ? calculateMeanSteps(records, date) : goal.currentValue;
 }

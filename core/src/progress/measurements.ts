@@ -1,5 +1,6 @@
 import { compareStrings, type IsoDate } from '../common/dates';
 import { QUANTITIES, type Quantity } from '../common/quantities';
+import { listDistinctMeasurements } from '../devices/distinctMeasurements';
 import type { RecordReader } from '../sync/RecordSet';
 import type { Measurement, MeasurementField } from './schemas';
 import type { SeriesPoint } from './trend';
@@ -31,10 +32,10 @@ export function listMeasurementHistory(
   measurements: readonly Measurement[],
   field: MeasurementField,
 ): MeasurementPoint[] {
-  return measurements
+  return listDistinctMeasurements(measurements)
     .flatMap((measurement) => {
-      const { date, [field]: value, isHidden } = measurement;
-      return value === null || isHidden ? [] : [{ date, value, measurement }];
+      const { date, [field]: value } = measurement;
+      return value === null ? [] : [{ date, value, measurement }];
     })
     .sort((left, right) => compareMeasurements(right.measurement, left.measurement));
 }
@@ -78,7 +79,8 @@ export function findLatestPoint(
 ): MeasurementPoint | null {
   const latest = records.findLatest(
     'measurements',
-    (measurement) => measurement[field] !== null && !measurement.isHidden,
+    (measurement) =>
+      measurement[field] !== null && listEntriesOn(records, field, measurement.date).length > 0,
   );
   return (latest && listEntriesOn(records, field, latest.date)[0]) ?? null;
 }
