@@ -13,7 +13,7 @@ import type { DeviceLink } from '@core/devices/deviceLink';
 import { HEALTH_DATA_TYPES, SERVER_PROVIDERS } from '@core/devices/providers';
 import { PROVIDERS } from '@core/sync/recordFields';
 
-import { isoTimestamp } from '../db/columns';
+import { creationColumns, isoTimestamp } from '../db/columns';
 import { createRecordIndexes, recordColumns } from '../sync/recordColumns';
 
 export const dailyMetrics = pgTable(
@@ -64,6 +64,7 @@ export const providerGrants = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     ...providerKeyColumns,
+    ...creationColumns,
     encryptedTokens: text().notNull(),
     lastReadAt: isoTimestamp(),
     /** Set during a read, and during the backoff after a failed one. */
