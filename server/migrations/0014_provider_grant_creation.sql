@@ -1,0 +1,1 @@
+ALTER TABLE "provider_grants" ADD COLUMN "created_at" timestamp(3) with time zone DEFAULT now() NOT NULL;
