@@ -1,6 +1,6 @@
 import type { Message, Thread, ThreadStatus } from './schemas';
 
-export interface ParticipantStatus {
+interface ParticipantStatus {
   unreadCount: number;
   deliveredSequence: number;
   readSequence: number;

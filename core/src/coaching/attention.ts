@@ -25,7 +25,7 @@ export interface AttentionSignals {
   hasUnreadCheckIn: boolean;
 }
 
-export type AttentionInput = AttentionSignals &
+type AttentionInput = AttentionSignals &
   Pick<
     ClientSummary,
     'today' | 'coachAssignedDate' | 'lastLogDate' | 'unreadCount' | 'planEndDate' | 'adherence'
@@ -62,14 +62,15 @@ function isLowAdherence({ percent, workouts, habits }: Adherence): boolean {
 /** Returns the reasons in descending priority. */
 export function listAttentionReasons(input: AttentionInput, nowMs: number): AttentionReason[] {
   const { today, planEndDate } = input;
-  const inactive = isInactive(input);
+  const isClientInactive = isInactive(input);
   const conditions: Record<AttentionReason, boolean> = {
     reportedPain: input.painLogId !== null,
     awaitingReply: isAwaitingReply(input, nowMs),
-    inactive,
+    inactive: isClientInactive,
     unreadCheckIn: input.hasUnreadCheckIn,
     // Inactivity already explains a low adherence.
-    lowAdherence: !inactive && isLowAdherence(input.adherence) && !isPausedOn(input.pauses, today),
+    lowAdherence:
+      !isClientInactive && isLowAdherence(input.adherence) && !isPausedOn(input.pauses, today),
     noPlan: planEndDate === null,
     planEnding:
       planEndDate !== null && countDaysBetween(today, planEndDate) < PLAN_ENDING_DAY_COUNT,

@@ -6,7 +6,7 @@ import { countUnreadMessages, type LocalThread } from '@/lib/chat/ThreadStore';
 
 import { useAccount } from '../useAccount';
 
-export interface ThreadsQuery {
+interface ThreadsQuery {
   data: LocalThread[] | undefined;
   error: unknown;
   refetch: () => Promise<unknown>;

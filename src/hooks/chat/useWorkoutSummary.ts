@@ -29,6 +29,7 @@ export function useWorkoutSummary(
       (records) => (workoutLogId ? summarizeOwnLog(records, workoutLogId) : null),
       [workoutLogId],
     ),
+    ['workoutLogs', 'badges'],
   );
 
   async function fetchSummary(logId: string): Promise<WorkoutSummary> {

@@ -16,7 +16,7 @@ import { useConfirm } from '../useConfirm';
 import { usePlanDrafts, usePlans } from './usePlans';
 
 /** The visible week and its expanded day. */
-export type BuilderSelection = Pick<PlanSlot, 'week'> & { day: number | null };
+type BuilderSelection = Pick<PlanSlot, 'week'> & { day: number | null };
 
 export interface PlanBuilderState {
   draft: PlanDraft;

@@ -10,7 +10,7 @@ import type { MediaModule } from '../media/mediaModule';
 
 const KEY_PREFIX = 'chat:queue:';
 
-export type MessageContent = Pick<Message, 'text' | 'imagePath' | 'workoutLogId' | 'workout'>;
+type MessageContent = Pick<Message, 'text' | 'imagePath' | 'workoutLogId' | 'workout'>;
 
 /** A message that the server has not acknowledged. Its `imagePath` is a local path. */
 export interface UnsentMessage extends Omit<Message, 'id' | 'sequence' | 'state'> {

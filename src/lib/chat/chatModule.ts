@@ -12,7 +12,7 @@ import { MessageQueue, type UnsentMessage } from './MessageQueue';
 import { sendReceipts } from './sendReceipts';
 import { countUnreadMessages, type LocalThread, ThreadStore } from './ThreadStore';
 
-export interface UnreadThread {
+interface UnreadThread {
   threadId: string;
   memberId: string;
   senderName: string;

@@ -14,7 +14,7 @@ const UNCOUNTED_ERROR_CODES = ['offline', 'rate_limited', 'unauthorized'];
 /** Refusals that another attempt cannot change. */
 const FINAL_ERROR_CODES = ['thread_read_only', 'image_missing', 'payload_too_large'];
 
-export interface FlushDependencies {
+interface FlushDependencies {
   context: AccountContext;
   media: MediaModule;
   queue: MessageQueue;
