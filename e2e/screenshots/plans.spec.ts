@@ -1,6 +1,11 @@
+import type { Route } from '@playwright/test';
 import { eq } from 'drizzle-orm';
 
+import { addDays } from '@core/common/dates';
+import { assignTestPlan, saveTestPlan } from '@dev/testing/testPlans';
 import { users } from '@server/accounts/tables';
+
+import { getToday } from '@/lib/clock';
 
 import { captureScreen, getSeededLogin } from '../support/captureScreen';
 import { test } from '../support/fixtures';
@@ -89,4 +94,28 @@ test("a client's plan", async ({ openPhone, server }) => {
   await page.getByRole('checkbox', { name: 'Camille' }).click();
   await page.mouse.wheel(0, 120);
   await captureScreen(page, 'plans/assign-clients');
+});
+
+test('a plan that starts later', async ({ openPhone, coach, member }) => {
+  const nextPlan = await saveTestPlan(coach, { title: 'Strong at Home' });
+  await assignTestPlan(coach, await saveTestPlan(coach), member);
+  await assignTestPlan(coach, nextPlan, member, addDays(getToday(), 14));
+  const page = await openPhone(coach);
+  await page.goto(`/clients/${member.id}/plan`);
+  await getText(page, 'Before the new plan starts').waitFor();
+  await captureScreen(page, 'plans/client-next-plan', { includesSmallPhone: true });
+});
+
+test('a plan that does not load', async ({ openPhone, server, coach }) => {
+  const { id } = await saveTestPlan(coach);
+  const page = await openPhone(coach);
+  const pendingRoutes: Route[] = [];
+  await page.route(`${server.url}/plans/${id}`, (route) => pendingRoutes.push(route));
+  await openTab(page, 'Plans');
+  await getButton(page, /^Strong Start/).click();
+  await captureScreen(page, 'plans/builder-loading');
+
+  for (const route of pendingRoutes) await route.abort();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'plans/builder-error');
 });
