@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { IsoDate } from '@core/common/dates';
 
 import { useInterimSchedule } from '@/hooks/plans/useInterimSchedule';
-import { formatFullDate } from '@/lib/formatDate';
+import { formatRelativeDate } from '@/lib/formatDate';
 
 import { ScheduleEntryRow } from '../training/plan/ScheduleEntryRow';
 import { InterimSchedule } from './InterimSchedule';
@@ -17,7 +17,7 @@ export function MemberInterimSchedule({ today }: { today: IsoDate }): ReactNode 
         <ScheduleEntryRow
           key={entry.workout.id}
           entry={entry}
-          overline={formatFullDate(entry.date)}
+          overline={formatRelativeDate(entry.date, today)}
         />
       )}
     />

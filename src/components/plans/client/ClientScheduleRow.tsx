@@ -7,7 +7,7 @@ import type { RecordReader } from '@core/sync/RecordSet';
 import type { ScheduleEntry } from '@core/training/schedule';
 
 import { t } from '@/i18n';
-import { formatFullDate } from '@/lib/formatDate';
+import { formatRelativeDate } from '@/lib/formatDate';
 import { formatLogSummary, formatWorkoutSummary } from '@/lib/training/formatTraining';
 
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
@@ -31,7 +31,7 @@ function getEntryRoute({ entry, records, today }: ClientScheduleRowProps): strin
 }
 
 export function ClientScheduleRow(props: ClientScheduleRowProps): ReactNode {
-  const { entry, records } = props;
+  const { entry, records, today } = props;
   const { workout, log } = entry;
   const route = getEntryRoute(props);
   const isInProgress =
@@ -40,7 +40,7 @@ export function ClientScheduleRow(props: ClientScheduleRowProps): ReactNode {
   const status = isInProgress ? 'inProgress' : entry.status;
   return (
     <ListRow
-      overline={formatFullDate(entry.date)}
+      overline={formatRelativeDate(entry.date, today)}
       title={workout.title}
       subtitle={log ? formatLogSummary(log) : formatWorkoutSummary(workout.items)}
       leading={<ExerciseThumbnail exerciseId={workout.items[0]?.exerciseId ?? ''} />}
