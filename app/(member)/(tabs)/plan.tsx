@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { IconAvatar } from '@/components/Avatar';
 import { ListCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
+import { MemberInterimSchedule } from '@/components/plans/MemberInterimSchedule';
 import { Screen } from '@/components/Screen';
 import { InitialSyncGate } from '@/components/sync/InitialSyncGate';
 import { TabHeader } from '@/components/TabHeader';
@@ -32,6 +33,7 @@ export default function PlanScreen(): ReactNode {
       onRefresh={refresh}
     >
       <InitialSyncGate>
+        <MemberInterimSchedule today={today} />
         <PlanPhaseNotice plan={plan} />
         {plan && <PlanWeeks key={`${plan.assignment.id}:${today}`} plan={plan} today={today} />}
         <ListCard>

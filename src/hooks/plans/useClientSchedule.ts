@@ -4,6 +4,7 @@ import type { ClientSummary } from '@core/coaching/schemas';
 import { addDays, type IsoDate } from '@core/common/dates';
 import type { RecordReader } from '@core/sync/RecordSet';
 
+import { SCHEDULE_COLLECTIONS } from '../training/useSchedule';
 import { useClientRecords } from '../useClientRecords';
 
 /** A member can log a workout before its date. */
@@ -16,12 +17,6 @@ export function useClientSchedule(
 ): UseQueryResult<RecordReader> {
   return useClientRecords(id, {
     from: addDays(startDate < today ? startDate : today, -EARLY_LOG_DAY_COUNT),
-    collections: [
-      'planAssignments',
-      'scheduledWorkouts',
-      'workoutOverrides',
-      'workoutLogs',
-      'pauses',
-    ],
+    collections: SCHEDULE_COLLECTIONS,
   });
 }

@@ -8,7 +8,7 @@ import type { ScheduleEntry } from '@core/training/schedule';
 import { useToday } from '../useClock';
 import { useRecordComputation, useRecordSelector } from '../useRecords';
 
-const SCHEDULE_COLLECTIONS = [
+export const SCHEDULE_COLLECTIONS = [
   'planAssignments',
   'scheduledWorkouts',
   'workoutOverrides',

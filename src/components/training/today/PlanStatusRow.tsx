@@ -8,8 +8,10 @@ import type { ReactNode } from 'react';
 
 import type { IsoDate } from '@core/common/dates';
 import type { CurrentPlan } from '@core/training/currentPlan';
+import type { ScheduleEntry } from '@core/training/schedule';
 import { isPausedOn } from '@core/wellbeing/pauses';
 
+import { useInterimSchedule } from '@/hooks/plans/useInterimSchedule';
 import { useCurrentPlan } from '@/hooks/training/useSchedule';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n';
@@ -26,21 +28,29 @@ interface PlanStatus {
   subtitle: string;
 }
 
-function describePlan(plan: CurrentPlan, isPaused: boolean, today: IsoDate): PlanStatus {
+function describePlan(
+  plan: CurrentPlan,
+  interimEntries: readonly ScheduleEntry[],
+  isPaused: boolean,
+  today: IsoDate,
+): PlanStatus {
   if (plan.phase === 'finished') {
     return { icon: Flag, title: t('schedule.finished.title'), subtitle: formatPlanProgress(plan) };
   }
   if (isPaused) {
     return { icon: Pause, title: t('schedule.paused'), subtitle: t('schedule.pausedMessage') };
   }
-  const nextEntry = plan.entries.find(({ status }) => status === 'upcoming');
+  const nextEntry = [...interimEntries, ...plan.entries].find(
+    ({ status }) => status === 'upcoming',
+  );
   const subtitle = nextEntry
     ? t('schedule.next', {
         title: nextEntry.workout.title,
         date: formatRelativeDate(nextEntry.date, today),
       })
     : t('schedule.restDayMessage');
-  if (plan.phase === 'running') return { icon: Leaf, title: t('schedule.restDay'), subtitle };
+  if (plan.phase === 'running' || interimEntries.length > 0)
+    return { icon: Leaf, title: t('schedule.restDay'), subtitle };
   const title = t('schedule.startsOn', { date: formatDate(plan.assignment.startDate) });
   return { icon: CalendarDays, title, subtitle };
 }
@@ -54,9 +64,10 @@ export function PlanStatusRow({
   today: IsoDate;
 }): ReactNode {
   const plan = useCurrentPlan();
+  const interimEntries = useInterimSchedule(today);
   const isPaused = isPausedOn(useRecords('pauses'), today);
   const { icon, ...texts } = plan
-    ? describePlan(plan, isPaused, today)
+    ? describePlan(plan, interimEntries, isPaused, today)
     : {
         icon: Dumbbell,
         title: t('schedule.noPlan.title'),

@@ -5,12 +5,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { type ReactNode, useState } from 'react';
 
 import { isDateInRange } from '@core/common/dates';
+import { getInterimRange } from '@core/plans/interimSchedule';
 import { getMoveRange } from '@core/training/currentPlan';
 import type { ScheduleEntry } from '@core/training/schedule';
 
 import { useRescheduleWorkout } from '@/hooks/training/useRescheduleWorkout';
 import { useToday } from '@/hooks/useClock';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecord, useRecordSelector } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 
 import { ActionSheet, type SheetAction } from '../../ActionSheet';
@@ -28,7 +29,8 @@ export function RescheduleButton({
   const { moveWorkout, skipWorkout, restoreWorkout } = useRescheduleWorkout(workout);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const moveRange = assignment && getMoveRange(assignment, today);
+  const interimRange = useRecordSelector((records) => getInterimRange(records, today));
+  const moveRange = assignment && (getMoveRange(assignment, today) ?? interimRange);
   const title = t('schedule.actions.title');
   const moveLabel = t('schedule.actions.move');
 
