@@ -11,7 +11,8 @@ export interface MergeContext {
   maxDate: IsoDate;
 }
 
-export type MergeResult = { change: Change; error?: undefined } | { error: ErrorBody };
+export type MergeResult =
+  { change: Change; error?: undefined } | { error: ErrorBody; invalidFieldCount?: number };
 
 /** Applies `patch` to the stored record and validates the result, on the phone and the server. */
 export function mergeRecord(
@@ -27,7 +28,8 @@ export function mergeRecord(
     ...stored,
     ...patch,
   });
-  if (!parsed.success) return { error: convertZodError(parsed.error) };
+  if (!parsed.success)
+    return { error: convertZodError(parsed.error), invalidFieldCount: parsed.error.issues.length };
 
   const record = rules.normalizeRecord?.(parsed.data, today) ?? parsed.data;
   if (record.memberId !== memberId) {

@@ -1,3 +1,4 @@
+import { createFieldError } from '@core/common/api';
 import { getLatestCurrentDate } from '@core/common/dates';
 import type { Change, Edit } from '@core/sync/collections';
 import { deriveChanges } from '@core/sync/deriveChanges';
@@ -20,6 +21,15 @@ interface Replay {
   changedRecords: RecordSet;
 }
 
+/** Describing every invalid field of a full batch would block the event loop for seconds. */
+const MAX_INVALID_FIELD_COUNT = 20_000;
+
+function assertInvalidFieldCount(invalidFieldCount: number): void {
+  if (invalidFieldCount <= MAX_INVALID_FIELD_COUNT) return;
+  const message = `must have at most ${MAX_INVALID_FIELD_COUNT} invalid fields in all`;
+  throw new RequestError(400, createFieldError('validation_failed', 'mutations', message));
+}
+
 /** Applies `mutations` in memory one at a time, so that a batch equals separate pushes. */
 function replayMutations(
   storedChanges: readonly Change[],
@@ -34,10 +44,16 @@ function replayMutations(
     changedRecords.put(change);
   };
 
+  let invalidFieldCount = 0;
   const results = mutations.map((mutation): MutationResult => {
     const id = getMutationId(mutation);
     const evaluation = evaluateMutation(records, mutation, context);
-    if (evaluation.status !== 'applied') return { id, ...evaluation };
+    if (evaluation.status === 'rejected') {
+      invalidFieldCount += evaluation.invalidFieldCount ?? 0;
+      assertInvalidFieldCount(invalidFieldCount);
+      return { id, status: 'rejected', error: evaluation.error };
+    }
+    if (evaluation.status === 'superseded') return { id, ...evaluation };
     const { change } = evaluation;
     appliedChanges.push(change);
     putChange(change);

@@ -21,7 +21,7 @@ import {
 export type Evaluation =
   | { status: 'applied'; change: Change }
   | { status: 'superseded'; record: RecordOf<CollectionName> }
-  | { status: 'rejected'; error: ErrorBody };
+  | { status: 'rejected'; error: ErrorBody; invalidFieldCount?: number };
 
 export interface EvaluationContext extends MergeContext {
   writer: Writer;
@@ -59,7 +59,7 @@ export function evaluateMutation(
     ? createUpdateStamp(nowMs, stored?.updatedAt)
     : mutation.record.updatedAt;
   const merged = mergeRecord(collection, stored, { ...mutation.record, updatedAt }, context);
-  if (merged.error) return { status: 'rejected', error: merged.error };
+  if (merged.error) return { status: 'rejected', ...merged };
 
   const { record } = merged.change;
   if (

@@ -105,6 +105,17 @@ describe('POST /sync/push', () => {
     expect(changes).toMatchObject([{ record: { id: 'weigh-in' } }]);
   });
 
+  it('refuses a batch with more than 20,000 invalid fields', async ({ member }) => {
+    const mutation = createMutation('workoutLogs', { sets: Array(600).fill({}) });
+
+    expect(
+      await member.api.post('/sync/push', { mutations: Array(12).fill(mutation) }),
+    ).toMatchObject({
+      status: 400,
+      data: { error: { message: 'mutations: must have at most 20000 invalid fields in all' } },
+    });
+  });
+
   it('refuses more than 500 mutations', async ({ member }) => {
     const mutations = Array.from({ length: 501 }, () => createMutation('measurements'));
 
