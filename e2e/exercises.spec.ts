@@ -9,11 +9,8 @@ import { CLIP_URL_PATTERN, expectClipToPlay } from './support/exercises';
 import { expect, test } from './support/fixtures';
 import { getButton, getText, goOffline, openTab, restartApp } from './support/phone';
 
-function readStorageState(page: Page) {
-  return page.evaluate(async () => ({
-    fileCount: (await (await caches.open('exercise-clips')).keys()).length,
-    hasLibrary: Object.values(localStorage).some((value) => value.includes('videoUrl')),
-  }));
+function countCachedFiles(page: Page) {
+  return page.evaluate(async () => (await (await caches.open('exercise-clips')).keys()).length);
 }
 
 test("loads a scheduled exercise's files with the network off from launch", async ({
@@ -23,7 +20,7 @@ test("loads a scheduled exercise's files with the network off from launch", asyn
 }) => {
   const page = await openPhone(member);
   await insertRecords(server, member.id, createScheduleMutations('goblet-squat', getToday()));
-  await expect.poll(() => readStorageState(page)).toEqual({ fileCount: 2, hasLibrary: true });
+  await expect.poll(() => countCachedFiles(page)).toBe(2);
   await goOffline(page);
 
   await test.step('shows the thumbnail', async () => {

@@ -20,11 +20,9 @@ import { assignWorkout, getSetCheckbox, saveWorkout } from './support/training';
 
 const PRESCRIBED_SET = { exerciseId: 'back-squat', reps: 8, loadKg: 40 };
 
-async function waitForOfflineData(page: Page) {
+async function waitForSavedClips(page: Page) {
   await getText(page, 'Week 1 · Today').click();
   await expect(getText(page, 'Videos saved')).toBeVisible();
-  // Writes of the query cache, which holds the exercise library, are throttled.
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Back squat'));
 }
 
 test('the first set takes two taps from Today, and each further set one', async ({
@@ -58,7 +56,7 @@ test('a workout logged offline from launch survives a restart and syncs once', a
 }) => {
   await assignWorkout(coach, member);
   const page = await openPhone(member);
-  await waitForOfflineData(page);
+  await waitForSavedClips(page);
 
   await test.step('logs it offline, with its clip', async () => {
     await goOffline(page);
@@ -118,7 +116,7 @@ test('the cached plan opens and logging works while requests never answer', asyn
 }) => {
   await assignWorkout(coach, member);
   const page = await openPhone(member);
-  await waitForOfflineData(page);
+  await waitForSavedClips(page);
   await page.route(`${server.url}/**`, () => undefined);
   await restartApp(page);
 

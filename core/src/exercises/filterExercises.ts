@@ -40,3 +40,13 @@ export function filterExercises(
     ...matches.filter(({ name }) => !hasAllTerms(name)),
   ];
 }
+
+/** Omits the exercise with `replacedId`, and orders those of its muscle group first. */
+export function listAlternatives(exercises: readonly Exercise[], replacedId: string): Exercise[] {
+  const replacedGroup = exercises.find(({ id }) => id === replacedId)?.muscleGroup;
+  const alternatives = exercises.filter(({ id }) => id !== replacedId);
+  return [
+    ...alternatives.filter(({ muscleGroup }) => muscleGroup === replacedGroup),
+    ...alternatives.filter(({ muscleGroup }) => muscleGroup !== replacedGroup),
+  ];
+}

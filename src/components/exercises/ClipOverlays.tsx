@@ -1,8 +1,8 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { useIsOnline } from '@/hooks/useAccount';
+import { useAccount, useIsOnline } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 import { PALETTES, SPACING } from '@/theme';
 
@@ -20,8 +20,18 @@ export function ClipSpinner(): ReactNode {
   );
 }
 
+/** Also calls `onRetry` when the connection returns. */
 export function ClipError({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { connection } = useAccount();
   const isOnline = useIsOnline();
+  useEffect(
+    () =>
+      connection.subscribe((current, previous) => {
+        if (current.isOnline && !previous.isOnline) onRetry();
+      }),
+    [connection, onRetry],
+  );
+
   return (
     <View style={[styles.overlay, styles.error]}>
       <Text role="alert" variant="captionMedium" color="secondary" align="center">

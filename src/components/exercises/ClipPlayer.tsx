@@ -16,7 +16,7 @@ import { ClipError, ClipSpinner } from './ClipOverlays';
 interface ClipPlayerProps {
   uri: string;
   exerciseName: string;
-  /** When set, the parent controls playback and the player omits its pause button. */
+  /** When set, the parent controls playback and the player omits its buttons. */
   isPaused?: boolean;
   onRetry: () => void;
 }
@@ -49,23 +49,20 @@ export function ClipPlayer({ uri, exerciseName, isPaused, onRetry }: ClipPlayerP
         />
       </View>
       {(status === 'idle' || status === 'loading') && <ClipSpinner />}
-      {status === 'error' ? (
-        <ClipError onRetry={onRetry} />
-      ) : (
+      {status === 'error' && <ClipError onRetry={onRetry} />}
+      {status !== 'error' && isPaused === undefined && (
         <View style={styles.controls}>
-          {isPaused === undefined && (
-            <IconButton
-              icon={isPausedByUser ? Play : Pause}
-              label={t(isPausedByUser ? 'exercises.clip.play' : 'exercises.clip.pause')}
-              onPress={() => setIsPausedByUser(!isPausedByUser)}
-              style={styles.button}
-            />
-          )}
+          <IconButton
+            icon={isPausedByUser ? Play : Pause}
+            label={t(isPausedByUser ? 'exercises.clip.play' : 'exercises.clip.pause')}
+            onPress={() => setIsPausedByUser(!isPausedByUser)}
+            style={styles.button}
+          />
           <IconButton
             icon={Maximize2}
             label={t('exercises.clip.fullScreen')}
             onPress={enterFullscreen}
-            style={[styles.button, styles.trailingButton]}
+            style={styles.button}
           />
         </View>
       )}
@@ -75,7 +72,6 @@ export function ClipPlayer({ uri, exerciseName, isPaused, onRetry }: ClipPlayerP
 
 const styles = StyleSheet.create({
   video: { width: '100%', height: '100%' },
-  controls: { flexDirection: 'row', padding: SPACING.sm },
+  controls: { flexDirection: 'row', justifyContent: 'space-between', padding: SPACING.sm },
   button: { borderWidth: 0 },
-  trailingButton: { marginLeft: 'auto' },
 });

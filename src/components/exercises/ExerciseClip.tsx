@@ -13,7 +13,7 @@ interface ExerciseClipProps {
   exerciseId: string;
   /** Defaults to three quarters of the width. */
   height?: number;
-  /** When set, the parent controls playback and the player omits its pause button. */
+  /** When set, the parent controls playback and the player omits its buttons. */
   isPaused?: boolean;
 }
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 
@@ -7,6 +6,8 @@ import type { Exercise } from '@core/exercises/schemas';
 import { useUser } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 import { formatEquipment, formatMuscleGroup } from '@/lib/exercises/formatExercise';
+import { joinDetails } from '@/lib/training/formatTraining';
+import { openExerciseHistory } from '@/lib/training/trainingRoutes';
 
 import { IconAvatar } from '../Avatar';
 import { Card, ListCard } from '../Card';
@@ -18,8 +19,11 @@ import { ExerciseClip } from './ExerciseClip';
 
 function ExerciseTitle({ exercise }: { exercise: Exercise }): ReactNode {
   const { name, muscleGroup, equipment, trackingType, isPerSide } = exercise;
-  const details = [formatEquipment(equipment), t(`exercises.trackingTypes.${trackingType}`)];
-  if (isPerSide) details.push(t('exercises.perSide'));
+  const details = joinDetails(
+    formatEquipment(equipment),
+    t(`exercises.trackingTypes.${trackingType}`),
+    isPerSide && t('exercises.perSide'),
+  );
   return (
     <Column gap="xs">
       <Text variant="label" color="training">
@@ -28,7 +32,7 @@ function ExerciseTitle({ exercise }: { exercise: Exercise }): ReactNode {
       <Text role="heading" variant="title">
         {name}
       </Text>
-      <Text color="secondary">{details.join(' · ')}</Text>
+      <Text color="secondary">{details}</Text>
     </Column>
   );
 }
@@ -61,7 +65,7 @@ function HistoryLink({ exerciseId }: { exerciseId: string }): ReactNode {
         title={t('exercises.history.title')}
         subtitle={t('exercises.history.subtitle')}
         leading={<IconAvatar icon={ChartLine} tone="training" />}
-        onPress={() => router.navigate(`/exercise-history/${encodeURIComponent(exerciseId)}`)}
+        onPress={() => openExerciseHistory(exerciseId)}
       />
     </ListCard>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Exercise } from '@core/exercises/schemas';
 
 import { formatEquipment, formatMuscleGroup } from '@/lib/exercises/formatExercise';
+import { joinDetails } from '@/lib/training/formatTraining';
 import { createStyles, RADII } from '@/theme';
 
 import { CheckMark } from '../Checkbox';
@@ -47,7 +48,10 @@ export function ExerciseOption({
     >
       <ListRow
         title={exercise.name}
-        subtitle={`${formatMuscleGroup(exercise.muscleGroup)} · ${formatEquipment(exercise.equipment)}`}
+        subtitle={joinDetails(
+          formatMuscleGroup(exercise.muscleGroup),
+          formatEquipment(exercise.equipment),
+        )}
         leading={<ExerciseThumbnail exerciseId={exercise.id} />}
         trailing={isMultiple && <SelectionMark index={selectionIndex} />}
       />

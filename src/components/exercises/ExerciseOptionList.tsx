@@ -7,6 +7,7 @@ import {
   EMPTY_EXERCISE_FILTER,
   type ExerciseFilter,
   filterExercises,
+  listAlternatives,
 } from '@core/exercises/filterExercises';
 import type { Exercise } from '@core/exercises/schemas';
 
@@ -24,6 +25,7 @@ import { ExerciseOption } from './ExerciseOption';
 interface ExerciseOptionListProps {
   filter: ExerciseFilter;
   isMultiple: boolean;
+  replacedExerciseId?: string;
   selection: readonly Exercise[];
   onFilterChange: (filter: ExerciseFilter) => void;
   onPressExercise: (exercise: Exercise) => void;
@@ -47,12 +49,15 @@ function NoMatches({ onClearFilter }: { onClearFilter: () => void }): ReactNode 
 export function ExerciseOptionList({
   filter,
   isMultiple,
+  replacedExerciseId,
   selection,
   onFilterChange,
   onPressExercise,
 }: ExerciseOptionListProps): ReactNode {
   const query = useExercisesQuery();
-  const matches = filterExercises(query.data ?? [], filter);
+  const library = query.data ?? [];
+  const options = replacedExerciseId ? listAlternatives(library, replacedExerciseId) : library;
+  const matches = filterExercises(options, filter);
   const listRef = useRef<FlashListRef<Exercise>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -18,6 +18,8 @@ interface ExercisePickerProps {
   /** When false, the first tap confirms. */
   isMultiple: boolean;
   title: string;
+  /** For a swap: the list omits this exercise and starts with its muscle group. */
+  replacedExerciseId?: string;
   /** Receives the exercises in the order of selection. The parent then hides the picker. */
   onConfirm: (exercises: Exercise[]) => void;
   onClose: () => void;
@@ -26,6 +28,7 @@ interface ExercisePickerProps {
 function PickerScreen({
   isMultiple,
   title,
+  replacedExerciseId,
   onConfirm,
   onClose,
 }: Omit<ExercisePickerProps, 'isVisible'>): ReactNode {
@@ -64,6 +67,7 @@ function PickerScreen({
       <ExerciseOptionList
         filter={filter}
         isMultiple={isMultiple}
+        replacedExerciseId={replacedExerciseId}
         selection={selection}
         onFilterChange={setFilter}
         onPressExercise={isMultiple ? toggleExercise : (exercise) => onConfirm([exercise])}

@@ -11,6 +11,8 @@ import { RetryingTask } from '../sync/RetryingTask';
 import { ClipCache } from './ClipCache';
 import { createExercisesQuery } from './exercisesQuery';
 
+const SCHEDULE_COLLECTIONS = ['scheduledWorkouts', 'workoutOverrides'] as const;
+
 export interface ExercisesModule extends AccountModule {
   clipCache: ClipCache;
 }
@@ -50,7 +52,10 @@ export function createExercisesModule(context: AccountContext): ExercisesModule 
       unsubscribeCallbacks = [
         // The observer keeps the query active, so each invalidation refetches it without a screen.
         new QueryObserver(queryClient, query).subscribe(downloadIfChanged),
-        records.state.subscribe(downloadIfChanged),
+        records.state.subscribe(({ revisions }, previous) => {
+          if (SCHEDULE_COLLECTIONS.some((name) => revisions[name] !== previous.revisions[name]))
+            downloadIfChanged();
+        }),
         connection.subscribe(({ isOnline }, previous) => {
           if (isOnline && !previous.isOnline) void downloadTask.run();
         }),

@@ -2,7 +2,12 @@ import { describe, expect, it } from 'vitest';
 
 import { createExercise } from '@dev/testing/exerciseFixtures';
 
-import { EMPTY_EXERCISE_FILTER, type ExerciseFilter, filterExercises } from '../filterExercises';
+import {
+  EMPTY_EXERCISE_FILTER,
+  type ExerciseFilter,
+  filterExercises,
+  listAlternatives,
+} from '../filterExercises';
 
 const EXERCISES = [
   createExercise({ name: 'Bent-over row', muscleGroup: 'back' }),
@@ -47,5 +52,20 @@ describe('filterExercises', () => {
 
   it('treats pattern syntax as literal text', () => {
     expect(listMatchingNames({ searchText: '.*(' })).toEqual([]);
+  });
+});
+
+describe('listAlternatives', () => {
+  it('starts with the other exercises of the same muscle group', () => {
+    const exercises = [
+      createExercise({ id: 'back-squat' }),
+      createExercise({ id: 'crunch', muscleGroup: 'core' }),
+      createExercise({ id: 'leg-press' }),
+    ];
+
+    expect(listAlternatives(exercises, 'back-squat')).toMatchObject([
+      { id: 'leg-press' },
+      { id: 'crunch' },
+    ]);
   });
 });

@@ -5,9 +5,11 @@ import { createExercise } from '@dev/testing/exerciseFixtures';
 import { renderApp } from '@dev/testing/renderApp';
 
 async function openExercise(options = {}) {
-  await renderApp({ responses: { 'GET /exercises': { items: [createExercise()] } }, ...options });
+  const responses = { 'GET /exercises': { items: [createExercise()] } };
+  const { session } = await renderApp({ responses, ...options });
   await act(async () => router.push('/exercise/back-squat'));
-  return (await screen.findByTestId('video-view')).props.player;
+  const { player } = (await screen.findByTestId('video-view')).props;
+  return { player, connection: session.getAccount().connection };
 }
 
 async function pressButton(name: string) {
@@ -16,7 +18,9 @@ async function pressButton(name: string) {
 
 describe('Exercise screen', () => {
   it("loops the clip without interrupting other apps' audio", async () => {
-    expect(await openExercise()).toMatchObject({
+    const { player } = await openExercise();
+
+    expect(player).toMatchObject({
       playing: true,
       loop: true,
       muted: true,
@@ -25,7 +29,7 @@ describe('Exercise screen', () => {
   });
 
   it('shows a spinner while the clip loads', async () => {
-    const player = await openExercise();
+    const { player } = await openExercise();
 
     act(() => player.setStatus('loading'));
 
@@ -33,7 +37,7 @@ describe('Exercise screen', () => {
   });
 
   it('pauses the clip on request', async () => {
-    const player = await openExercise();
+    const { player } = await openExercise();
 
     await pressButton('Pause video');
 
@@ -41,7 +45,7 @@ describe('Exercise screen', () => {
   });
 
   it('pauses the clip when the screen loses focus', async () => {
-    const player = await openExercise();
+    const { player } = await openExercise();
 
     await act(async () => router.push('/exercise/unknown'));
 
@@ -49,7 +53,7 @@ describe('Exercise screen', () => {
   });
 
   it('enters full screen on request', async () => {
-    const player = await openExercise();
+    const { player } = await openExercise();
 
     await pressButton('Full screen');
 
@@ -57,10 +61,20 @@ describe('Exercise screen', () => {
   });
 
   it('loads the clip again on Retry', async () => {
-    const failedPlayer = await openExercise();
+    const { player: failedPlayer } = await openExercise();
     act(() => failedPlayer.setStatus('error'));
 
     await pressButton('Retry');
+
+    expect(screen.getByTestId('video-view').props.player.status).toBe('readyToPlay');
+  });
+
+  it('loads the clip again when the connection returns', async () => {
+    const { player: failedPlayer, connection } = await openExercise();
+    act(() => connection.setState({ isOnline: false }));
+    act(() => failedPlayer.setStatus('error'));
+
+    await act(async () => connection.setState({ isOnline: true }));
 
     expect(screen.getByTestId('video-view').props.player.status).toBe('readyToPlay');
   });
