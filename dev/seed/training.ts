@@ -1,16 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import { sortByDate } from '@core/common/dates';
-import { LOAD_POUNDS } from '@core/common/units';
 import { type Edit, selectRecords } from '@core/sync/collections';
 import { estimateDurationMin } from '@core/training/estimateDuration';
+import { roundTargetLoad } from '@core/training/roundLoads';
 import type { LoggedSet, ScheduledWorkout, WorkoutItem } from '@core/training/schemas';
 import { readChanges, selectLiveRecords } from '@server/sync/recordQueries';
 
 import type { SeedMember } from './accounts';
 import { getPastTimestamp, getSeededFraction, pushHistory, type Seed } from './Seed';
 
-const PLATE_STEP_LB = 5;
 const NOTE_PROBABILITY = 0.3;
 const NOTES = [
   'Felt strong today. The last set moved well.',
@@ -20,17 +19,10 @@ const NOTES = [
 ];
 const PAIN_NOTE = 'Sharp twinge in my left knee near the end, so I eased off.';
 
-/** A member who uses pounds loads the nearest whole plates. */
-function getLoadKg({ units }: SeedMember, { targetLoadKg }: WorkoutItem): number {
-  if (units !== 'imperial' || !targetLoadKg) return targetLoadKg ?? 0;
-  const stepCount = Math.round(LOAD_POUNDS.fromMetric(targetLoadKg) / PLATE_STEP_LB);
-  return LOAD_POUNDS.toMetric(stepCount * PLATE_STEP_LB);
-}
-
 /** Loads rise with the plan. In a load's second week, a rep range gains one rep. */
 function createSets(member: SeedMember, workout: ScheduledWorkout, item: WorkoutItem): LoggedSet[] {
   const { exerciseId, targetDurationSec } = item;
-  const loadKg = getLoadKg(member, item);
+  const loadKg = roundTargetLoad(item, member.units ?? 'metric').targetLoadKg ?? 0;
   const extraReps = item.targetRepsMax !== null && workout.week % 2 === 0 ? 1 : 0;
   const endsShort = getSeededFraction(member.name, workout.date, exerciseId) < 0.3;
   return Array.from({ length: item.sets }, (_, index) => {

@@ -74,7 +74,7 @@ test('logger, finish and personal best', async ({ openPhone, coach, member }) =>
   await captureScreen(page, 'training/logger-exercises');
 
   await getButton(page, /High plank/).click();
-  await getButton(page, 'Start 45 s timer').click();
+  await getButton(page, 'Start timer').click();
   await captureScreen(page, 'training/logger-timed');
 
   await getButton(page, 'Close').click();

@@ -6,7 +6,7 @@ import type { ExerciseResult } from '@core/training/exerciseResults';
 import { useExerciseName } from '@/hooks/training/useExerciseName';
 import { useUnits } from '@/hooks/useAccount';
 import { t } from '@/i18n';
-import { formatTarget, joinDetails } from '@/lib/training/formatTraining';
+import { formatTargetLabel, joinDetails } from '@/lib/training/formatTraining';
 
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 import { ListRow } from '../ListRow';
@@ -25,7 +25,7 @@ function ShortfallTag({ result: { sets, prescription } }: { result: ExerciseResu
   const label =
     sets.length === 0
       ? t('training.log.omitted')
-      : t('training.setProgress', { done: sets.length, total: prescription.sets });
+      : t('training.setProgress', { done: sets.length, count: prescription.sets });
   return <Tag tone="habit" label={label} />;
 }
 
@@ -45,7 +45,7 @@ export function ExerciseResultRow({
       title={useExerciseName(exerciseId)}
       subtitle={joinDetails(
         prescribedId !== exerciseId && t('training.replaces', { name: prescribedName }),
-        prescription && t('training.target', { target: formatTarget(prescription, units) }),
+        prescription && formatTargetLabel(prescription, units),
         isPlannedWorkout && !prescription && t('training.log.added'),
       )}
       onPress={onPress}

@@ -25,7 +25,7 @@ export function WorkoutStats({ log }: { log: WorkoutLog }): ReactNode {
             <Text variant="numberMedium" align="center">
               {value}
             </Text>
-            <Text variant="label" color="tertiary" align="center">
+            <Text variant="label" color="tertiary" align="center" maxFontSizeMultiplier={1.2}>
               {label}
             </Text>
           </Column>

@@ -47,8 +47,11 @@ export function useLoggerActions(): LoggerActions {
   return useMemo(() => {
     const selectExercise = (activeIndex: number): void =>
       updateDraft((draft) => ({ ...draft, activeIndex }));
+    const setTimer = (timer: DraftTimer | null): void =>
+      updateDraft((draft) => ({ ...draft, timer }));
     return {
       selectExercise,
+      setTimer,
       updateExercise: (update) => updateDraft((draft) => updateActiveExercise(draft, update)),
       toggleSet(setIndex) {
         Keyboard.dismiss();
@@ -64,12 +67,15 @@ export function useLoggerActions(): LoggerActions {
         updateDraft((draft) => swapActiveExercise(draft, replacement));
       },
       removeExercise: () => updateDraft(removeActiveExercise),
-      setTimer: (timer) => updateDraft((draft) => ({ ...draft, timer })),
       openFinishForm(exercises) {
         const invalidIndex = findInvalidExerciseIndex(exercises, units);
-        if (invalidIndex === -1) return router.navigate('/finish-workout');
-        selectExercise(invalidIndex);
-        showToast(t('training.errors.invalid_sets'));
+        if (invalidIndex === -1) {
+          setTimer(null);
+          router.navigate('/finish-workout');
+        } else {
+          selectExercise(invalidIndex);
+          showToast(t('training.errors.invalid_sets'));
+        }
       },
     };
   }, [records, units, updateDraft]);

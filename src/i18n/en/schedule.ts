@@ -4,7 +4,7 @@ export const schedule = {
   week: 'Week %{week}',
   ofWeeks: 'of %{count}',
   day: 'Day %{day}',
-  doneCount: '%{done} of %{total} workouts done',
+  doneCount: { one: '%{done} of 1 workout done', other: '%{done} of %{count} workouts done' },
   planProgress: 'Plan progress',
   otherWorkouts: 'Also this week',
   logWorkout: 'Log a workout',

@@ -4,6 +4,7 @@ import type { UnitSystem } from '@core/common/units';
 import { countDoneEntries, type CurrentPlan } from '@core/training/currentPlan';
 import type { SetValues } from '@core/training/draft/draftSet';
 import { estimateDurationMin } from '@core/training/estimateDuration';
+import { roundTargetLoad } from '@core/training/roundLoads';
 import type { WorkoutItem, WorkoutLog } from '@core/training/schemas';
 import { findSuperset } from '@core/training/supersets';
 
@@ -55,7 +56,7 @@ function formatVolume(item: WorkoutItem): string {
   return item.isPerSide ? t('training.perSide', { volume }) : volume;
 }
 
-/** "4 × 8 · 22 kg" */
+/** "4 × 8 · 22 kg", with the exact load. */
 export function formatTarget(item: WorkoutItem, units: UnitSystem): string {
   return joinDetails(
     formatVolume(item),
@@ -63,11 +64,16 @@ export function formatTarget(item: WorkoutItem, units: UnitSystem): string {
   );
 }
 
-/** "4 × 8 · 22 kg · rest 90 s" */
+/** "Target 4 × 8 · 22 kg", with a converted load rounded. */
+export function formatTargetLabel(item: WorkoutItem, units: UnitSystem): string {
+  return t('training.target', { target: formatTarget(roundTargetLoad(item, units), units) });
+}
+
+/** "4 × 8 · 22 kg · rest 90 s", with a converted load rounded. */
 export function formatPrescription(item: WorkoutItem, units: UnitSystem): string {
   const hasRest = item.restSec > 0 && !item.isSupersetWithNext;
   return joinDetails(
-    formatTarget(item, units),
+    formatTarget(roundTargetLoad(item, units), units),
     hasRest && t('training.restSeconds', { count: item.restSec }),
   );
 }
@@ -120,5 +126,5 @@ export function formatSupersetPosition<Item extends { isSupersetWithNext: boolea
 
 /** "9 of 32 workouts done" */
 export function formatPlanProgress({ entries }: CurrentPlan): string {
-  return t('schedule.doneCount', { done: countDoneEntries(entries), total: entries.length });
+  return t('schedule.doneCount', { done: countDoneEntries(entries), count: entries.length });
 }

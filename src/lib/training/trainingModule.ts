@@ -7,6 +7,7 @@ import {
   type DraftUpdate,
   type WorkoutDraft,
 } from '@core/training/draft/workoutDraft';
+import { roundWorkoutLoads } from '@core/training/roundLoads';
 import type { LoggedSet, ScheduledWorkout } from '@core/training/schemas';
 import { summarizeAwards, type WorkoutAwards } from '@core/training/workoutAwards';
 
@@ -54,8 +55,10 @@ export class TrainingModule implements AccountModule {
     startedAtMs: number,
   ): Promise<void> {
     await this.discardWorkout();
+    const { profile, records } = this.context;
+    const roundedWorkout = workout && roundWorkoutLoads(workout, profile.getUser().units);
     const identity = { logId, startedAtMs, date: getLocalDate(startedAtMs) };
-    await this.storeDraft(createWorkoutDraft(this.context.records.visible, workout, identity));
+    await this.storeDraft(createWorkoutDraft(records.visible, roundedWorkout, identity));
     if (workout) await this.saveStartTime(workout.id, new Date(startedAtMs).toISOString());
   }
 

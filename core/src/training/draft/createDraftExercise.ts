@@ -9,6 +9,7 @@ const DEFAULT_SET_COUNT = 3;
 
 const UNPRESCRIBED_DEFAULTS = {
   replacedExerciseId: null,
+  prescription: null,
   target: null,
   isPerSide: false,
   isSupersetWithNext: false,
@@ -16,6 +17,10 @@ const UNPRESCRIBED_DEFAULTS = {
 };
 
 export type LibraryExercise = Pick<Exercise, 'id' | 'trackingType' | 'isPerSide'>;
+
+function isTimedItem(item: WorkoutItem): boolean {
+  return item.targetDurationSec !== null;
+}
 
 /** Fills each set from the target, and from the previous log where the target has no value. */
 function prefillSets(
@@ -39,10 +44,15 @@ function prefillSets(
 export function createPrescribedExercise(records: RecordReader, item: WorkoutItem): DraftExercise {
   const { exerciseId, isPerSide, isSupersetWithNext, restSec } = item;
   const settings = { exerciseId, isPerSide, isSupersetWithNext, restSec };
-  const isTimed = item.targetDurationSec !== null;
   return prefillSets(
     records,
-    { ...settings, replacedExerciseId: null, target: item, isTimed },
+    {
+      ...settings,
+      replacedExerciseId: null,
+      prescription: item,
+      target: item,
+      isTimed: isTimedItem(item),
+    },
     item.sets,
   );
 }
@@ -55,22 +65,32 @@ export function createAddedExercise(
   return prefillSets(records, { ...UNPRESCRIBED_DEFAULTS, exerciseId: id, isTimed, isPerSide });
 }
 
-/** Takes over the remaining sets of `original`. The prescribed load and note do not transfer. */
+/** The load and the note apply only to the prescribed exercise, and reps never to a timed one. */
+function adaptPrescription(
+  item: WorkoutItem,
+  { id, trackingType, isPerSide }: LibraryExercise,
+): WorkoutItem | null {
+  if (item.exerciseId === id) return item;
+  const hasSameTracking = isTimedItem(item) === (trackingType === 'duration');
+  return hasSameTracking ? { ...item, isPerSide, targetLoadKg: null, note: null } : null;
+}
+
+/** Takes over the remaining sets of `original`. */
 export function createReplacementExercise(
   records: RecordReader,
   original: DraftExercise,
-  { id, trackingType, isPerSide }: LibraryExercise,
+  exercise: LibraryExercise,
 ): DraftExercise {
-  const isTimed = trackingType === 'duration';
-  const prescribedId = original.replacedExerciseId ?? original.target?.exerciseId ?? null;
-  const target = isTimed === original.isTimed ? original.target : null;
+  const { prescription } = original;
+  const prescribedId = prescription?.exerciseId ?? null;
+  const target = prescription && adaptPrescription(prescription, exercise);
   const replacement = {
     ...original,
-    exerciseId: id,
-    replacedExerciseId: prescribedId === id ? null : prescribedId,
-    target: target && { ...target, isPerSide, targetLoadKg: null, note: null },
-    isTimed,
-    isPerSide,
+    exerciseId: exercise.id,
+    replacedExerciseId: prescribedId === exercise.id ? null : prescribedId,
+    target,
+    isTimed: target ? isTimedItem(target) : exercise.trackingType === 'duration',
+    isPerSide: target?.isPerSide ?? exercise.isPerSide,
   };
   const remainingSetCount = original.sets.filter((set) => !isSetCompleted(set)).length;
   return prefillSets(records, replacement, Math.max(remainingSetCount, 1));

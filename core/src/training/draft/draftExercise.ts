@@ -14,7 +14,9 @@ export interface DraftExercise {
   exerciseId: string;
   /** The prescribed exercise, when the member swapped it for `exerciseId`. */
   replacedExerciseId: string | null;
-  /** Null when no prescription applies to `exerciseId`. */
+  /** The coach's item, which a swap leaves unchanged. Null for an added exercise. */
+  prescription: WorkoutItem | null;
+  /** The part of `prescription` that applies to `exerciseId`, if any. */
   target: WorkoutItem | null;
   isTimed: boolean;
   isPerSide: boolean;

@@ -6,6 +6,7 @@ import type { ScheduledWorkout } from '../schemas';
 import { findSuperset } from '../supersets';
 import { createPrescribedExercise } from './createDraftExercise';
 import {
+  completeAllSets,
   countSets,
   type DraftExercise,
   type ExerciseUpdate,
@@ -64,10 +65,10 @@ function getIdleGapMs({ lastActiveAtMs }: WorkoutDraft, nowMs: number): number {
   return gapMs > IDLE_THRESHOLD_MS ? gapMs : 0;
 }
 
-/** A workout that was only opened before an interruption starts with its first completed set. */
-function recordCompletion(draft: WorkoutDraft, nowMs: number, today: IsoDate): WorkoutDraft {
+/** A workout that was only opened before an interruption starts again at `nowMs`. */
+function recordActivity(draft: WorkoutDraft, nowMs: number, today: IsoDate): WorkoutDraft {
   const idleGapMs = getIdleGapMs(draft, nowMs);
-  if (idleGapMs > 0 && countSets(draft.exercises).done === 1) {
+  if (idleGapMs > 0 && countSets(draft.exercises).done === 0) {
     return { ...draft, date: today, startedAtMs: nowMs, lastActiveAtMs: nowMs, idleDurationMs: 0 };
   }
   return { ...draft, lastActiveAtMs: nowMs, idleDurationMs: draft.idleDurationMs + idleGapMs };
@@ -125,10 +126,25 @@ export function toggleActiveSet(
   setIndex: number,
   { units, nowMs, today }: { units: UnitSystem; nowMs: number; today: IsoDate },
 ): WorkoutDraft {
-  const toggled = updateActiveExercise(draft, (exercise) => toggleSet(exercise, setIndex, units));
-  const active = toggled.exercises[toggled.activeIndex];
-  if (active?.sets[setIndex]?.status !== 'completed') return toggled;
-  return advanceToNextSet(recordCompletion(toggled, nowMs, today), active, nowMs);
+  const { exercises } = updateActiveExercise(draft, (exercise) =>
+    toggleSet(exercise, setIndex, units),
+  );
+  const active = exercises[draft.activeIndex];
+  if (active?.sets[setIndex]?.status !== 'completed') return { ...draft, exercises };
+  return advanceToNextSet({ ...recordActivity(draft, nowMs, today), exercises }, active, nowMs);
+}
+
+/** Completes every set after a follow-along that started on `date`. */
+export function completeWorkout(
+  draft: WorkoutDraft,
+  { date, startedAtMs, endedAtMs }: { date: IsoDate; startedAtMs: number; endedAtMs: number },
+): WorkoutDraft {
+  return {
+    ...recordActivity(draft, startedAtMs, date),
+    lastActiveAtMs: endedAtMs,
+    exercises: draft.exercises.map(completeAllSets),
+    timer: null,
+  };
 }
 
 /** Activates the first of `added`, unless the active exercise still has sets to do. */

@@ -88,6 +88,15 @@ describe('a 90 s rest', () => {
 
     expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
   });
+
+  it('does not interrupt the finish form', async () => {
+    await pressControl('Finish');
+    Haptics.notificationAsync.mockClear();
+
+    await advanceSeconds(91);
+
+    expect(Haptics.notificationAsync).not.toHaveBeenCalled();
+  });
 });
 
 it.each([
@@ -119,6 +128,27 @@ it("shows last time's values beside a set", async () => {
   });
 
   expect(await screen.findByText('7 × 45')).toBeVisible();
+});
+
+it('prefills a prescription of 22 kg as 50 lb', async () => {
+  await startWorkout({ user: { units: 'imperial' }, item: { targetLoadKg: 22 } });
+
+  expect(await screen.findByLabelText('Back squat, set 1 load')).toHaveDisplayValue('50');
+});
+
+it('makes the next set heavier without the keyboard', async () => {
+  await startWorkout();
+  await toggleSet(1);
+
+  await pressControl('Make the next set heavier');
+
+  expect(screen.getByLabelText('Back squat, set 2 load')).toHaveDisplayValue('42.5');
+});
+
+it("shows the coach's note when the workout starts from Today", async () => {
+  await startWorkout({ note: 'Three seconds down.' });
+
+  expect(await screen.findByText('Three seconds down.')).toBeVisible();
 });
 
 it('swaps the exercise', async () => {

@@ -10,13 +10,24 @@ import { getToday } from '@/lib/clock';
 const EXERCISES = [createExercise(), createExercise({ id: 'goblet-squat', name: 'Goblet squat' })];
 
 /** Renders the app with "Lower body strength" scheduled today, and resolves to the account. */
-export async function renderWithWorkout({ item = {}, changes = [], user = {}, ...options } = {}) {
+export async function renderWithWorkout({
+  item = {},
+  note = null,
+  changes = [],
+  user = {},
+  ...options
+} = {}) {
   const date = getToday();
   const { session } = await renderApp({
     user: { coachId: '00000000-0000-4000-8000-000000000009', coachName: 'Dana Reyes', ...user },
     changes: [
       createChange('planAssignments', { id: 'assignment', startDate: date }),
-      createChange('scheduledWorkouts', { id: 'workout', date, items: [createPlanItem(item)] }),
+      createChange('scheduledWorkouts', {
+        id: 'workout',
+        date,
+        note,
+        items: [createPlanItem(item)],
+      }),
       ...changes,
     ],
     responses: { 'GET /exercises': { items: EXERCISES } },

@@ -90,7 +90,7 @@ export function FinishWorkoutForm({ draft }: { draft: WorkoutDraft }): ReactNode
         title={t('training.finish.heading')}
         message={joinDetails(
           formatWorkoutTitle(draft.details),
-          t('training.setProgress', { done, total }),
+          t('training.setProgress', { done, count: total }),
         )}
       />
       {done < total && (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { completeAllSets } from '@core/training/draft/draftExercise';
+import { completeWorkout } from '@core/training/draft/workoutDraft';
 import type { ScheduledWorkout } from '@core/training/schemas';
 
 import { useScheduleEntry } from '@/hooks/training/useSchedule';
@@ -9,6 +9,7 @@ import { usePrepareDraft } from '@/hooks/training/useStartWorkout';
 import { useUpdateDraft } from '@/hooks/training/useWorkoutDraft';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
+import { getLocalDate } from '@/lib/clock';
 import { closeScreen } from '@/lib/navigation';
 
 import { Button } from '../../Button';
@@ -24,9 +25,11 @@ export function FollowAlongEnd({ workout, startedAtMs }: FollowAlongEndProps): R
   const isLogged = useScheduleEntry(workout.id)?.status === 'done';
   const prepareDraft = usePrepareDraft();
   const updateDraft = useUpdateDraft();
+  const [endedAtMs] = useState(Date.now);
   const [logWorkout] = useAction(async () => {
     if (!(await prepareDraft(workout, startedAtMs))) return;
-    updateDraft((draft) => ({ ...draft, exercises: draft.exercises.map(completeAllSets) }));
+    const playback = { date: getLocalDate(startedAtMs), startedAtMs, endedAtMs };
+    updateDraft((draft) => completeWorkout(draft, playback));
     router.replace('/log-workout');
   });
 

@@ -7,7 +7,7 @@ import { useExercise } from '@/hooks/exercises/useExercises';
 import { useExerciseName } from '@/hooks/training/useExerciseName';
 import { useUnits } from '@/hooks/useAccount';
 import { t } from '@/i18n';
-import { formatClock, formatTarget, joinDetails } from '@/lib/training/formatTraining';
+import { formatClock, formatTargetLabel, joinDetails } from '@/lib/training/formatTraining';
 import { SPACING } from '@/theme';
 
 import { Card } from '../../Card';
@@ -50,9 +50,7 @@ const StepCard = memo(function StepCard({
         <Text role="heading" variant="heading">
           {useExerciseName(item.exerciseId)}
         </Text>
-        <Text variant="bodyMedium">
-          {t('training.target', { target: formatTarget(item, useUnits()) })}
-        </Text>
+        <Text variant="bodyMedium">{formatTargetLabel(item, useUnits())}</Text>
         {hint ? (
           <Text variant="caption" color="tertiary">
             {hint}

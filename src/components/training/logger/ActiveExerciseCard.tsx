@@ -1,12 +1,7 @@
-import Timer from 'lucide-react-native/icons/timer';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import {
-  type DraftExercise,
-  findNewBestIndex,
-  findNextSetIndex,
-} from '@core/training/draft/draftExercise';
+import { type DraftExercise, findNewBestIndex } from '@core/training/draft/draftExercise';
 
 import { useExerciseName } from '@/hooks/training/useExerciseName';
 import { useLoggerActions } from '@/hooks/training/useLoggerActions';
@@ -14,10 +9,9 @@ import { usePreviousSets } from '@/hooks/training/useLogHistory';
 import { useUnits } from '@/hooks/useAccount';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/i18n';
-import { formatTarget } from '@/lib/training/formatTraining';
+import { formatTargetLabel } from '@/lib/training/formatTraining';
 import { SPACING } from '@/theme';
 
-import { Button } from '../../Button';
 import { Card } from '../../Card';
 import { ExerciseClip } from '../../exercises/ExerciseClip';
 import { Column, Row } from '../../Layout';
@@ -39,7 +33,7 @@ function ExerciseHeading({ exercise, overline }: ActiveExerciseCardProps): React
   const { exerciseId, target, isPerSide } = exercise;
   const units = useUnits();
   const subtitle = target
-    ? t('training.target', { target: formatTarget(target, units) })
+    ? formatTargetLabel(target, units)
     : isPerSide && t('training.logger.eachSide');
   return (
     <Column fill gap="none">
@@ -57,21 +51,6 @@ function ExerciseHeading({ exercise, overline }: ActiveExerciseCardProps): React
         </Text>
       ) : null}
     </Column>
-  );
-}
-
-function SetTimerButton({ exercise }: { exercise: DraftExercise }): ReactNode {
-  const { setTimer } = useLoggerActions();
-  const durationSec = exercise.sets[findNextSetIndex(exercise)]?.amount.value;
-  if (!durationSec) return null;
-  return (
-    <Button
-      isCompact
-      variant="secondary"
-      icon={Timer}
-      label={t('training.timer.start', { count: durationSec })}
-      onPress={() => setTimer({ kind: 'timedSet', endsAtMs: Date.now() + durationSec * 1000 })}
-    />
   );
 }
 
@@ -96,7 +75,6 @@ export function ActiveExerciseCard({ exercise, overline }: ActiveExerciseCardPro
             {target.note}
           </Text>
         ) : null}
-        {exercise.isTimed && <SetTimerButton exercise={exercise} />}
       </Column>
       <SetTable
         key={exerciseId}

@@ -27,7 +27,7 @@ export function DraftExerciseRow({
   const completedStyle = done === total && ({ tone: 'nutrition', icon: Check } as const);
   return (
     <ListRow
-      aria-label={joinDetails(overline, name, t('training.setProgress', { done, total }))}
+      aria-label={joinDetails(overline, name, t('training.setProgress', { done, count: total }))}
       leading={<ExerciseThumbnail exerciseId={exercise.exerciseId} size={44} />}
       overline={overline}
       title={name}

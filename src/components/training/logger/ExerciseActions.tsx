@@ -55,7 +55,7 @@ export function ExerciseActions({ exercise }: { exercise: DraftExercise }): Reac
 
   function confirmSwap([replacement]: Exercise[]): void {
     closeDialog();
-    if (replacement && replacement.id !== exercise.exerciseId) swapExercise(exercise, replacement);
+    if (replacement) swapExercise(exercise, replacement);
   }
 
   return (
@@ -76,6 +76,7 @@ export function ExerciseActions({ exercise }: { exercise: DraftExercise }): Reac
         isMultiple={false}
         isVisible={openDialog === 'picker'}
         title={t('training.logger.swap')}
+        replacedExerciseId={exercise.exerciseId}
         onConfirm={confirmSwap}
         onClose={closeDialog}
       />

@@ -5,6 +5,7 @@ import { findUpcomingExercise, type WorkoutDraft } from '@core/training/draft/wo
 
 import { useLoggerActions } from '@/hooks/training/useLoggerActions';
 import { useWakeLock } from '@/hooks/training/useTimers';
+import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 import { formatSupersetPosition } from '@/lib/training/formatTraining';
 
@@ -13,12 +14,14 @@ import { EmptyState } from '../../EmptyState';
 import { Row } from '../../Layout';
 import { Screen } from '../../Screen';
 import { AddExerciseButton } from '../sets/AddExerciseButton';
+import { CoachNote } from '../workout/CoachNote';
 import { ActiveExerciseCard } from './ActiveExerciseCard';
 import { DiscardWorkoutButton } from './DiscardWorkoutButton';
 import { DraftExerciseRow } from './DraftExerciseRow';
 import { ExerciseOverview } from './ExerciseOverview';
 import { LoggerFooter } from './LoggerFooter';
 import { LoggerHeader } from './LoggerHeader';
+import { NextSetControls } from './NextSetControls';
 
 /** Shows one exercise at a time, and moves to the next one as its sets are completed. */
 export function WorkoutLogger({ draft }: { draft: WorkoutDraft }): ReactNode {
@@ -27,11 +30,19 @@ export function WorkoutLogger({ draft }: { draft: WorkoutDraft }): ReactNode {
   const { exercises, activeIndex } = draft;
   const active = exercises[activeIndex];
   const upcoming = findUpcomingExercise(draft);
+  const coachNote = useRecord('scheduledWorkouts', draft.workoutId)?.note;
 
   return (
     <Screen
       header={<LoggerHeader draft={draft} />}
-      footer={active && <LoggerFooter draft={draft} active={active} />}
+      footer={
+        active && (
+          <>
+            <NextSetControls exercise={active} />
+            <LoggerFooter draft={draft} active={active} />
+          </>
+        )
+      }
     >
       {active ? (
         <ActiveExerciseCard
@@ -45,6 +56,7 @@ export function WorkoutLogger({ draft }: { draft: WorkoutDraft }): ReactNode {
           message={t('training.logger.emptyMessage')}
         />
       )}
+      {coachNote && activeIndex === 0 ? <CoachNote note={coachNote} /> : null}
       {upcoming && (
         <ListCard>
           <DraftExerciseRow

@@ -47,7 +47,9 @@ export function ResumeWorkoutCard({ workoutId }: { workoutId: string | null }): 
       illustration={illustration}
       overline={t('schedule.statuses.inProgress')}
       title={title}
-      subtitle={total > 0 ? t('training.setProgress', { done, total }) : t('schedule.noSetsYet')}
+      subtitle={
+        total > 0 ? t('training.setProgress', { done, count: total }) : t('schedule.noSetsYet')
+      }
       actionLabel={t('schedule.resume')}
       onAction={openLogger}
       onOpen={openLogger}

@@ -15,6 +15,12 @@ it.each([
   expect(formatPrescription(createPlanItem(item), 'metric')).toBe(expectedText);
 });
 
+it('formats a prescription in kilograms as a weight that exists in pounds', () => {
+  const item = createPlanItem({ targetLoadKg: 22 });
+
+  expect(formatPrescription(item, 'imperial')).toBe('3 × 8 · 50 lb · rest 90 s');
+});
+
 it.each([
   ['5 × 45 lb', { reps: 5, loadKg: 20.412 }],
   ['1 rep', { reps: 1, loadKg: 0 }],

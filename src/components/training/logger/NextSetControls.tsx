@@ -1,0 +1,44 @@
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { type DraftExercise, findNextSetIndex } from '@core/training/draft/draftExercise';
+
+import { useLoggerActions } from '@/hooks/training/useLoggerActions';
+import { t } from '@/i18n';
+
+import { Button } from '../../Button';
+import { Row } from '../../Layout';
+import { SetStepper } from './SetStepper';
+
+function SetTimerButton({ durationSec }: { durationSec: number }): ReactNode {
+  const { setTimer } = useLoggerActions();
+  return (
+    <Button
+      fill
+      isCompact
+      variant="secondary"
+      icon={Timer}
+      label={t('training.timer.start')}
+      disabled={durationSec === 0}
+      onPress={() => setTimer({ kind: 'timedSet', endsAtMs: Date.now() + durationSec * 1000 })}
+    />
+  );
+}
+
+/** Adjusts the next set with one thumb. Hidden while the keyboard takes the space. */
+export function NextSetControls({ exercise }: { exercise: DraftExercise }): ReactNode {
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const nextSet = exercise.sets[findNextSetIndex(exercise)];
+  if (!nextSet || isKeyboardVisible) return null;
+  return (
+    <Row gap="sm" align="stretch">
+      <SetStepper exercise={exercise} nextSet={nextSet} field="amount" />
+      {exercise.isTimed ? (
+        <SetTimerButton durationSec={nextSet.amount.value ?? 0} />
+      ) : (
+        <SetStepper exercise={exercise} nextSet={nextSet} field="load" />
+      )}
+    </Row>
+  );
+}
