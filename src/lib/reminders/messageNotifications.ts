@@ -5,19 +5,11 @@ import type { Account } from '../accounts/openAccount';
 const STORAGE_KEY = 'lastNotifiedMessageAt';
 
 /** Raises one notification per thread with new unread messages. It never holds their text. */
-export async function notifyOfNewMessages({
-  chat,
-  services,
-  storage,
-  userId,
-}: Account): Promise<void> {
-  for (const {
-    threadId,
-    memberId,
-    senderName,
-    unreadCount,
-    lastMessageAt,
-  } of chat.listUnreadThreads()) {
+export async function notifyOfNewMessages(account: Account): Promise<void> {
+  const { chat, services, storage, userId } = account;
+  if ((await services.pushGateway.getPermission()) !== 'granted') return;
+  for (const thread of chat.listUnreadThreads()) {
+    const { threadId, memberId, senderName, unreadCount, lastMessageAt } = thread;
     const storageKey = `${STORAGE_KEY}:${threadId}`;
     if ((await storage.readValue<string>(storageKey)) === lastMessageAt) continue;
     await services.pushGateway.schedule({

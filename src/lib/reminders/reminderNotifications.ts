@@ -43,10 +43,14 @@ function subtractNotifications(
   );
 }
 
-/** Makes the gateway hold exactly the nearest future `reminders`, changing only what differs. */
+/**
+ * Makes the gateway hold exactly the nearest future `reminders`. Unchanged ones are scheduled again
+ * only with `reschedulesAll`.
+ */
 export async function reconcileNotifications(
   pushGateway: PushGateway,
   reminders: readonly Reminder[],
+  { reschedulesAll = false } = {},
 ): Promise<void> {
   const scheduled = (await pushGateway.listScheduled()).filter(({ id }) =>
     id.startsWith(ID_PREFIX),
@@ -60,7 +64,7 @@ export async function reconcileNotifications(
   const retained = [...notifications.filter(({ fireAtMs }) => fireAtMs <= nowMs), ...upcoming];
 
   for (const { id } of subtractNotifications(scheduled, retained)) await pushGateway.cancel(id);
-  for (const notification of subtractNotifications(upcoming, scheduled)) {
+  for (const notification of subtractNotifications(upcoming, reschedulesAll ? [] : scheduled)) {
     await pushGateway.schedule(notification);
   }
 }

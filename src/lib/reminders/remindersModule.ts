@@ -38,6 +38,8 @@ export function createRemindersModule({
   const { deviceEvents, pushGateway } = services;
   const state = createStore<RemindersState>()(() => ({ permission: null, reminders: [] }));
   let calendarKey = getCalendarKey();
+  // A force stop on Android removes the alarms, but expo-notifications still lists them.
+  let reschedulesAll = true;
   let debounceTimer: ReturnType<typeof setTimeout> | undefined;
 
   const reconciliation = new RetryingTask(async () => {
@@ -45,7 +47,10 @@ export function createRemindersModule({
     const reminders = listReminders(records.visible, profile.getUser(), getToday());
     calendarKey = getCalendarKey();
     state.setState({ permission, reminders });
-    await reconcileNotifications(pushGateway, permission === 'granted' ? reminders : []);
+    await reconcileNotifications(pushGateway, permission === 'granted' ? reminders : [], {
+      reschedulesAll,
+    });
+    reschedulesAll = false;
   }, reportError);
 
   const scheduleReconciliation = (): void => {

@@ -62,6 +62,15 @@ describe('the background task', () => {
     ]);
   });
 
+  it('announces nothing without permission', async ({ server, device, coach }) => {
+    device.services.pushGateway.permission = 'denied';
+    await sendCoachMessage(server, coach);
+
+    await launchHeadlessTask(device);
+
+    expect(device.services.pushGateway.calls).toEqual([]);
+  });
+
   it('announces a message only once', async ({ server, device, coach }) => {
     await sendCoachMessage(server, coach);
 

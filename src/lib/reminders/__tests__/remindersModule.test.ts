@@ -44,6 +44,15 @@ describe('the reminders module', () => {
     expect(device.services.pushGateway.calls).toHaveLength(60);
   });
 
+  it('schedules every notification again after a launch', async ({ device }) => {
+    await saveAndListScheduled(device, DAILY_HABIT);
+
+    await device.restart();
+    await device.account.reminders.refresh();
+
+    expect(device.services.pushGateway.calls).toHaveLength(120);
+  });
+
   it('schedules nothing without permission', async ({ device }) => {
     device.services.pushGateway.permission = 'denied';
 
