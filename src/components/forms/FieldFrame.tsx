@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { Row } from '../Layout';
 import { Text } from '../Text';
 
@@ -29,6 +31,7 @@ export function FieldFrame({
   fill,
   children,
 }: FrameProps & { error?: string; children: ReactNode }): ReactNode {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={[styles.frame, fill && styles.fill]}>
       <Row justify="space-between">
@@ -39,7 +42,7 @@ export function FieldFrame({
       </Row>
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
+        <Text role="alert" variant="caption" color="error">
           {error}
         </Text>
       ) : null}
