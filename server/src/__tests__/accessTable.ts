@@ -14,6 +14,7 @@ const ROUTE_TABLE = `
 operation                                                 anonymous  admin    otherCoach  formerCoach  otherMember  watch    coach    member
 GET /health                                               200        200      200         200          200          200      200      200
 GET /operator                                             200        200      200         200          200          200      200      200
+GET /privacy-policy                                       302        302      302         302          302          302      302      302
 GET /openapi.json                                         200        200      200         200          200          200      200      200
 
 POST /auth/signup                                         200        200      200         200          200          200      200      200
