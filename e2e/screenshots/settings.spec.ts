@@ -2,7 +2,7 @@ import { createTestMember } from '@dev/testing/testUsers';
 
 import { captureScreen, getSeededLogin } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { getButton, getField } from '../support/phone';
+import { getButton, getField, getText } from '../support/phone';
 import { denyNotifications } from '../support/reminders';
 
 test("a member's settings", async ({ openPhone, server }) => {
@@ -33,6 +33,10 @@ test("a member's settings", async ({ openPhone, server }) => {
   await getButton(page, 'Save').click();
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'settings/password-refused');
+
+  await getButton(page, 'Forgot it? Email me a link').click();
+  await getText(page, /^Check your email/).waitFor();
+  await captureScreen(page, 'settings/toast');
 });
 
 test("a coach's settings", async ({ openPhone }) => {

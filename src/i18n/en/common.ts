@@ -9,7 +9,6 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   loading: 'Loading',
   moreOptions: 'More options',
   notSet: 'Not set',

@@ -8,7 +8,7 @@ export const sync = {
   review: 'Review',
   unsentTitle: "Entries that couldn't sync",
   unsentIntroduction:
-    'These are saved on this phone only. Edit one to fix it, try again, or discard it.',
+    'These are saved on this phone only. Correct one where you logged it, try again, or discard it.',
   allSyncedTitle: 'Nothing needs your attention',
   allSyncedMessage: 'Your entries sync by themselves whenever you have a connection.',
   discard: 'Discard',

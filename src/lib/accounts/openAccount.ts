@@ -12,7 +12,6 @@ import { ProfileStore, type StoredProfile } from './ProfileStore';
 import { subscribeToSignals } from './subscribeToSignals';
 
 export interface Account extends AccountContext, AccountModules {
-  openedAtMs: number;
   /** Sends everything that is queued and reads everything that changed. Never rejects. */
   refresh: () => Promise<void>;
   countUnsentItems: () => number;
@@ -82,7 +81,6 @@ export async function openAccount(
   return {
     ...context,
     ...modulesByName,
-    openedAtMs: Date.now(),
     refresh: refreshAll,
     countUnsentItems: () =>
       records.getOutbox().length +
