@@ -17,6 +17,19 @@ export function getHabitCreationDate(habit: Pick<Habit, 'scheduleVersions'>): Is
   return habit.scheduleVersions[0]?.effectiveFrom;
 }
 
+/**
+ * True if a version that was in force during any part of `date` includes its weekday. A check on
+ * such a date keeps counting after a deactivation, a schedule change or a pause that covers it.
+ */
+export function wasHabitScheduled({ scheduleVersions }: Habit, date: IsoDate): boolean {
+  const weekday = getIsoWeekday(date);
+  return scheduleVersions.some(({ effectiveFrom, weekdays }, index) => {
+    const replacedOn = scheduleVersions[index + 1]?.effectiveFrom ?? date;
+    const isInForce = (index === 0 || effectiveFrom <= date) && date <= replacedOn;
+    return isInForce && weekdays.includes(weekday);
+  });
+}
+
 /** The first version also covers the days before the habit's creation. */
 export function isHabitScheduled(
   habit: Pick<Habit, 'scheduleVersions'>,

@@ -2,7 +2,7 @@ import { addDays, type IsoDate, listDates } from '../common/dates';
 import { awardBadge } from '../progress/badges';
 import type { Change } from '../sync/collections';
 import type { RecordReader } from '../sync/RecordSet';
-import { isHabitScheduled } from './schedule';
+import { isHabitScheduled, wasHabitScheduled } from './schedule';
 import { getHabitCheckId, type Habit, type HabitCheck } from './schemas';
 
 export const STREAK_BADGE_LEVELS = [7, 30, 100] as const;
@@ -15,6 +15,10 @@ const MAX_UNSCHEDULED_DAY_COUNT = 3 * 366;
 
 export function isHabitDone(records: RecordReader, habitId: string, date: IsoDate): boolean {
   return records.get('habitChecks', getHabitCheckId(habitId, date))?.done ?? false;
+}
+
+export function extendsStreak(records: RecordReader, habit: Habit, date: IsoDate): boolean {
+  return wasHabitScheduled(habit, date) && isHabitDone(records, habit.id, date);
 }
 
 /** Counts consecutive checked scheduled days before (-1) or after (1) `origin`, exclusive. */
@@ -31,22 +35,16 @@ export function countAdjacentChecks(
   let date = origin;
   while (checkCount < maxCheckCount && unscheduledDayCount < MAX_UNSCHEDULED_DAY_COUNT) {
     date = addDays(date, direction);
-    if (!isHabitScheduled(habit, date, pauses)) {
-      unscheduledDayCount += 1;
-    } else if (isHabitDone(records, habit.id, date)) {
+    if (extendsStreak(records, habit, date)) {
       checkCount += 1;
       unscheduledDayCount = 0;
-    } else {
+    } else if (isHabitScheduled(habit, date, pauses)) {
       break;
+    } else {
+      unscheduledDayCount += 1;
     }
   }
   return checkCount;
-}
-
-export function extendsStreak(records: RecordReader, habit: Habit, date: IsoDate): boolean {
-  return (
-    isHabitDone(records, habit.id, date) && isHabitScheduled(habit, date, records.list('pauses'))
-  );
 }
 
 /** An unchecked `today` does not break the streak. Counts at most `maxPastCount` earlier days. */
@@ -70,8 +68,8 @@ export function calculateBestStreak(records: RecordReader, habit: Habit, today: 
   let streak = 0;
   let bestStreak = 0;
   for (const date of listDates({ from: firstCheckDate, to: today })) {
-    if (!isHabitScheduled(habit, date, pauses)) continue;
-    streak = isHabitDone(records, habit.id, date) ? streak + 1 : 0;
+    if (extendsStreak(records, habit, date)) streak += 1;
+    else if (isHabitScheduled(habit, date, pauses)) streak = 0;
     bestStreak = Math.max(bestStreak, streak);
   }
   return bestStreak;

@@ -81,6 +81,25 @@ describe('calculateCurrentStreak', () => {
     expect(calculateCurrentStreak(createPausedHistory(), dailyHabit, getDate(39))).toBe(29);
   });
 
+  it('keeps the check made on the day of a deactivation', () => {
+    const habit = appendScheduleVersion({ ...dailyHabit, active: false }, getDate(2));
+
+    expect(calculateCurrentStreak(createHistory([0, 1, 2]), habit, getDate(5))).toBe(3);
+  });
+
+  it('ignores a check on a later inactive day', () => {
+    const habit = appendScheduleVersion({ ...dailyHabit, active: false }, getDate(2));
+
+    expect(calculateCurrentStreak(createHistory([0, 1, 3]), habit, getDate(5))).toBe(2);
+  });
+
+  it('keeps the check made on the first day of a pause', () => {
+    const records = createPausedHistory();
+    records.put(createCheck(29));
+
+    expect(calculateCurrentStreak(records, dailyHabit, getDate(29))).toBe(30);
+  });
+
   it('continues after an inactive period', () => {
     const inactiveHabit = appendScheduleVersion({ ...dailyHabit, active: false }, getDate(2));
     const habit = appendScheduleVersion({ ...inactiveHabit, active: true }, getDate(20));
