@@ -1,9 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { dateSchema } from '@core/common/fields';
 import { photoSetSchema } from '@core/media/progressPhotos';
 import { PHOTO_POSES } from '@core/progress/schemas';
 
@@ -16,15 +14,16 @@ import { Notice } from '@/components/Notice';
 import { PosePicker } from '@/components/photos/PosePicker';
 import { usePhotoActions } from '@/hooks/photos/usePhotoActions';
 import { useToday } from '@/hooks/useClock';
+import { useDateParam } from '@/hooks/useDateParam';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/i18n';
 
 export default function AddPhotosScreen(): ReactNode {
-  const { date } = useLocalSearchParams<{ date?: string }>();
+  const date = useDateParam();
   const today = useToday();
   const { addPhotos } = usePhotoActions();
   const form = useSchemaForm(photoSetSchema, {
-    date: dateSchema.safeParse(date).data ?? today,
+    date,
     paths: { front: null, side: null, back: null },
   });
   const { field, fieldState } = useController({ control: form.control, name: 'paths' });

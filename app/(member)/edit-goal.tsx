@@ -1,19 +1,18 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { GOAL_COLLECTIONS } from '@core/progress/goalSummaries';
 
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { GoalForm } from '@/components/progress/GoalForm';
-import { MissingRecordScreen } from '@/components/progress/MissingRecordScreen';
-import { useRecordReader } from '@/hooks/progress/useRecordReader';
 import { useRecordActions } from '@/hooks/useRecordActions';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecordReader } from '@/hooks/useRecordReader';
+import { useRecordSnapshot } from '@/hooks/useRecordSnapshot';
 
 export default function EditGoalScreen(): ReactNode {
   const { goalId } = useLocalSearchParams<{ goalId?: string }>();
   const records = useRecordReader(GOAL_COLLECTIONS);
-  // A snapshot, so that the form stays mounted while it closes after a deletion.
-  const [goal] = useState(useRecord('goals', goalId));
+  const goal = useRecordSnapshot('goals', goalId);
   const { saveEdits } = useRecordActions();
   if (goalId && !goal) return <MissingRecordScreen />;
   return <GoalForm records={records} goal={goal} onSave={saveEdits} />;

@@ -2,12 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { HabitForm } from '@/components/habits/HabitForm';
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { useRecordActions } from '@/hooks/useRecordActions';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecordSnapshot } from '@/hooks/useRecordSnapshot';
 
 export default function EditHabitScreen(): ReactNode {
   const { habitId } = useLocalSearchParams<{ habitId?: string }>();
-  const habit = useRecord('habits', habitId);
+  const habit = useRecordSnapshot('habits', habitId);
   const { saveEdits } = useRecordActions();
-  return <HabitForm key={habit?.id} habit={habit} onSave={saveEdits} />;
+  if (habitId && !habit) return <MissingRecordScreen />;
+  return <HabitForm habit={habit} onSave={saveEdits} />;
 }

@@ -1,20 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { MealForm } from '@/components/food/MealForm';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { Screen } from '@/components/Screen';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecordSnapshot } from '@/hooks/useRecordSnapshot';
 import { t } from '@/i18n';
 
 export default function EditMealScreen(): ReactNode {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
-  const storedEntry = useRecord('mealEntries', entryId);
-  // The first version read is kept, so that the form stays on screen after a deletion.
-  const [entry, setEntry] = useState(storedEntry);
-  if (storedEntry && !entry) setEntry(storedEntry);
+  const entry = useRecordSnapshot('mealEntries', entryId);
 
   if (entry?.source === 'app') return <MealForm entry={entry} />;
   return (

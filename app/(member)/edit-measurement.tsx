@@ -1,17 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { MeasurementForm } from '@/components/progress/MeasurementForm';
-import { MissingRecordScreen } from '@/components/progress/MissingRecordScreen';
 import { useFieldParam } from '@/hooks/progress/useFieldParam';
-import { useRecord } from '@/hooks/useRecords';
+import { useRecordSnapshot } from '@/hooks/useRecordSnapshot';
 import { t } from '@/i18n';
 
 export default function EditMeasurementScreen(): ReactNode {
   const { measurementId } = useLocalSearchParams<{ measurementId?: string }>();
   const field = useFieldParam();
-  // A snapshot, so that the form stays mounted while it closes after a deletion.
-  const [measurement] = useState(useRecord('measurements', measurementId));
+  const measurement = useRecordSnapshot('measurements', measurementId);
   if (measurement?.source !== 'app') return <MissingRecordScreen />;
   return (
     <MeasurementForm

@@ -7,8 +7,8 @@ import { HabitList } from '@/components/habits/HabitList';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { Screen } from '@/components/Screen';
 import { InitialSyncGate } from '@/components/sync/InitialSyncGate';
-import { useRecordReader } from '@/hooks/progress/useRecordReader';
 import { useAccount } from '@/hooks/useAccount';
+import { useRecordReader } from '@/hooks/useRecordReader';
 import { t } from '@/i18n';
 
 export default function HabitsScreen(): ReactNode {

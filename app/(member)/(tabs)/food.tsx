@@ -1,8 +1,7 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { IsoDate } from '@core/common/dates';
-import { parseMealDate } from '@core/food/meals';
 import { MEAL_SLOTS } from '@core/food/schemas';
 
 import { CalendarButton, MealWeekPicker } from '@/components/food/MealDatePicker';
@@ -14,13 +13,14 @@ import { TabHeader } from '@/components/TabHeader';
 import { useMealsOnDate, useNutritionTarget } from '@/hooks/food/useMeals';
 import { useAccount } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
+import { useDateParam } from '@/hooks/useDateParam';
 import { t } from '@/i18n';
 import { formatRelativeDate } from '@/lib/formatDate';
 
 export default function FoodScreen(): ReactNode {
   const { refresh } = useAccount();
   const today = useToday();
-  const date = parseMealDate(useLocalSearchParams().date, today);
+  const date = useDateParam();
   const entries = useMealsOnDate(date);
   const target = useNutritionTarget(date);
 

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import type { Badge } from '@core/progress/schemas';
 
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { BADGE_STYLES, BadgeMedal } from '@/components/progress/BadgeMedal';
 import {
   CELEBRATION_EMBLEM_SIZE,
   CelebrationScreen,
 } from '@/components/progress/CelebrationScreen';
-import { MissingRecordScreen } from '@/components/progress/MissingRecordScreen';
 import { useBadgeText } from '@/hooks/progress/useBadgeText';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/i18n';

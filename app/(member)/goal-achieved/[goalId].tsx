@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import type { Goal } from '@core/progress/schemas';
 
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import {
   CELEBRATION_EMBLEM_SIZE,
   CelebrationScreen,
 } from '@/components/progress/CelebrationScreen';
 import { GoalEmblem } from '@/components/progress/GoalEmblem';
-import { MissingRecordScreen } from '@/components/progress/MissingRecordScreen';
 import { useGoalTitle } from '@/hooks/progress/useGoalTitle';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/i18n';

@@ -3,32 +3,31 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
-import { dateSchema } from '@core/common/fields';
-
 import { HabitCalendar } from '@/components/habits/HabitCalendar';
 import { StreakSummary } from '@/components/habits/StreakSummary';
 import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
+import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { Notice } from '@/components/Notice';
-import { MissingRecordScreen } from '@/components/progress/MissingRecordScreen';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useRecordReader } from '@/hooks/progress/useRecordReader';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useClock';
+import { useDateParam } from '@/hooks/useDateParam';
 import { useRecordActions } from '@/hooks/useRecordActions';
+import { useRecordReader } from '@/hooks/useRecordReader';
 import { t } from '@/i18n';
 import { formatHabitSchedule } from '@/lib/habits/formatHabit';
 
 export default function HabitScreen(): ReactNode {
-  const { habitId, date } = useLocalSearchParams<{ habitId: string; date?: string }>();
+  const { habitId } = useLocalSearchParams<{ habitId: string }>();
+  const focusedDate = useDateParam();
   const today = useToday();
   const records = useRecordReader(['habits', 'habitChecks', 'pauses', 'badges']);
   const { saveRecord } = useRecordActions();
   const [reactivateHabit] = useAction(() => saveRecord('habits', { id: habitId, active: true }));
   const habit = records.get('habits', habitId);
-  const requestedDate = dateSchema.safeParse(date).data ?? today;
 
   if (!habit) return <MissingRecordScreen />;
 
@@ -55,12 +54,7 @@ export default function HabitScreen(): ReactNode {
         />
       )}
       <StreakSummary records={records} habit={habit} today={today} />
-      <HabitCalendar
-        records={records}
-        habit={habit}
-        today={today}
-        focusedDate={requestedDate < today ? requestedDate : today}
-      />
+      <HabitCalendar records={records} habit={habit} today={today} focusedDate={focusedDate} />
     </Screen>
   );
 }

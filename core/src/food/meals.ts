@@ -1,5 +1,4 @@
 import { compareStrings, type DateRange, type IsoDate } from '../common/dates';
-import { dateSchema } from '../common/fields';
 import { listDistinctMeals } from '../devices/distinctMeals';
 import type { RecordReader } from '../sync/RecordSet';
 import type { Nutrients } from './nutrients';
@@ -39,12 +38,6 @@ export function getDefaultSlot(hour: number): MealSlot {
   if (hour >= 4 && hour < 11) return 'breakfast';
   if (hour >= 11 && hour < 15) return 'lunch';
   return hour >= 17 && hour < 22 ? 'dinner' : 'snack';
-}
-
-/** Returns `value` if it is a date up to `today`, otherwise `today`. */
-export function parseMealDate(value: unknown, today: IsoDate): IsoDate {
-  const { data: date } = dateSchema.safeParse(value);
-  return date && date < today ? date : today;
 }
 
 /** Omits the slots without entries. */

@@ -7,8 +7,8 @@ import { PROVIDER_DATA_TYPES } from '@core/devices/providers';
 import type { Provider } from '@core/sync/recordFields';
 
 import { type LinkState, useDeviceLink } from '@/hooks/devices/useDeviceLink';
-import { useIsNarrowScreen } from '@/hooks/progress/useIsNarrowScreen';
 import { useToday } from '@/hooks/useClock';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { t } from '@/i18n';
 import { getLocalDate } from '@/lib/clock';
 import { formatDataTypes, formatSyncTime } from '@/lib/devices/formatDevices';

@@ -11,10 +11,8 @@ import { Button } from '../Button';
 import { FieldFrame, type FieldProps } from '../forms/FieldFrame';
 import { IconButton } from '../IconButton';
 import { Row } from '../Layout';
-import { Touchable } from '../Touchable';
+import { ExpandableImage } from './ExpandableImage';
 import { ImageSourceSheet } from './ImageSourceSheet';
-import { ImageViewer } from './ImageViewer';
-import { MediaImage } from './MediaImage';
 
 /** Edits a nullable image path. */
 export function PhotoField<Values extends FieldValues>({
@@ -23,22 +21,19 @@ export function PhotoField<Values extends FieldValues>({
   ...frameProps
 }: FieldProps<Values>): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const [overlay, setOverlay] = useState<'source' | 'viewer' | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const path: string | null = field.value ?? null;
-  const closeOverlay = (): void => setOverlay(null);
 
   function openSourceSheet(): void {
     Keyboard.dismiss();
-    setOverlay('source');
+    setIsSheetVisible(true);
   }
 
   return (
     <FieldFrame {...frameProps} error={fieldState.error?.message}>
       <Row>
         {path !== null && (
-          <Touchable aria-label={t('media.viewPhoto')} onPress={() => setOverlay('viewer')}>
-            <MediaImage path={path} label={frameProps.label} style={styles.preview} />
-          </Touchable>
+          <ExpandableImage path={path} label={frameProps.label} style={styles.preview} />
         )}
         <Button
           fill
@@ -56,11 +51,10 @@ export function PhotoField<Values extends FieldValues>({
         )}
       </Row>
       <ImageSourceSheet
-        isVisible={overlay === 'source'}
-        onClose={closeOverlay}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
         onPicked={field.onChange}
       />
-      <ImageViewer path={overlay === 'viewer' ? path : null} onClose={closeOverlay} />
     </FieldFrame>
   );
 }

@@ -1,16 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { getDefaultSlot, type MealDestination, parseMealDate } from '@core/food/meals';
+import { getDefaultSlot, type MealDestination } from '@core/food/meals';
 import { MEAL_SLOTS } from '@core/food/schemas';
 
-import { getToday } from '@/lib/clock';
+import { useDateParam } from '../useDateParam';
 
 /** Reads the route's `date` and `slot` once. A missing or invalid value follows the clock. */
 export function useMealDestination(): MealDestination {
   const params = useLocalSearchParams();
+  const date = useDateParam();
   const [destination] = useState(() => ({
-    date: parseMealDate(params.date, getToday()),
+    date,
     slot: MEAL_SLOTS.find((slot) => slot === params.slot) ?? getDefaultSlot(new Date().getHours()),
   }));
   return destination;

@@ -1,0 +1,70 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Modal } from 'react-native';
+
+import { createChange } from '@dev/testing/fixtures';
+import { renderApp } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/screenActions';
+
+import type { PickResult } from '@/services/media/pickImage';
+
+const PICKED_IMAGE = { uri: 'file:///cache/new.jpg', fileName: 'new.jpg' };
+
+const imageDirectory = {
+  findUri: async (fileName) => `file:///images/${fileName}`,
+  listFiles: async () => [],
+  moveFile: async () => undefined,
+};
+
+/** Opens the form of a meal. Returns a function that reads the stored `photoUrl`. */
+async function renderMealForm(photoUrl: string | null, pickResult: PickResult = PICKED_IMAGE) {
+  const { session } = await renderApp({
+    url: '/edit-meal?entryId=meal',
+    changes: [createChange('mealEntries', { id: 'meal', photoUrl })],
+    services: { pickImage: async () => pickResult, openImageDirectory: () => imageDirectory },
+  });
+  return () => session.getAccount().records.visible.get('mealEntries', 'meal').photoUrl;
+}
+
+async function takePhoto(buttonName: string) {
+  await pressControl(buttonName);
+  const sheet = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
+  await pressControl('Take a photo');
+  await act(async () => fireEvent(sheet, 'dismiss'));
+}
+
+describe('PhotoField', () => {
+  it('saves the local path of a picked photo', async () => {
+    const getPhotoUrl = await renderMealForm(null);
+
+    await takePhoto('Add a photo');
+    await pressControl('Save');
+
+    expect(getPhotoUrl()).toBe('local:new.jpg');
+  });
+
+  it('keeps the photo when the picker is cancelled', async () => {
+    const getPhotoUrl = await renderMealForm('old.jpg', 'cancelled');
+
+    await takePhoto('Change photo');
+    await pressControl('Save');
+
+    expect(getPhotoUrl()).toBe('old.jpg');
+  });
+
+  it('removes the photo', async () => {
+    const getPhotoUrl = await renderMealForm('old.jpg');
+
+    await pressControl('Remove photo');
+    await pressControl('Save');
+
+    expect(getPhotoUrl()).toBeNull();
+  });
+
+  it('offers the system settings when camera access is denied', async () => {
+    await renderMealForm(null, 'denied');
+
+    await takePhoto('Add a photo');
+
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  });
+});
