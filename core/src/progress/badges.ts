@@ -22,3 +22,14 @@ export function awardBadge(
   };
   return [{ collection: 'badges', record }];
 }
+
+/**
+ * Returns up to `maxCount` of `badges`, which are newest first, in that order. The newest of each
+ * kind has priority, so that frequent personal bests do not displace the streaks.
+ */
+export function selectFeaturedBadges(badges: readonly Badge[], maxCount: number): Badge[] {
+  const kinds = [...new Set(badges.map(({ kind }) => kind))];
+  const newestOfKinds = kinds.map((kind) => badges.find((badge) => badge.kind === kind));
+  const featuredBadges = [...new Set([...newestOfKinds, ...badges])].slice(0, maxCount);
+  return badges.filter((badge) => featuredBadges.includes(badge));
+}

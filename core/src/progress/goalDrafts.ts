@@ -3,7 +3,8 @@ import type * as z from 'zod';
 import type { IsoDate } from '../common/dates';
 import { describeRule } from '../common/fields';
 import type { RecordReader } from '../sync/RecordSet';
-import { getGoalReading, isGoalSuspended } from './goals';
+import { getGoalMeasurementField, getGoalReading, isGoalSuspended, reachesTarget } from './goals';
+import { findLatestPoint } from './measurements';
 import { type Goal, goalInputSchema, type GoalType } from './schemas';
 
 export type GoalDraft = z.input<typeof goalInputSchema>;
@@ -30,20 +31,45 @@ export function createGoalDraft(
   return { ...subject, ...DRAFT_DEFAULTS[type], ...(reading && { start: reading.value }) };
 }
 
-/** Refuses a new weight-loss goal during pregnancy. `editedGoal` stays editable if it is one. */
+/** Such a goal would be achieved by training or walking less. */
+function isDecreasingActivityGoal({ type, start, target }: GoalInput): boolean {
+  return (type === 'steps' || type === 'workoutsPerWeek') && target < start;
+}
+
+function isReachedByLatestMeasurement(records: RecordReader, goal: GoalInput): boolean {
+  const field = getGoalMeasurementField(goal);
+  if (!field || goal.target === goal.start) return false;
+  return reachesTarget(goal, findLatestPoint(records, field)?.value ?? null);
+}
+
+/** Adds the rules that apply only at entry. A suspended `editedGoal` stays editable. */
 export function createGoalFormSchema(
   records: RecordReader,
   editedGoal?: Goal,
 ): typeof goalInputSchema {
-  if (editedGoal && editedGoal.status !== 'abandoned' && isGoalSuspended(records, editedGoal)) {
-    return goalInputSchema;
-  }
-  return goalInputSchema.refine(
-    (goal) => !isGoalSuspended(records, goal),
-    describeRule(
-      'target',
-      'weight_loss_suspended',
-      'must exceed start while lifeStage is pregnant',
-    ),
-  );
+  const isAlreadySuspended =
+    editedGoal !== undefined &&
+    editedGoal.status !== 'abandoned' &&
+    isGoalSuspended(records, editedGoal);
+  return goalInputSchema
+    .refine(
+      (goal) => isAlreadySuspended || !isGoalSuspended(records, goal),
+      describeRule(
+        'target',
+        'weight_loss_suspended',
+        'must exceed start while lifeStage is pregnant',
+      ),
+    )
+    .refine(
+      (goal) => !isDecreasingActivityGoal(goal),
+      describeRule(
+        'target',
+        'target_below_start',
+        'must exceed start for steps and workoutsPerWeek',
+      ),
+    )
+    .refine(
+      (goal) => editedGoal !== undefined || !isReachedByLatestMeasurement(records, goal),
+      describeRule('target', 'target_already_reached', 'is reached by the latest measurement'),
+    );
 }

@@ -29,13 +29,12 @@ export function getGoalMeasurementField(
   return goal.type === 'measurement' ? goal.measurementField : null;
 }
 
-/** A weight-loss goal is suspended while the member's intake says that she is pregnant. */
+/** A goal to lower weight, body fat or a circumference is suspended during pregnancy. */
 export function isGoalSuspended(
   records: RecordReader,
-  goal: Pick<Goal, 'type' | 'start' | 'target'>,
+  goal: Pick<Goal, 'type' | 'measurementField' | 'start' | 'target'>,
 ): boolean {
-  const isWeightLoss = goal.type === 'weight' && goal.target < goal.start;
-  return isWeightLoss && isPregnant(records);
+  return getGoalMeasurementField(goal) !== null && goal.target < goal.start && isPregnant(records);
 }
 
 export function isPregnant(records: RecordReader): boolean {
@@ -73,7 +72,7 @@ export function getGoalReading(
   return value === null ? null : { date: today, value };
 }
 
-function reachesTarget(goal: Goal, value: number | null): boolean {
+export function reachesTarget(goal: Pick<Goal, 'start' | 'target'>, value: number | null): boolean {
   return value !== null && calculateGoalProgress(goal, value) === 1;
 }
 

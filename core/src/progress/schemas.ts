@@ -18,25 +18,30 @@ export type MeasurementField = (typeof MEASUREMENT_FIELDS)[number];
 
 const circumferenceSchema = defaultToNull(createQuantitySchema(QUANTITIES.circumference));
 
-export const measurementInputSchema = z
-  .object({
-    date: dateSchema,
-    weightKg: defaultToNull(createQuantitySchema(QUANTITIES.bodyWeight)),
-    bodyFatPct: defaultToNull(createQuantitySchema(QUANTITIES.bodyFat)),
-    waistCm: circumferenceSchema,
-    hipsCm: circumferenceSchema,
-    chestCm: circumferenceSchema,
-  })
-  .refine(
+const measurementValuesSchema = z.object({
+  date: dateSchema,
+  weightKg: defaultToNull(createQuantitySchema(QUANTITIES.bodyWeight)),
+  bodyFatPct: defaultToNull(createQuantitySchema(QUANTITIES.bodyFat)),
+  waistCm: circumferenceSchema,
+  hipsCm: circumferenceSchema,
+  chestCm: circumferenceSchema,
+});
+
+/** Requires at least one value, and reports its absence on `primaryField`. */
+export function createMeasurementInputSchema(
+  primaryField: MeasurementField,
+): typeof measurementValuesSchema {
+  return measurementValuesSchema.refine(
     (measurement) => MEASUREMENT_FIELDS.some((field) => measurement[field] !== null),
     describeRule(
-      'weightKg',
+      primaryField,
       'empty_measurement',
       `one of ${MEASUREMENT_FIELDS.join(', ')} is required`,
     ),
   );
+}
 
-export const measurementSchema = measurementInputSchema.safeExtend({
+export const measurementSchema = createMeasurementInputSchema('weightKg').safeExtend({
   ...baseRecordSchema.shape,
   source: z.enum(['app', 'import']).default('app'),
   ...importFields,

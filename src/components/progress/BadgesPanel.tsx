@@ -4,13 +4,14 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { compareStrings } from '@core/common/dates';
+import { selectFeaturedBadges } from '@core/progress/badges';
 import { listLockedBadges } from '@core/progress/lockedBadges';
 
-import { useIsNarrowScreen } from '@/hooks/progress/useIsNarrowScreen';
-import { useRecordReader } from '@/hooks/progress/useRecordReader';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useClock';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
+import { useRecordReader } from '@/hooks/useRecordReader';
 import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 import { formatNumber } from '@/lib/formatNumber';
@@ -81,7 +82,7 @@ export function BadgesPanel(): ReactNode {
 
   return (
     <FlashList
-      data={isExpanded ? newestBadges : newestBadges.slice(0, COLLAPSED_BADGE_COUNT)}
+      data={isExpanded ? newestBadges : selectFeaturedBadges(newestBadges, COLLAPSED_BADGE_COUNT)}
       keyExtractor={({ id }) => id}
       numColumns={columnCount}
       contentContainerStyle={styles.content}

@@ -1,5 +1,6 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { t } from '@/i18n';
 
@@ -29,7 +30,7 @@ function ConcealedValue<Values extends FieldValues>({
 
   return (
     <FieldFrame label={label} fill={fill} error={fieldState.error?.message}>
-      <Row justify="space-between" style={inputStyles.box}>
+      <Row wrap justify="space-between" style={[inputStyles.box, styles.box]}>
         <Text color="tertiary">{t('progress.hiddenWeight.value')}</Text>
         <TextLink
           isSmall
@@ -52,3 +53,5 @@ export function ConcealableQuantityField<Values extends FieldValues>({
     return <ConcealedValue {...fieldProps} onCleared={() => setIsCleared(true)} />;
   return <QuantityField {...fieldProps} autoFocus={isCleared || fieldProps.autoFocus} />;
 }
+
+const styles = StyleSheet.create({ box: { alignContent: 'center', gap: 0 } });

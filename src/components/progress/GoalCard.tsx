@@ -1,19 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { IsoDate } from '@core/common/dates';
-import {
-  calculateDisplayedPercent,
-  type GoalState,
-  type GoalSummary,
-} from '@core/progress/goalSummaries';
+import { calculateDisplayedPercent, type GoalSummary } from '@core/progress/goalSummaries';
 import type { Goal } from '@core/progress/schemas';
 
 import { useGoalTitle } from '@/hooks/progress/useGoalTitle';
 import { useIsWeightHidden } from '@/hooks/progress/useIsWeightHidden';
 import { useUnits } from '@/hooks/useAccount';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { t } from '@/i18n';
 import { formatDate } from '@/lib/formatDate';
 import { formatGoalSubtitle, formatGoalValue } from '@/lib/progress/formatGoal';
@@ -33,13 +31,18 @@ const STATE_TAGS = {
   achieved: { tone: 'nutrition', icon: Check },
   suspended: { tone: 'habit', icon: Pause },
   abandoned: { tone: 'neutral' },
+  hidden: { tone: 'body', icon: EyeOff },
 } as const;
+
+interface GoalCardProps extends GoalSummary {
+  today: IsoDate;
+  onPress: () => void;
+}
 
 type GoalValuesProps = Pick<GoalSummary, 'goal' | 'currentValue'>;
 
 function GoalValues({ goal, currentValue }: GoalValuesProps): ReactNode {
   const units = useUnits();
-  if (useIsWeightHidden() && goal.type === 'weight') return null;
   return (
     <Row justify="space-between" gap="sm">
       <Text variant="caption" color="tertiary">
@@ -57,20 +60,16 @@ function GoalValues({ goal, currentValue }: GoalValuesProps): ReactNode {
   );
 }
 
-export function ActiveGoalCard({
-  goal,
-  currentValue,
-  today,
-  onPress,
-}: GoalValuesProps & { today: IsoDate; onPress: () => void }): ReactNode {
+function GoalProgressCard({ goal, currentValue, today, onPress }: GoalCardProps): ReactNode {
   const units = useUnits();
   const title = useGoalTitle(goal);
+  const isNarrow = useIsNarrowScreen();
   const percent = calculateDisplayedPercent(goal, currentValue ?? goal.start, units);
   const { icon, tone } = GOAL_ICONS[goal.type];
   return (
     <Card onPress={onPress}>
       <Row>
-        <IconAvatar icon={icon} tone={tone} />
+        {!isNarrow && <IconAvatar icon={icon} tone={tone} />}
         <Column gap="none" fill>
           <Text variant="rowTitle">{title}</Text>
           <Row gap="xs" wrap>
@@ -92,13 +91,13 @@ export function ActiveGoalCard({
   );
 }
 
-interface InactiveGoalCardProps {
+interface GoalStateCardProps {
   goal: Goal;
-  state: Exclude<GoalState, 'active'>;
+  state: keyof typeof STATE_TAGS;
   onPress: () => void;
 }
 
-export function InactiveGoalCard({ goal, state, onPress }: InactiveGoalCardProps): ReactNode {
+function GoalStateCard({ goal, state, onPress }: GoalStateCardProps): ReactNode {
   return (
     <Card isFlush>
       <ListRow
@@ -111,6 +110,15 @@ export function InactiveGoalCard({ goal, state, onPress }: InactiveGoalCardProps
       </ListRow>
     </Card>
   );
+}
+
+export function GoalCard(props: GoalCardProps): ReactNode {
+  const { goal, state, onPress } = props;
+  // She knows the start and the target, so a percentage or a bar would reveal her weight.
+  const isHidden = useIsWeightHidden() && goal.type === 'weight';
+  if (state !== 'active') return <GoalStateCard goal={goal} state={state} onPress={onPress} />;
+  if (isHidden) return <GoalStateCard goal={goal} state="hidden" onPress={onPress} />;
+  return <GoalProgressCard {...props} />;
 }
 
 const styles = StyleSheet.create({ currentValue: { fontFamily: FONTS.number } });

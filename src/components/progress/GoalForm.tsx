@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { addDays } from '@core/common/dates';
 import { createGoalDraft, createGoalFormSchema, type GoalInput } from '@core/progress/goalDrafts';
-import { isPregnant } from '@core/progress/goals';
+import { getGoalMeasurementField, isPregnant } from '@core/progress/goals';
 import { type Goal, GOAL_QUANTITIES, type GoalType } from '@core/progress/schemas';
 import type { Edit } from '@core/sync/collections';
 import type { RecordReader } from '@core/sync/RecordSet';
@@ -60,7 +60,11 @@ export function GoalForm({ records, goal: initialGoal, onSave }: GoalFormProps):
     createGoalFormSchema(records, goal),
     goal ?? createGoalDraft(records, today, defaultType),
   );
-  const type = useWatch({ control: form.control, name: 'type' });
+  const [type, measurementField = null] = useWatch({
+    control: form.control,
+    name: ['type', 'measurementField'],
+  });
+  const isBodyGoal = getGoalMeasurementField({ type, measurementField }) !== null;
 
   function saveFields(fields: Partial<Goal>): Promise<unknown> {
     return onSave([{ collection: 'goals', record: { ...fields, id } }]);
@@ -112,7 +116,7 @@ export function GoalForm({ records, goal: initialGoal, onSave }: GoalFormProps):
       ) : (
         <GoalSubjectFields form={form} onChange={changeSubject} />
       )}
-      {type === 'weight' && isPregnant(records) && <PregnancyNotice />}
+      {isBodyGoal && isPregnant(records) && <PregnancyNotice />}
       {goal?.type === 'custom' && (
         <QuantityField
           control={form.control}

@@ -11,7 +11,7 @@ import { t } from '@/i18n';
 
 import { EmptyState } from '../EmptyState';
 import { Column } from '../Layout';
-import { ActiveGoalCard, InactiveGoalCard } from './GoalCard';
+import { GoalCard } from './GoalCard';
 import { PregnancyNotice } from './PregnancyNotice';
 
 interface GoalListProps {
@@ -37,24 +37,14 @@ export function GoalList({ records, onOpenGoal }: GoalListProps): ReactNode {
   return (
     <Column>
       {summaries.some(({ state }) => state === 'suspended') && <PregnancyNotice />}
-      {summaries.map(({ goal, state, currentValue }) =>
-        state === 'active' ? (
-          <ActiveGoalCard
-            key={goal.id}
-            goal={goal}
-            currentValue={currentValue}
-            today={today}
-            onPress={() => onOpenGoal(goal)}
-          />
-        ) : (
-          <InactiveGoalCard
-            key={goal.id}
-            goal={goal}
-            state={state}
-            onPress={() => onOpenGoal(goal)}
-          />
-        ),
-      )}
+      {summaries.map((summary) => (
+        <GoalCard
+          key={summary.goal.id}
+          {...summary}
+          today={today}
+          onPress={() => onOpenGoal(summary.goal)}
+        />
+      ))}
     </Column>
   );
 }

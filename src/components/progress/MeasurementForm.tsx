@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { findLatestPoint, MEASUREMENT_QUANTITIES } from '@core/progress/measurements';
 import {
+  createMeasurementInputSchema,
   type Measurement,
   MEASUREMENT_FIELDS,
   type MeasurementField,
-  measurementInputSchema,
 } from '@core/progress/schemas';
 
 import { useIsWeightHidden } from '@/hooks/progress/useIsWeightHidden';
@@ -24,6 +24,8 @@ import { FONTS, SPACING, TEXT_STYLES } from '@/theme';
 
 import { DateTimeField } from '../forms/DateTimeField';
 import { FormScreen } from '../forms/FormScreen';
+import { createNextKeyProps } from '../forms/TextField';
+import type { InputProps } from '../Input';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 import { ConcealableQuantityField } from './ConcealableQuantityField';
@@ -35,6 +37,8 @@ const EMPTY_VALUES = {
   hipsCm: null,
   chestCm: null,
 };
+
+type FieldOptions = Partial<InputProps> & { hint?: string; fill?: boolean };
 
 interface MeasurementFormProps {
   title: string;
@@ -54,7 +58,7 @@ export function MeasurementForm({
   const { saveRecord, deleteWithUndo } = useRecordActions();
   const [id] = useState(() => measurement?.id ?? createId());
   const form = useSchemaForm(
-    measurementInputSchema,
+    createMeasurementInputSchema(primaryField),
     measurement ?? { ...EMPTY_VALUES, date: today },
   );
   const latestPoint = useRecordSelector((records) => findLatestPoint(records, primaryField));
@@ -77,7 +81,7 @@ export function MeasurementForm({
     });
   }
 
-  function renderField(field: MeasurementField): ReactNode {
+  function renderField(field: MeasurementField, fieldProps: FieldOptions): ReactNode {
     return (
       <ConcealableQuantityField
         key={field}
@@ -87,16 +91,17 @@ export function MeasurementForm({
         noun={t(`progress.fields.${field}.noun`)}
         quantity={MEASUREMENT_QUANTITIES[field]}
         isConcealed={isFieldHidden(field) && Boolean(measurement?.[field])}
-        {...(field === primaryField
-          ? {
-              autoFocus: !measurement,
-              hint: describeLatestPoint(),
-              maxFontSizeMultiplier: 1.1,
-              style: styles.primaryInput,
-            }
-          : { fill: true })}
+        {...fieldProps}
       />
     );
+  }
+
+  function renderOtherField(field: MeasurementField): ReactNode {
+    const nextField = otherFields[otherFields.indexOf(field) + 1];
+    return renderField(field, {
+      fill: true,
+      ...(nextField && createNextKeyProps(() => form.setFocus(nextField))),
+    });
   }
 
   return (
@@ -112,7 +117,12 @@ export function MeasurementForm({
         }
       }
     >
-      {renderField(primaryField)}
+      {renderField(primaryField, {
+        autoFocus: !measurement,
+        hint: describeLatestPoint(),
+        maxFontSizeMultiplier: 1.1,
+        style: styles.primaryInput,
+      })}
       <DateTimeField
         control={form.control}
         name="date"
@@ -123,8 +133,8 @@ export function MeasurementForm({
       <Text role="heading" variant="rowTitle" style={styles.heading}>
         {t('progress.measurements.otherFields')}
       </Text>
-      <Row>{otherFields.slice(0, 2).map(renderField)}</Row>
-      <Row>{otherFields.slice(2).map(renderField)}</Row>
+      <Row>{otherFields.slice(0, 2).map(renderOtherField)}</Row>
+      <Row>{otherFields.slice(2).map(renderOtherField)}</Row>
     </FormScreen>
   );
 }

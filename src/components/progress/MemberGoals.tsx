@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { GOAL_COLLECTIONS } from '@core/progress/goalSummaries';
 
-import { useRecordReader } from '@/hooks/progress/useRecordReader';
+import { useRecordReader } from '@/hooks/useRecordReader';
 
 import { GoalList } from './GoalList';
 

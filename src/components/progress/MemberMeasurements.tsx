@@ -4,8 +4,8 @@ import { type ReactNode, useCallback, useState } from 'react';
 
 import type { Measurement, MeasurementField } from '@core/progress/schemas';
 
-import { useRecordReader } from '@/hooks/progress/useRecordReader';
 import { useHideImport } from '@/hooks/useHideImport';
+import { useRecordReader } from '@/hooks/useRecordReader';
 import { t } from '@/i18n';
 
 import { Button } from '../Button';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useIsNarrowScreen } from '@/hooks/progress/useIsNarrowScreen';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { t } from '@/i18n';
 
 import { SegmentedTabs } from '../SegmentedTabs';

@@ -109,7 +109,12 @@ export const progress = {
     currentValue: 'Now %{value}',
     noReading: 'No data yet',
     percent: '%{percent}%',
-    states: { achieved: 'Achieved', abandoned: 'Abandoned', suspended: 'On hold' },
+    states: {
+      achieved: 'Achieved',
+      abandoned: 'Abandoned',
+      suspended: 'On hold',
+      hidden: 'Progress hidden',
+    },
     pregnancyForMember:
       "Weight-loss goals are on hold during pregnancy. Talk to your clinician about what's right for you.",
     pregnancyForCoach:
@@ -160,6 +165,9 @@ export const progress = {
   },
   errors: {
     empty_measurement: 'Enter at least one measurement.',
+    target_below_start: 'Choose a target above the start.',
+    target_already_reached:
+      'The latest entry already reaches this. Add a newer one, or change the target.',
     weight_loss_suspended: 'Weight-loss goals are on hold during pregnancy.',
   },
 };

@@ -4,7 +4,7 @@ import { createChange, createRecord } from '@dev/testing/fixtures';
 
 import { RecordSet } from '../../sync/RecordSet';
 import { findLatestPoint, getMeasurementSeries, listMeasurementHistory } from '../measurements';
-import { measurementInputSchema } from '../schemas';
+import { createMeasurementInputSchema } from '../schemas';
 
 const IMPORTED = { id: 'scaleC:1', source: 'import', provider: 'scaleC', externalId: '1' } as const;
 const LATER_TIMESTAMP = '2025-01-06T20:00:00.000Z';
@@ -77,7 +77,7 @@ describe('findLatestPoint', () => {
   });
 });
 
-describe('measurementInputSchema', () => {
+describe('createMeasurementInputSchema', () => {
   it.each([
     ['weightKg', 25, 300],
     ['bodyFatPct', 3, 70],
@@ -86,15 +86,17 @@ describe('measurementInputSchema', () => {
     ['chestCm', 20, 250],
   ])('limits %s to %d–%d inclusive', (field, min, max) => {
     const results = [min - 0.1, min, max, max + 0.1].map(
-      (value) => measurementInputSchema.safeParse({ date: '2025-01-06', [field]: value }).success,
+      (value) =>
+        createMeasurementInputSchema('weightKg').safeParse({ date: '2025-01-06', [field]: value })
+          .success,
     );
 
     expect(results).toEqual([false, true, true, false]);
   });
 
   it('refuses an entry without any value', () => {
-    expect(measurementInputSchema.safeParse({ date: '2025-01-06' }).error?.issues).toMatchObject([
-      { params: { code: 'empty_measurement' } },
-    ]);
+    expect(
+      createMeasurementInputSchema('weightKg').safeParse({ date: '2025-01-06' }).error?.issues,
+    ).toMatchObject([{ params: { code: 'empty_measurement' } }]);
   });
 });

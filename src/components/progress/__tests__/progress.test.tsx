@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createChange } from '@dev/testing/fixtures';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressControl, submitFields } from '@dev/testing/screenActions';
 
 import { getToday } from '@/lib/clock';
 
@@ -9,16 +10,14 @@ const BODY_URL = '/progress?section=body';
 const weighIn = createChange('measurements', { id: 'weigh-in', weightKg: 65 });
 const weightGoal = createChange('goals', { id: 'goal', start: 70, target: 60 });
 
-async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-async function saveFields(textsByLabel) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
-  }
-  await pressControl('Save');
+/** Matches the values of `weighIn` and `weightGoal`, and the percentage that follows from them. */
+function listWeightElements() {
+  const weightPattern = /\b(60|65|70)\b|50%/;
+  return [
+    ...screen.queryAllByText(weightPattern),
+    ...screen.queryAllByLabelText(weightPattern),
+    ...screen.queryAllByDisplayValue(weightPattern),
+  ];
 }
 
 describe('Goals', () => {
@@ -34,7 +33,7 @@ describe('Goals', () => {
     await pressControl('Add goal');
     await pressControl(type, 'radio');
 
-    await saveFields(fields);
+    await submitFields(fields);
 
     expect(await screen.findByText(expectedTitle)).toBeVisible();
   });
@@ -76,7 +75,7 @@ describe('Goals', () => {
     await renderApp({ url: '/progress', changes: [goal] });
 
     await pressControl(/Run/);
-    await saveFields({ Now: '2' });
+    await submitFields({ Now: '2' });
 
     expect(await screen.findByText('40%')).toBeVisible();
   });
@@ -114,6 +113,16 @@ describe('Measurements', () => {
     },
   );
 
+  it('clears the error of an empty form when the waist is typed', async () => {
+    await renderApp({ url: '/log-weight?field=waistCm' });
+    await pressControl('Save');
+    const message = screen.getByText('Enter at least one measurement.');
+
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Waist'), '75'));
+
+    expect(message).not.toBeOnTheScreen();
+  });
+
   it('hides an imported entry', async () => {
     const changes = [
       createChange('measurements', {
@@ -142,15 +151,27 @@ describe('Hidden weight', () => {
     ['/edit-measurement?measurementId=weigh-in', 'Save'],
     ['/edit-goal?goalId=goal', 'Save'],
   ])('shows no weight on %s', async (url, expectedText) => {
-    const weightPattern = /\b(60|65|70)\b/;
     await renderApp({ url, ...options });
     await screen.findByText(expectedText);
 
-    expect([
-      ...screen.queryAllByText(weightPattern),
-      ...screen.queryAllByLabelText(weightPattern),
-      ...screen.queryAllByDisplayValue(weightPattern),
-    ]).toHaveLength(0);
+    expect(listWeightElements()).toHaveLength(0);
+  });
+
+  it('conceals the prefilled start of a new weight goal', async () => {
+    await renderApp({ url: '/edit-goal', ...options });
+
+    await pressControl('Weight', 'radio');
+
+    expect(listWeightElements()).toHaveLength(0);
+  });
+
+  it('confirms a weigh-in without its value', async () => {
+    await renderApp({ url: '/log-weight', ...options });
+
+    await submitFields({ Weight: '65' });
+    await screen.findAllByText('Measurement saved');
+
+    expect(listWeightElements()).toHaveLength(0);
   });
 
   it('keeps the weight when another field of the entry is edited', async () => {
@@ -159,7 +180,7 @@ describe('Hidden weight', () => {
       ...options,
     });
 
-    await saveFields({ Waist: '75' });
+    await submitFields({ Waist: '75' });
 
     expect(session.getAccount().records.visible.get('measurements', 'weigh-in')).toMatchObject({
       weightKg: 65,
