@@ -5,10 +5,10 @@ import { MealForm } from '@/components/food/MealForm';
 import { useMealDestination } from '@/hooks/food/useMealDestination';
 
 export default function LogMealScreen(): ReactNode {
-  const { name = '', photoUrl = null } = useLocalSearchParams<{
+  const { name = '', photoUrl } = useLocalSearchParams<{
     name?: string;
     photoUrl?: string;
   }>();
   const destination = useMealDestination();
-  return <MealForm defaultValues={{ ...destination, name, photoUrl }} />;
+  return <MealForm defaultValues={{ ...destination, name }} pickedPhotoPath={photoUrl} />;
 }

@@ -6,15 +6,16 @@ import { extractSearchTerms } from './searchTerms';
 
 export const PORTION_AMOUNT: Quantity = { min: 0.01, max: 5000, decimalCount: 2 };
 
-/** Captures the amount, an optional denominator, and the unit. */
-const PORTION_PATTERN = /^([\d.,]+)(?:\/([1-9]\d*))?\s*(?:[×x]\s)?(.*)$/;
+/** Captures the whole part of a mixed number such as "1 1/2", the amount, a denominator and the unit. */
+const PORTION_PATTERN = /^(?:(\d+) (?=\d+\/))?([\d.,]+)(?:\/([1-9]\d*))?\s*(?:[×x]\s)?(.*)$/;
 
 function parsePortion(portion: string): { amount: number; unit: string } | null {
-  const [, amountText = '', denominator = '1', unit = ''] =
+  const [, wholePart = '0', amountText = '', denominator = '1', unit = ''] =
     PORTION_PATTERN.exec(portion.trim().toLowerCase()) ?? [];
   const parsed = parseQuantity(amountText, PORTION_AMOUNT, 'metric');
   if (parsed.error || parsed.value === null) return null;
-  return { amount: parsed.value / Number(denominator), unit: extractSearchTerms(unit).join(' ') };
+  const amount = Number(wholePart) + parsed.value / Number(denominator);
+  return { amount, unit: extractSearchTerms(unit).join(' ') };
 }
 
 /** Returns 2 for "1 bowl" and "2 bowls". Returns null unless both are amounts of one unit. */

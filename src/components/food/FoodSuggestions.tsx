@@ -1,6 +1,7 @@
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 
+import { getFoodKey } from '@core/food/frequentFoods';
 import { isSameServing } from '@core/food/meals';
 
 import type { FrequentFoods } from '@/hooks/food/useFrequentFoods';
@@ -11,14 +12,18 @@ import { QuickAddList, type QuickAddProps } from './QuickAddList';
 
 const MAX_SUGGESTION_COUNT = 15;
 
-/** Her frequent foods for the slot, or for any slot until this one has a history. */
+/** Her frequent foods for the slot, followed by those of other slots while there is room. */
 export function FoodSuggestions({
   allFoods,
   slotFoods,
   ...listProps
 }: FrequentFoods & QuickAddProps): ReactNode {
-  const hasSlotHistory = slotFoods.length > 0;
-  const suggestions = (hasSlotHistory ? slotFoods : allFoods).slice(0, MAX_SUGGESTION_COUNT);
+  const slotSuggestions = slotFoods.slice(0, MAX_SUGGESTION_COUNT);
+  const slotKeys = new Set(slotSuggestions.map(getFoodKey));
+  const otherSuggestions = allFoods
+    .filter((food) => !slotKeys.has(getFoodKey(food)))
+    .slice(0, MAX_SUGGESTION_COUNT - slotSuggestions.length);
+  const suggestions = [...slotSuggestions, ...otherSuggestions];
   const otherAddedEntries = listProps.addedEntries.filter(
     (entry) => !suggestions.some((food) => isSameServing(entry, food)),
   );
@@ -36,10 +41,13 @@ export function FoodSuggestions({
     <>
       <QuickAddList title={t('food.add.justAdded')} foods={otherAddedEntries} {...listProps} />
       <QuickAddList
-        title={t(
-          hasSlotHistory ? `food.add.frequent.${listProps.destination.slot}` : 'food.add.ownFoods',
-        )}
-        foods={suggestions}
+        title={t(`food.add.frequent.${listProps.destination.slot}`)}
+        foods={slotSuggestions}
+        {...listProps}
+      />
+      <QuickAddList
+        title={t(slotSuggestions.length > 0 ? 'food.add.otherFoods' : 'food.add.ownFoods')}
+        foods={otherSuggestions}
         {...listProps}
       />
     </>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
 import { QUANTITIES } from '@core/common/quantities';
 import { adjustKcal } from '@core/food/nutrients';
@@ -33,11 +33,13 @@ interface MealFormProps {
   entry?: MealEntry;
   /** The initial values of a new entry. */
   defaultValues?: Partial<MealFormInput>;
+  /** A photo picked before the form opened. It counts as unsaved input. */
+  pickedPhotoPath?: string;
 }
 
-export function MealForm({ entry, defaultValues }: MealFormProps): ReactNode {
+export function MealForm({ entry, defaultValues, pickedPhotoPath }: MealFormProps): ReactNode {
   const today = useToday();
-  const { areCaloriesHidden } = useUser();
+  const { areCaloriesHidden, units } = useUser();
   const { saveRecord } = useRecordActions();
   const { addMeals, deleteMealWithUndo } = useMealActions();
   const form = useSchemaForm(
@@ -48,11 +50,15 @@ export function MealForm({ entry, defaultValues }: MealFormProps): ReactNode {
       proteinG: null,
       carbsG: null,
       fatG: null,
+      photoUrl: null,
       ...defaultValues,
     },
   );
-  const { control, setFocus } = form;
+  const { control, setFocus, setValue } = form;
   usePortionScaling(form, entry);
+  useEffect(() => {
+    if (pickedPhotoPath) setValue('photoUrl', pickedPhotoPath, { shouldDirty: true });
+  }, [pickedPhotoPath, setValue]);
 
   function saveMeal({ photoUrl, ...values }: MealFormValues): Promise<unknown> {
     const meal = areCaloriesHidden
@@ -88,7 +94,7 @@ export function MealForm({ entry, defaultValues }: MealFormProps): ReactNode {
         control={control}
         name="portion"
         label={t('food.form.portion')}
-        placeholder={t('food.form.portionPlaceholder')}
+        placeholder={t(`food.form.portionPlaceholder.${units}`)}
         hint={entry && isScalablePortion(entry.portion) ? t('food.form.portionHint') : undefined}
         autoCapitalize="none"
         {...createNextKeyProps(() => setFocus(areCaloriesHidden ? 'proteinG' : 'kcal'))}

@@ -23,6 +23,8 @@ describe('calculatePortionRatio', () => {
     ['1 slice', '3 Slices', 3],
     ['1 glass', '2 glasses', 2],
     ['1 cup', '1/2 cup', 0.5],
+    ['1 cup', '1 1/2 cups', 1.5],
+    ['1 12 oz can', '2 12 oz cans', 2],
     ['2 × cup', '1 cup', 0.5],
     ['1 bowl', '300 g', null],
     ['a handful', '2 handfuls', null],

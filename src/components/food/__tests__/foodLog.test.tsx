@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { addDays } from '@core/common/dates';
 import { createChange } from '@dev/testing/fixtures';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressControl, submitFields } from '@dev/testing/screenActions';
 
 import { getToday } from '@/lib/clock';
 
@@ -16,17 +17,18 @@ const importedMeal = createChange('mealEntries', {
   externalId: '1',
 });
 
-async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
+const CATALOG_FOOD = {
+  id: 1,
+  name: 'Lentils',
+  per100g: { kcal: 430, proteinG: 22, carbsG: 40, fatG: 12 },
+  portions: [{ label: '1 cup', grams: 100 }],
+};
 
-async function submitFields(textByLabel) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    const field = await screen.findByLabelText(label);
-    await act(async () => fireEvent.changeText(field, text));
-  }
-  await pressControl('Save');
+function listEnergyElements() {
+  return [
+    ...screen.queryAllByText(/kcal|430/, { includeHiddenElements: true }),
+    ...screen.queryAllByLabelText(/kcal|Calories/),
+  ];
 }
 
 function listTodayMeals(runtime) {
@@ -45,6 +47,12 @@ describe('Food tab', () => {
     );
 
     expect(listTodayMeals(runtime)).toEqual([]);
+  });
+
+  it.each(['2025-02-30', '9999-01-01'])('opens today for the date parameter %s', async (date) => {
+    await renderApp({ url: `/food?date=${date}`, changes: [todayMeal] });
+
+    expect(await screen.findByText('Lentil curry')).toBeVisible();
   });
 
   it("copies yesterday's entries into an empty slot", async () => {
@@ -66,6 +74,24 @@ describe('Food tab', () => {
 });
 
 describe('Add food', () => {
+  it("offers the foods of other slots below the slot's own", async () => {
+    const dinner = createChange('mealEntries', { date: getToday(), slot: 'dinner', name: 'Stew' });
+    await renderApp({ url: '/add-food?slot=dinner', changes: [todayMeal, yesterdayMeal, dinner] });
+
+    const titles = await screen.findAllByText(/^(Stew|Lentil curry)$/);
+
+    expect(titles.map(({ props }) => props.children)).toEqual(['Stew', 'Lentil curry']);
+  });
+
+  it('asks before discarding a photo that was picked before the form opened', async () => {
+    const { services } = await renderApp({ url: '/log-meal?photoUrl=local:new.jpg' });
+    const confirmAction = jest.spyOn(services.systemUi, 'confirmAction').mockResolvedValue(false);
+
+    await pressControl('Close');
+
+    expect(confirmAction).toHaveBeenCalledTimes(1);
+  });
+
   it('removes the latest addition on Undo', async () => {
     const runtime = await renderApp({ url: '/add-food', changes: [todayMeal] });
     await pressControl(/Lentil curry/, 'checkbox');
@@ -105,10 +131,44 @@ describe('with calories hidden', () => {
       });
       await screen.findAllByText(/protein/i, { includeHiddenElements: true });
 
-      expect(screen.queryAllByText(/kcal|430/, { includeHiddenElements: true })).toHaveLength(0);
-      expect(screen.queryAllByLabelText(/kcal|Calories/)).toHaveLength(0);
+      expect(listEnergyElements()).toHaveLength(0);
     },
   );
+
+  it('the sheet of an imported entry shows no energy', async () => {
+    await renderApp({ url: '/food', user, changes: [importedMeal] });
+
+    await pressControl(/Lentil curry/);
+
+    expect(listEnergyElements()).toHaveLength(0);
+  });
+
+  it('search results show no energy', async () => {
+    const responses = { 'GET /foods': { items: [CATALOG_FOOD] } };
+    const { session } = await renderApp({
+      url: '/add-food',
+      user,
+      changes: [yesterdayMeal],
+      responses,
+    });
+    act(() => session.getAccount().connection.setState({ isOnline: true }));
+
+    fireEvent.changeText(await screen.findByLabelText('Search foods'), 'lentil');
+    await screen.findByText('Lentils');
+
+    expect(listEnergyElements()).toHaveLength(0);
+  });
+
+  it('the refusal of a serving above the energy limit shows no energy', async () => {
+    const responses = { 'GET /foods/1': CATALOG_FOOD };
+    await renderApp({ url: '/add-serving?foodId=1&slot=lunch', user, responses });
+
+    fireEvent.changeText(await screen.findByLabelText('Amount'), '20');
+    await pressControl('Add to lunch');
+    await screen.findByText(/more than one entry can hold/);
+
+    expect(listEnergyElements()).toHaveLength(0);
+  });
 
   it('estimates the energy of a manual entry', async () => {
     const runtime = await renderApp({ url: '/log-meal', user });
