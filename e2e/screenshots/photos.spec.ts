@@ -44,6 +44,7 @@ test('a first photo, added offline', async ({ openPhone, member }) => {
     page,
     await drawProgressPhoto('front', { waistRadius: 50, topColor: '#A07D42' }),
   );
+  await expectImageLoaded(page, /^Front$/);
   await captureScreen(page, 'photos/add', { includesSmallPhone: true });
 
   await getButton(page, 'Save').click();

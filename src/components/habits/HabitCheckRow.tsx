@@ -9,6 +9,7 @@ import { isHabitDone } from '@core/habits/streaks';
 import { useCheckHabit } from '@/hooks/habits/useCheckHabit';
 import { useCurrentStreak } from '@/hooks/habits/useCurrentStreak';
 import { useIsOnline } from '@/hooks/useAccount';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useRecordSelector } from '@/hooks/useRecords';
 import { useSyncError } from '@/hooks/useSyncStatus';
 import { t } from '@/i18n';
@@ -27,6 +28,7 @@ export function HabitCheckRow({ habit, today }: { habit: Habit; today: IsoDate }
   const checkHabit = useCheckHabit(habitId);
   const isChecked = useRecordSelector((records) => isHabitDone(records, habitId, today));
   const streak = useCurrentStreak(habit, today);
+  const Layout = useIsNarrowScreen() ? Column : Row;
   // While sync works, a Pending tag would only flash and move the rows under her finger.
   const isOnline = useIsOnline();
   const isSyncDelayed = useSyncError() !== null || !isOnline;
@@ -42,15 +44,15 @@ export function HabitCheckRow({ habit, today }: { habit: Habit; today: IsoDate }
         onPress={() => router.push({ pathname: '/habit/[habitId]', params: { habitId } })}
         style={styles.link}
       >
-        <Row gap="sm">
-          <Column gap="xs" fill>
+        <Layout gap="sm" justify="space-between">
+          <Column gap="xs" style={styles.text}>
             <Text variant="bodyMedium">{title}</Text>
             {isSyncDelayed && (
               <SyncTag collection="habitChecks" id={getHabitCheckId(habitId, today)} />
             )}
           </Column>
           <StreakTag streak={streak} />
-        </Row>
+        </Layout>
       </Touchable>
     </Row>
   );
@@ -58,5 +60,6 @@ export function HabitCheckRow({ habit, today }: { habit: Habit; today: IsoDate }
 
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACING.sm },
+  text: { flexShrink: 1 },
   link: { flex: 1, paddingVertical: 13, paddingRight: SPACING.lg },
 });

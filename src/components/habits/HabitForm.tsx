@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 
+import type { UnitSystem } from '@core/common/units';
 import { type Habit, habitInputSchema } from '@core/habits/schemas';
 import type { Edit } from '@core/sync/collections';
 
+import { useUnits } from '@/hooks/useAccount';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/i18n';
 import { createId } from '@/lib/ids';
@@ -23,13 +25,14 @@ interface HabitFormProps {
   onSave: (edits: Edit[]) => Promise<unknown>;
 }
 
-function listSuggestedTitles(): Option<string>[] {
-  return (['water', 'walk', 'protein', 'sleep'] as const)
+function listSuggestedTitles(units: UnitSystem): Option<string>[] {
+  return ([`water.${units}`, 'walk', 'protein', 'sleep'] as const)
     .map((key) => t(`habits.form.suggestions.${key}`))
     .map((title) => ({ value: title, label: title }));
 }
 
 export function HabitForm({ habit, onSave }: HabitFormProps): ReactNode {
+  const units = useUnits();
   // Created once, so that a save repeated after a lost response cannot add a second habit.
   const [id] = useState(() => habit?.id ?? createId());
   const form = useSchemaForm(habitInputSchema, habit ? habitInputSchema.parse(habit) : NEW_HABIT);
@@ -52,7 +55,7 @@ export function HabitForm({ habit, onSave }: HabitFormProps): ReactNode {
       {!habit && (
         <SingleChoiceChips
           label={t('habits.form.suggestionsLabel')}
-          options={listSuggestedTitles()}
+          options={listSuggestedTitles(units)}
           value={title}
           onChange={(value) =>
             form.setValue('title', value, { shouldDirty: true, shouldValidate: true })

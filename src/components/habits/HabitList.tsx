@@ -1,5 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { IsoDate } from '@core/common/dates';
 import { listHabitsByTitle } from '@core/habits/dayStatus';
@@ -10,10 +11,11 @@ import type { RecordReader } from '@core/sync/RecordSet';
 import { useToday } from '@/hooks/useClock';
 import { t } from '@/i18n';
 import { formatHabitSchedule } from '@/lib/habits/formatHabit';
+import { SPACING } from '@/theme';
 
 import { ListCard } from '../Card';
 import { EmptyState } from '../EmptyState';
-import { Column } from '../Layout';
+import { Column, Row } from '../Layout';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
 import { SyncTag } from '../sync/SyncTag';
@@ -36,17 +38,20 @@ export function HabitList({ records, today: memberToday, onOpenHabit }: HabitLis
   const inactiveHabits = habits.filter((habit) => !habit.active);
 
   function renderHabit(habit: Habit): ReactNode {
-    const streak = habit.active ? calculateCurrentStreak(records, habit, today) : 0;
     return (
       <ListRow
         key={habit.id}
         title={habit.title}
         subtitle={formatHabitSchedule(habit)}
-        trailing={streak > 0 ? <StreakTag streak={streak} /> : undefined}
         onPress={() => onOpenHabit(habit)}
       >
         <SyncTag collection="habits" id={habit.id} />
-        {habit.active && <RecentChecks records={records} habit={habit} today={today} />}
+        {habit.active && (
+          <Row wrap gap="sm" justify="space-between" style={styles.history}>
+            <RecentChecks records={records} habit={habit} today={today} />
+            <StreakTag streak={calculateCurrentStreak(records, habit, today)} />
+          </Row>
+        )}
       </ListRow>
     );
   }
@@ -71,3 +76,5 @@ export function HabitList({ records, today: memberToday, onOpenHabit }: HabitLis
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ history: { marginTop: SPACING.sm } });

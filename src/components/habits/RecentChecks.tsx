@@ -8,7 +8,7 @@ import type { RecordReader } from '@core/sync/RecordSet';
 
 import { t } from '@/i18n';
 import { formatWeekday } from '@/lib/formatDate';
-import { createStyles, RADII, SPACING } from '@/theme';
+import { createStyles, RADII } from '@/theme';
 
 import { Row } from '../Layout';
 import { Text } from '../Text';
@@ -33,7 +33,7 @@ export function RecentChecks({ records, habit, today }: HabitHistoryProps): Reac
     scheduledCount: days.filter(({ status }) => status !== 'unscheduled').length,
   });
   return (
-    <Row role="img" aria-label={summary} gap="xs" style={styles.days}>
+    <Row role="img" aria-label={summary} gap="xs">
       {days.map(({ date, status }) => (
         <View key={date} style={[styles.day, styles[status]]}>
           <Text variant="tag" color={TEXT_COLORS[status]} allowFontScaling={false}>
@@ -46,11 +46,9 @@ export function RecentChecks({ records, habit, today }: HabitHistoryProps): Reac
 }
 
 const useStyles = createStyles((palette) => ({
-  days: { marginTop: SPACING.sm },
   day: {
-    flex: 1,
-    maxWidth: 24,
-    aspectRatio: 1,
+    width: 24,
+    height: 24,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.round,

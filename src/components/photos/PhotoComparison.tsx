@@ -18,7 +18,7 @@ import { Tag } from '../Tag';
 import { ComparedPhoto } from './ComparedPhoto';
 import type { PhotoCollectionProps } from './PhotoDayCard';
 
-/** Shows one pose on two dates, initially the first and the latest. */
+/** Shows one pose on two dates, by default the first and the latest that have the pose. */
 export function PhotoComparison({ photos, onOpenPhoto }: PhotoCollectionProps): ReactNode {
   const [pose, setPose] = useState(
     () =>
@@ -27,9 +27,11 @@ export function PhotoComparison({ photos, onOpenPhoto }: PhotoCollectionProps): 
   const [selectedBefore, setSelectedBefore] = useState<IsoDate>();
   const [selectedAfter, setSelectedAfter] = useState<IsoDate>();
   const dates = listPhotoDates(photos);
+  const poseDates = listPhotoDates(photos.filter((photo) => photo.pose === pose));
+  const defaultDates = poseDates.length >= 2 ? poseDates : dates;
   // A selected date disappears when its last photo is deleted or made private.
-  const beforeDate = dates.find((date) => date === selectedBefore) ?? dates.at(-1);
-  const afterDate = dates.find((date) => date === selectedAfter) ?? dates[0];
+  const beforeDate = dates.find((date) => date === selectedBefore) ?? defaultDates.at(-1);
+  const afterDate = dates.find((date) => date === selectedAfter) ?? defaultDates[0];
 
   if (dates.length < 2 || !beforeDate || !afterDate) {
     return (

@@ -34,7 +34,7 @@ export const habits = {
     titlePlaceholder: 'Something small and specific',
     suggestionsLabel: 'Ideas',
     suggestions: {
-      water: 'Drink 2 litres of water',
+      water: { metric: 'Drink 2 litres of water', imperial: 'Drink 8 cups of water' },
       walk: 'Walk outside',
       protein: 'Protein at breakfast',
       sleep: 'In bed by ten',

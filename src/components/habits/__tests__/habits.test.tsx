@@ -1,17 +1,13 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { addDays } from '@core/common/dates';
 import { createChange } from '@dev/testing/fixtures';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/screenActions';
 import { createHabitHistory } from '@dev/testing/testHabits';
 
 import { getToday } from '@/lib/clock';
 import { formatFullDate } from '@/lib/formatDate';
-
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 describe('Habits', () => {
   it('extends the streak when a past day is checked in the calendar', async () => {
@@ -21,19 +17,19 @@ describe('Habits', () => {
       changes: createHabitHistory(2, { id: 'walk' }),
     });
 
-    await pressControl('checkbox', formatFullDate(date));
+    await pressControl(formatFullDate(date), 'checkbox');
 
     expect(screen.getByLabelText('Current streak, 3 days')).toBeVisible();
   });
 
   it('takes a deactivated habit off Today', async () => {
     await renderApp({ changes: createHabitHistory(2) });
-    await pressControl('button', 'Walk, streak of 2 days');
-    await pressControl('button', 'Edit habit');
+    await pressControl('Walk, streak of 2 days');
+    await pressControl('Edit habit');
 
-    await pressControl('switch', 'Active');
-    await pressControl('button', 'Save');
-    await pressControl('button', 'Back');
+    await pressControl('Active', 'switch');
+    await pressControl('Save');
+    await pressControl('Back');
 
     expect(screen.getByText('No habits today')).toBeVisible();
   });
@@ -52,8 +48,8 @@ describe('Habits', () => {
       changes: createHabitHistory(0, { id: 'walk', schedule: [1] }),
     });
 
-    await pressControl('checkbox', 'Mon');
-    await pressControl('button', 'Save');
+    await pressControl('Mon', 'checkbox');
+    await pressControl('Save');
 
     expect(screen.getByText('Choose at least one.')).toBeVisible();
   });
