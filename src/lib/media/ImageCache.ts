@@ -28,19 +28,21 @@ export class ImageCache {
     this.directory = context.services.openImageDirectory(context.userId, 'cache');
   }
 
+  findUri(path: string, variant: ImageVariant): Promise<string | null> {
+    return this.directory.findUri(getFileName(path, variant));
+  }
+
   /** Returns the URI of a cached file or, if the image is not stored, a signed URL. */
   async resolveUri(path: string, variant: ImageVariant): Promise<string> {
     const { api, profile } = this.context;
     const fileName = getFileName(path, variant);
-    const cachedUri =
-      (await this.directory.findUri(fileName)) ??
-      (await this.directory.findUri(getFileName(path, 'full')));
+    const cachedUri = (await this.findUri(path, variant)) ?? (await this.findUri(path, 'full'));
     if (cachedUri) return cachedUri;
 
     const { data } = await api.get<SignedUrl>(`/media/${path}`, { params: { variant } });
     if (profile.getUser().role === 'member')
       await this.writeFile(fileName, () => this.directory.downloadFile(data.url, fileName));
-    return (await this.directory.findUri(fileName)) ?? data.url;
+    return (await this.findUri(path, variant)) ?? data.url;
   }
 
   storeUpload(path: string, sourceUri: string): Promise<void> {

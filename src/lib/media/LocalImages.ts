@@ -57,8 +57,11 @@ export class LocalImages {
     return this.completedUploads.get().find((upload) => upload.localPath === localPath)?.serverPath;
   }
 
+  /** The local path of a lost upload names its former server path, whose file is in the cache. */
   async getUri(localPath: string): Promise<string> {
-    const uri = await this.directory.findUri(getFileName(localPath));
+    const fileName = getFileName(localPath);
+    const uri =
+      (await this.directory.findUri(fileName)) ?? (await this.cache.findUri(fileName, 'full'));
     if (uri) return uri;
     throw new AppError({ code: 'image_missing', message: `${localPath} has no file` });
   }

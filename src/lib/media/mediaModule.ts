@@ -7,7 +7,7 @@ import { getLocalMediaPath } from '../sync/outboxEntries';
 import { RetryingTask } from '../sync/RetryingTask';
 import { ImageCache } from './ImageCache';
 import { LocalImages } from './LocalImages';
-import { isAwaitingUpload, uploadOutboxImages } from './uploadOutboxImages';
+import { hasImagesToUpload, uploadOutboxImages } from './uploadOutboxImages';
 
 type LocalPathLister = () => readonly (string | null)[];
 
@@ -64,7 +64,7 @@ export function createMediaModule(context: AccountContext): MediaModule {
     async load() {
       await localImages.load();
       unsubscribeFromOutbox = records.state.subscribe(({ outbox }, previous) => {
-        if (outbox !== previous.outbox && outbox.some(isAwaitingUpload)) void uploadTask.run();
+        if (outbox !== previous.outbox && hasImagesToUpload(outbox)) void uploadTask.run();
       });
     },
     refresh() {

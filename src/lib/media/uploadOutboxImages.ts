@@ -8,6 +8,7 @@ import { AppError, getErrorBody } from '../errors';
 import { getChangeKey, getLocalMediaPath, replaceRecordFields } from '../sync/outboxEntries';
 import type { RecordStore } from '../sync/RecordStore';
 import type { LocalImages } from './LocalImages';
+import { createReuploadEntries } from './lostUploads';
 
 /** The statuses with which the server refuses the file itself, so that a retry cannot succeed. */
 const REFUSAL_STATUSES = [400, 413, 415];
@@ -19,8 +20,12 @@ function isPermanentFailure(error: unknown): boolean {
   );
 }
 
-export function isAwaitingUpload({ change, error }: OutboxEntry): boolean {
+function isAwaitingUpload({ change, error }: OutboxEntry): boolean {
   return error === undefined && getLocalMediaPath(change) !== null;
+}
+
+export function hasImagesToUpload(entries: readonly OutboxEntry[]): boolean {
+  return entries.some(isAwaitingUpload) || createReuploadEntries(entries).length > 0;
 }
 
 /** Each entry holds the complete record, so a later entry makes an earlier one redundant. */
@@ -79,6 +84,7 @@ export async function uploadOutboxImages(
   images: LocalImages,
   onEntryResolved: () => Promise<unknown>,
 ): Promise<void> {
+  await records.updateEntries(createReuploadEntries);
   let entry = records.getOutbox().find(isAwaitingUpload);
   while (entry) {
     await resolveEntry(records, images, entry);

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 
 import { DAY_MS } from '@core/common/dates';
@@ -6,6 +7,7 @@ import { it } from '@dev/testing/serverFixture';
 import { TestDevice } from '@dev/testing/TestDevice';
 import { importTestImage } from '@dev/testing/testImages';
 import { createTestPhoto } from '@dev/testing/testPhotos';
+import type { TestServer } from '@dev/testing/testServer';
 import { fetchRecords } from '@dev/testing/testUsers';
 
 const SERVER_PATH = expect.stringMatching(/^[\da-f-]{36}\.jpg$/);
@@ -36,6 +38,16 @@ async function countFiles({ services }: TestDevice, userId: string) {
     durable: (await services.openImageDirectory(userId, 'durable').listFiles()).length,
     cache: (await services.openImageDirectory(userId, 'cache').listFiles()).length,
   };
+}
+
+/** Returns the member's account to a backup that has no records and no uploads. */
+async function restoreEmptyBackup({ context: { database } }: TestServer, memberId: string) {
+  await database.execute(sql`delete from progress_photos where member_id = ${memberId}`);
+  await database.execute(sql`delete from meal_entries where member_id = ${memberId}`);
+  await database.execute(sql`delete from media_files where owner_id = ${memberId}`);
+  await database.execute(
+    sql`update users set sync_epoch = gen_random_uuid() where id = ${memberId}`,
+  );
 }
 
 describe('an image in the outbox', () => {
@@ -120,6 +132,53 @@ describe('an image in the outbox', () => {
       { name: 'Dal', photoUrl: SERVER_PATH },
     ]);
     expect(countUploads(device)).toBe(1);
+  });
+});
+
+describe('an upload that a restored backup lacks', () => {
+  it.for([
+    { collection: 'progressPhotos', field: 'storagePath' },
+    { collection: 'mealEntries', field: 'photoUrl' },
+  ] as const)(
+    'is sent again from the cache for $collection',
+    async ({ collection, field }, { server, device, member }) => {
+      await device.account.sync.saveEdits([
+        createMutation(collection, { [field]: await importTestImage(device) }),
+      ]);
+      await device.account.refresh();
+      await restoreEmptyBackup(server, member.id);
+
+      await device.account.sync.synchronize();
+
+      await expect
+        .poll(() => fetchRecords(member, collection))
+        .toMatchObject([{ [field]: SERVER_PATH }]);
+    },
+  );
+
+  it('marks its entry rejected when the cache lacks it too', async ({ server, device, member }) => {
+    await saveMeal(device, { photoUrl: await importTestImage(device) });
+    await device.account.refresh();
+    await restoreEmptyBackup(server, member.id);
+    await device.services.openImageDirectory(member.id, 'cache').removeAllFiles();
+
+    await device.account.refresh();
+
+    expect(device.account.records.getOutbox()).toMatchObject([
+      { error: { code: 'image_missing' } },
+    ]);
+  });
+
+  it('is not sent again for a deleted photo', async ({ server, device, member }) => {
+    const photo = await createTestPhoto(member);
+    await device.account.refresh();
+    await savePhoto(device, { ...photo, deletedAt: DELETED_AT });
+    await device.account.refresh();
+    await restoreEmptyBackup(server, member.id);
+
+    await device.account.refresh();
+
+    expect([countUploads(device), device.account.countUnsentItems()]).toEqual([0, 0]);
   });
 });
 
