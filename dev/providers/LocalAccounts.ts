@@ -27,6 +27,8 @@ export class LocalAccount {
   declinedScopes: string[] = [];
   /** The names of the foods that the person removed from her FatSecret diary. */
   deletedFoods: string[] = [];
+  /** The dates whose records the person deleted. */
+  deletedDates: IsoDate[] = [];
 
   constructor(readonly id: string) {}
 
@@ -57,7 +59,7 @@ export class LocalAccount {
   listDates(from: IsoDate = ''): IsoDate[] {
     if (this.fault === 'empty') return [];
     return listDates(getTrailingRange(getToday(), HISTORY_DAY_COUNT)).filter(
-      (date) => date >= from,
+      (date) => date >= from && !this.deletedDates.includes(date),
     );
   }
 

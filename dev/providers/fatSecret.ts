@@ -2,7 +2,7 @@ import { createHmac } from 'node:crypto';
 
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { DAY_MS, getUtcDate } from '@core/common/dates';
+import { DAY_MS, getMonth, getUtcDate } from '@core/common/dates';
 
 import { type FormRoute, sendConsentPage } from './consentPage';
 import { LOCAL_CLIENT, type LocalAccount, type LocalAccounts } from './LocalAccounts';
@@ -20,7 +20,7 @@ const FOODS = [
   {
     meal: 'Other',
     food_entry_name: 'Almonds',
-    food_entry_description: '28 g',
+    food_entry_description: '28 g Almonds',
     calories: '164',
     protein: '6.03',
     carbohydrate: '6.10',
@@ -61,8 +61,16 @@ function createDiary(account: LocalAccount, epochDay: number): object {
     date_int: String(epochDay),
   })).filter((entry) => !account.deletedFoods.includes(entry.food_entry_name));
   if (account.fault === 'malformedRecord')
-    entries.unshift({ ...entries[0], food_entry_id: `${epochDay}9`, calories: '90000' });
-  return { food_entries: { food_entry: entries } };
+    entries.unshift({ ...entries[0], food_entry_id: `${epochDay}9`, calories: 'unknown' });
+  return { food_entries: { food_entry: entries.length === 1 ? entries[0] : entries } };
+}
+
+function createMonthSummary(account: LocalAccount, epochDay: number): object {
+  const day = account
+    .listDates()
+    .filter((date) => getMonth(date) === getMonth(getUtcDate(epochDay * DAY_MS)))
+    .map((date) => ({ date_int: String(Date.parse(date) / DAY_MS) }));
+  return { month: day.length > 0 ? { day } : {} };
 }
 
 export function registerFatSecret(app: FastifyInstance, accounts: LocalAccounts): void {
@@ -95,6 +103,7 @@ export function registerFatSecret(app: FastifyInstance, accounts: LocalAccounts)
     if (account.fault === 'errorBody') return createError(20, 'System temporarily unavailable');
     if (!hasValidSignature(request)) return createError(8, 'Invalid signature');
     if (!account.acceptsAccessToken(token)) return createError(9, 'Invalid access token');
+    if (method === 'food_entries.get_month.v2') return createMonthSummary(account, Number(date));
     if (method !== 'food_entries.get.v2') return createError(10, 'Unknown method');
     return createDiary(account, Number(date));
   });

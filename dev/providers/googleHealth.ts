@@ -1,10 +1,11 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
-import { addDays, getUtcDate, type IsoDate } from '@core/common/dates';
+import { getUtcDate } from '@core/common/dates';
 import { getBearerToken } from '@server/accounts/routeAccess';
 import { toCivilDate } from '@server/devices/adapters/googleHealthSamples';
 
 import { type FormRoute, registerOAuth2Consent } from './consentPage';
+import { DATA_TYPES } from './googleHealthData';
 import { LOCAL_CLIENT, type LocalAccount, type LocalAccounts } from './LocalAccounts';
 import { getSampleActivity } from './sampleData';
 
@@ -12,70 +13,13 @@ const PAGE_SIZE = 25;
 const SCOPES = [
   'activity_and_fitness.readonly',
   'sleep.readonly',
+  'nutrition.readonly',
   'health_metrics_and_measurements.readonly',
 ];
 
 interface RollUpRoute {
   Body: { range: Record<'start' | 'end', { date: ReturnType<typeof toCivilDate> }> };
 }
-
-function createSampleTime(date: IsoDate): object {
-  return { physicalTime: `${addDays(date, -1)}T21:00:00Z`, utcOffset: '36000s' };
-}
-
-function createSleep(date: IsoDate): object {
-  const interval = {
-    startTime: `${addDays(date, -1)}T22:00:00Z`,
-    startUtcOffset: '0s',
-    endTime: `${date}T06:30:00Z`,
-    endUtcOffset: '0s',
-  };
-  return {
-    sleep: { interval, summary: { minutesAsleep: String(getSampleActivity(date).sleepMin) } },
-  };
-}
-
-function createExercise(date: IsoDate): object {
-  const interval = {
-    startTime: `${date}T15:00:00Z`,
-    startUtcOffset: '3600s',
-    endTime: `${date}T15:45:00Z`,
-    endUtcOffset: '3600s',
-  };
-  return {
-    dataPointName: `users/1/dataTypes/exercise/dataPoints/${Date.parse(date)}`,
-    exercise: { interval, exerciseType: 'WALKING', displayName: 'Walk', activeDuration: '2400s' },
-  };
-}
-
-/** A doubled colon is a literal colon in a Fastify route. */
-const DATA_TYPES = [
-  {
-    path: 'sleep/dataPoints::reconcile',
-    filterField: 'sleep.interval.civil_end_time',
-    isDaily: true,
-    createPoint: createSleep,
-  },
-  {
-    path: 'exercise/dataPoints::reconcile',
-    filterField: 'exercise.interval.civil_start_time',
-    createPoint: createExercise,
-  },
-  {
-    path: 'weight/dataPoints',
-    filterField: 'weight.sample_time.civil_time',
-    createPoint: (date: IsoDate) => ({
-      weight: { sampleTime: createSampleTime(date), weightGrams: 66_200 },
-    }),
-  },
-  {
-    path: 'body-fat/dataPoints',
-    filterField: 'body_fat.sample_time.civil_time',
-    createPoint: (date: IsoDate) => ({
-      bodyFat: { sampleTime: createSampleTime(date), percentage: 27.5 },
-    }),
-  },
-];
 
 function sendError(reply: FastifyReply, code: number, status: string): FastifyReply {
   return reply.status(code).send({ error: { code, status, message: status } });
@@ -108,14 +52,14 @@ function registerApi(app: FastifyInstance, accounts: LocalAccounts): void {
       }));
     return rollupDataPoints.length > 0 ? { rollupDataPoints } : {};
   });
-  for (const { path, filterField, isDaily, createPoint } of DATA_TYPES) {
+  for (const { path, filterField, isDaily, createPoints } of DATA_TYPES) {
     app.get<FormRoute>(`/dataTypes/${path}`, (request, reply) => {
       const [, field, from] = /^(\S+) >= "(.+)"$/.exec(request.query.filter ?? '') ?? [];
       if (field !== filterField) return sendError(reply, 400, 'INVALID_ARGUMENT');
       const account = accounts.getAccount(getBearerToken(request));
       const points: object[] = (isDaily ? account.listDates(from) : account.listSundays(from))
         .reverse()
-        .map(createPoint);
+        .flatMap(createPoints);
       if (account.fault === 'malformedRecord') points.unshift({ exercise: { interval: {} } });
       if (points.length === 0) return {};
       const endIndex = Number(request.query.pageToken ?? 0) + PAGE_SIZE;

@@ -18,6 +18,7 @@ const RATE_LIMIT_HEADERS = {
 function createExercise(date: IsoDate): object {
   return {
     id: `E${date.replaceAll('-', '')}`,
+    upload_time: `${date}T09:00:00.000Z`,
     start_time: `${date}T08:30:00`,
     start_time_utc_offset: 120,
     duration: 'PT1H4M10.5S',

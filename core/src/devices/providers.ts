@@ -19,7 +19,7 @@ export type ServerProvider = (typeof SERVER_PROVIDERS)[number];
 export const PROVIDER_DATA_TYPES: Record<Provider, readonly HealthDataType[]> = {
   healthHub: HEALTH_DATA_TYPES,
   watchA: ['steps', 'sleep', 'workouts'],
-  bandB: ['steps', 'sleep', 'workouts', 'weight', 'bodyFat'],
+  bandB: HEALTH_DATA_TYPES,
   foodApp: ['meals'],
   scaleC: ['weight', 'bodyFat'],
 };

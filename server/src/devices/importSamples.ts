@@ -1,39 +1,59 @@
 import { getLatestCurrentDate } from '@core/common/dates';
 import { dateSchema } from '@core/common/fields';
 import { IMPORT_COLLECTIONS, planImport } from '@core/devices/planImport';
-import type { ServerProvider } from '@core/devices/providers';
-import type { HealthSample } from '@core/devices/samples';
+import type { HealthDataType } from '@core/devices/providers';
+import type { RecordOf } from '@core/sync/collections';
 import { type RecordReader, RecordSet } from '@core/sync/RecordSet';
 
 import { applyMutations } from '../sync/applyMutations';
 import type { MemberTransaction } from '../sync/memberTransaction';
 import { readChanges, selectDateRange } from '../sync/recordQueries';
+import type { SampleList } from './adapters/SampleList';
+import type { Grant } from './grantQueries';
 
-/**
- * A diary arrives in whole days, so a stored meal that its day lacks was deleted. A day without
- * meals deletes nothing, because an empty reply must never erase earlier imports.
- */
-function listDeletedMealIds(
+type ImportedRecord = RecordOf<(typeof IMPORT_COLLECTIONS)[number]>;
+
+function getDataType(record: ImportedRecord): HealthDataType {
+  if ('slot' in record) return 'meals';
+  if ('sets' in record) return 'workouts';
+  return record.weightKg === null ? 'bodyFat' : 'weight';
+}
+
+function isCovered(record: ImportedRecord, lists: readonly SampleList[]): boolean {
+  const type = getDataType(record);
+  return lists.some(
+    ({ coverage }) => coverage?.types.includes(type) && coverage.dates.includes(record.date),
+  );
+}
+
+/** Ignores records that precede `grant`, because they may come from another provider account. */
+function listDeletedIds(
   records: RecordReader,
-  provider: ServerProvider,
-  samples: readonly HealthSample[],
+  grant: Grant,
+  lists: readonly SampleList[],
 ): string[] {
-  const meals = samples.filter((sample) => sample.type === 'meals');
-  const dates = new Set(meals.map(({ date }) => date));
-  const externalIds = new Set(meals.map(({ externalId }) => externalId));
-  return records
-    .list('mealEntries')
-    .filter((entry) => entry.provider === provider && dates.has(entry.date))
-    .flatMap(({ externalId }) => (externalId && !externalIds.has(externalId) ? [externalId] : []));
+  const liveIds = new Set(
+    lists
+      .flatMap(({ samples }) => samples)
+      .flatMap((sample) => ('externalId' in sample ? sample.externalId : [])),
+  );
+  return IMPORT_COLLECTIONS.flatMap((collection) => records.list(collection))
+    .filter(({ provider, updatedAt }) => provider === grant.provider && updatedAt > grant.createdAt)
+    .filter((record) => isCovered(record, lists))
+    .flatMap(({ externalId }) => (externalId && !liveIds.has(externalId) ? externalId : []));
 }
 
 export async function importSamples(
   transaction: MemberTransaction,
-  provider: ServerProvider,
-  samples: HealthSample[],
+  grant: Grant,
+  lists: readonly SampleList[],
 ): Promise<void> {
   const { database, member, today } = transaction;
-  const [from] = samples.flatMap(({ date }) => dateSchema.safeParse(date).data ?? []).sort();
+  const samples = lists.flatMap((list) => list.samples);
+  const [from] = [
+    ...samples.flatMap(({ date }) => dateSchema.safeParse(date).data ?? []),
+    ...lists.flatMap(({ coverage }) => coverage?.dates ?? []),
+  ].sort();
   if (!from) return;
 
   const maxDate = getLatestCurrentDate(Date.now());
@@ -41,10 +61,11 @@ export async function importSamples(
     selectDateRange(collection, { from, to: maxDate }),
   );
   const records = new RecordSet(await readChanges(database, member.id, selections));
+  const timestamp = new Date().toISOString();
   const edits = planImport(
     records,
-    { samples, deletedIds: listDeletedMealIds(records, provider, samples) },
-    { provider, memberId: member.id, today, maxDate, timestamp: new Date().toISOString() },
+    { samples, deletedIds: listDeletedIds(records, grant, lists) },
+    { provider: grant.provider, memberId: member.id, today, maxDate, timestamp },
   );
   if (edits.length > 0) await applyMutations(transaction, 'server', edits);
 }

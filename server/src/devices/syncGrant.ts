@@ -4,7 +4,6 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@core/common/dates';
 import { clampValue } from '@core/common/numbers';
 import { createLinkEdit } from '@core/devices/deviceLink';
 import { getImportRange } from '@core/devices/planImport';
-import type { HealthSample } from '@core/devices/samples';
 
 import { users } from '../accounts/tables';
 import { getDateInTimezone } from '../accounts/timezones';
@@ -13,6 +12,7 @@ import { saveRecords } from '../sync/applyMutations';
 import { type MemberTransaction, runMemberTransaction } from '../sync/memberTransaction';
 import { getAdapter } from './adapters';
 import { isFailureOfKind, ProviderError, type ProviderTokens } from './adapters/ProviderAdapter';
+import type { SampleList } from './adapters/SampleList';
 import { decryptValue, encryptValue } from './encryption';
 import {
   getOffsetTimestamp,
@@ -33,7 +33,7 @@ const MAX_BACKOFF_MS = 6 * HOUR_MS;
 async function fetchSamples(
   { configuration, database }: ServerContext,
   grant: Grant,
-): Promise<HealthSample[]> {
+): Promise<SampleList[]> {
   const adapter = getAdapter(configuration, grant.provider);
   const tokens = await decryptValue<ProviderTokens>(
     configuration,
@@ -67,7 +67,7 @@ async function fetchSamples(
 async function storeSamples(
   transaction: MemberTransaction,
   grant: Grant,
-  samples: HealthSample[],
+  lists: SampleList[],
 ): Promise<void> {
   const lastReadAt = new Date().toISOString();
   const isCurrent = await updateGrant(transaction.database, grant, {
@@ -76,7 +76,7 @@ async function storeSamples(
     failureCount: 0,
   });
   if (!isCurrent) return;
-  await importSamples(transaction, grant.provider, samples);
+  await importSamples(transaction, grant, lists);
   await saveRecords(transaction, 'server', [
     createLinkEdit(grant.provider, {
       status: 'connected',
@@ -130,9 +130,9 @@ export async function syncGrant(
   if (!grant) return;
 
   try {
-    const samples = await fetchSamples(context, grant);
+    const lists = await fetchSamples(context, grant);
     await runMemberTransaction(context, grant.memberId, (transaction) =>
-      storeSamples(transaction, grant, samples),
+      storeSamples(transaction, grant, lists),
     );
   } catch (err) {
     context.logger[err instanceof ProviderError ? 'warn' : 'error'](

@@ -1,6 +1,7 @@
 import type { DateRange } from '@core/common/dates';
 import type { HealthDataType } from '@core/devices/providers';
-import type { HealthSample } from '@core/devices/samples';
+
+import type { SampleList } from './SampleList';
 
 export interface ProviderTokens {
   accessToken: string;
@@ -37,7 +38,7 @@ export interface ProviderAdapter {
     tokens: ProviderTokens,
     range: DateRange,
     timezone: string,
-  ) => Promise<HealthSample[]>;
+  ) => Promise<SampleList[]>;
   /** Absent when the provider has no revocation endpoint. */
   revokeAccess?: (tokens: ProviderTokens) => Promise<void>;
 }

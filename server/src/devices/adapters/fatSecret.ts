@@ -3,18 +3,17 @@ import { createHmac } from 'node:crypto';
 import OAuth from 'oauth-1.0a';
 import * as z from 'zod';
 
-import { DAY_MS, type IsoDate, listDates } from '@core/common/dates';
-import type { HealthSample } from '@core/devices/samples';
-import { MEAL_SLOTS } from '@core/food/schemas';
+import { DAY_MS, type IsoDate } from '@core/common/dates';
 
 import type { ProviderClient } from '../configuration';
+import { fetchDiary } from './fatSecretDiary';
 import {
   type FailureKind,
   type ProviderAdapter,
   ProviderError,
   type ProviderTokens,
 } from './ProviderAdapter';
-import { getResponseBody, numericSchema, parseItems, sendRequest } from './providerRequests';
+import { getResponseBody, numericSchema, sendRequest } from './providerRequests';
 
 const FAILURE_KINDS_BY_CODE: Record<number, FailureKind> = {
   9: 'unauthorized',
@@ -23,20 +22,7 @@ const FAILURE_KINDS_BY_CODE: Record<number, FailureKind> = {
 };
 
 const tokenSchema = z.object({ oauth_token: z.string(), oauth_token_secret: z.string() });
-const diarySchema = z.object({
-  error: z.object({ code: numericSchema }).optional(),
-  food_entries: z.object({ food_entry: z.unknown().optional() }).nullish(),
-});
-const entrySchema = z.object({
-  food_entry_id: z.union([z.string(), z.int()]),
-  food_entry_name: z.string(),
-  food_entry_description: z.string().default(''),
-  meal: z.string().toLowerCase(),
-  calories: numericSchema,
-  protein: numericSchema.default(0),
-  carbohydrate: numericSchema.default(0),
-  fat: numericSchema.default(0),
-});
+const envelopeSchema = z.looseObject({ error: z.object({ code: numericSchema }).optional() });
 
 interface SignedRequest {
   method: 'GET' | 'POST';
@@ -70,40 +56,26 @@ async function requestToken(client: ProviderClient, request: SignedRequest): Pro
   return { key: body.oauth_token, secret: body.oauth_token_secret };
 }
 
-async function fetchDiary(
+async function callApi(
   client: ProviderClient,
   { accessToken, tokenSecret = '' }: ProviderTokens,
+  method: string,
   date: IsoDate,
-): Promise<HealthSample[]> {
+): Promise<unknown> {
   const body = await sendSignedRequest(client, {
     method: 'GET',
     url: `${client.apiOrigin}/rest/server.api`,
-    data: {
-      method: 'food_entries.get.v2',
-      format: 'json',
-      date: String(Date.parse(date) / DAY_MS),
-    },
+    data: { method, format: 'json', date: String(Date.parse(date) / DAY_MS) },
     token: { key: accessToken, secret: tokenSecret },
   });
   // Errors arrive with HTTP 200.
-  const { error, food_entries } = diarySchema.parse(body);
+  const { error, ...result } = envelopeSchema.parse(body ?? {});
   if (error)
     throw new ProviderError(
       FAILURE_KINDS_BY_CODE[error.code] ?? 'unavailable',
       `FatSecret returned error code ${error.code}`,
     );
-  return parseItems(entrySchema, food_entries?.food_entry).map((entry) => ({
-    type: 'meals',
-    externalId: String(entry.food_entry_id),
-    date,
-    slot: MEAL_SLOTS.find((slot) => slot === entry.meal) ?? 'snack',
-    name: entry.food_entry_name,
-    portion: entry.food_entry_description,
-    kcal: entry.calories,
-    proteinG: entry.protein,
-    carbsG: entry.carbohydrate,
-    fatG: entry.fat,
-  }));
+  return result;
 }
 
 /** The FatSecret Platform API with three-legged OAuth 1.0, whose request token serves as the state. */
@@ -127,11 +99,7 @@ export function createFatSecretAdapter(client: ProviderClient): ProviderAdapter 
       });
       return { accessToken: key, tokenSecret: secret };
     },
-    async fetchSamples(tokens, range) {
-      const samples: HealthSample[] = [];
-      for (const date of listDates(range))
-        samples.push(...(await fetchDiary(client, tokens, date)));
-      return samples;
-    },
+    fetchSamples: (tokens, range) =>
+      fetchDiary((method, date) => callApi(client, tokens, method, date), range),
   };
 }

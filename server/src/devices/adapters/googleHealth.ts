@@ -1,8 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 import * as z from 'zod';
 
-import type { DateRange } from '@core/common/dates';
-import type { HealthSample } from '@core/devices/samples';
+import { type DateRange, listDates } from '@core/common/dates';
 
 import type { ProviderClient } from '../configuration';
 import { TYPE_READERS } from './googleHealthReads';
@@ -18,6 +17,7 @@ import {
   getResponseBody,
   sendRequest,
 } from './providerRequests';
+import { createSampleList, type SampleList } from './SampleList';
 
 const tokenSchema = z.object({
   access_token: z.string(),
@@ -90,15 +90,14 @@ async function fetchSamples(
   client: ProviderClient,
   tokens: ProviderTokens,
   range: DateRange,
-): Promise<HealthSample[]> {
-  const samples: HealthSample[] = [];
+): Promise<SampleList[]> {
+  const lists: SampleList[] = [];
   for (const reader of TYPE_READERS) {
     if (tokens.skippedTypes?.includes(reader.type)) continue;
-    samples.push(
-      ...(await reader.fetchSamples((request) => callApi(client, tokens, request), range)),
-    );
+    const items = await reader.fetchItems((request) => callApi(client, tokens, request), range);
+    lists.push(createSampleList(items, { types: [reader.type], dates: listDates(range) }));
   }
-  return samples;
+  return lists;
 }
 
 /** Fitbit devices, through the Google Health API v4. */

@@ -6,6 +6,7 @@ import type { HealthDataType } from '@core/devices/providers';
 import type { HealthSample } from '@core/devices/samples';
 import { sumSleepByDate } from '@core/devices/sleep';
 
+import { nutritionLogSchema } from './googleHealthMeals';
 import {
   bodyFatSchema,
   exerciseSchema,
@@ -31,7 +32,7 @@ type CallApi = (request: AxiosRequestConfig) => Promise<unknown>;
 interface TypeReader {
   type: HealthDataType;
   scope: string;
-  fetchSamples: (callApi: CallApi, range: DateRange) => Promise<HealthSample[]>;
+  fetchItems: (callApi: CallApi, range: DateRange) => Promise<(HealthSample | null)[]>;
 }
 
 function getScope(name: string): string {
@@ -43,7 +44,7 @@ function fetchDataPoints<Item>(
   path: string,
   schema: z.ZodType<Item>,
   params: object,
-): Promise<Item[]> {
+): Promise<(Item | null)[]> {
   return fetchAllPages(async (pageToken) => {
     const page = pageSchema.parse(
       await callApi({ url: `/dataTypes/${path}`, params: { ...params, pageToken } }),
@@ -52,7 +53,7 @@ function fetchDataPoints<Item>(
   });
 }
 
-function fetchSteps(callApi: CallApi, { from, to }: DateRange): Promise<HealthSample[]> {
+function fetchSteps(callApi: CallApi, { from, to }: DateRange): Promise<(HealthSample | null)[]> {
   const range = { start: { date: toCivilDate(from) }, end: { date: toCivilDate(addDays(to, 1)) } };
   return fetchAllPages(async (pageToken) => {
     const data = { ...WEARABLES, range, windowSizeDays: 1, pageToken };
@@ -66,28 +67,40 @@ function fetchSteps(callApi: CallApi, { from, to }: DateRange): Promise<HealthSa
   });
 }
 
-async function fetchSleep(callApi: CallApi, { from }: DateRange): Promise<HealthSample[]> {
+async function fetchSleep(callApi: CallApi, { from }: DateRange): Promise<(HealthSample | null)[]> {
   const params = { ...WEARABLES, filter: `sleep.interval.civil_end_time >= "${from}"` };
-  return sumSleepByDate(
-    await fetchDataPoints(callApi, 'sleep/dataPoints:reconcile', sleepSessionSchema, params),
+  const sessions = await fetchDataPoints(
+    callApi,
+    'sleep/dataPoints:reconcile',
+    sleepSessionSchema,
+    params,
   );
+  return sumSleepByDate(sessions.filter((session) => session !== null));
+}
+
+async function fetchMeals(callApi: CallApi, { from }: DateRange): Promise<(HealthSample | null)[]> {
+  const logs = await fetchDataPoints(callApi, 'nutrition-log/dataPoints', nutritionLogSchema, {
+    filter: `nutrition_log.interval.civil_start_time >= "${from}"`,
+  });
+  return logs.flat();
 }
 
 export const TYPE_READERS: TypeReader[] = [
-  { type: 'steps', scope: getScope('activity_and_fitness'), fetchSamples: fetchSteps },
-  { type: 'sleep', scope: getScope('sleep'), fetchSamples: fetchSleep },
+  { type: 'steps', scope: getScope('activity_and_fitness'), fetchItems: fetchSteps },
+  { type: 'sleep', scope: getScope('sleep'), fetchItems: fetchSleep },
   {
     type: 'workouts',
     scope: getScope('activity_and_fitness'),
-    fetchSamples: (callApi, { from }) =>
+    fetchItems: (callApi, { from }) =>
       fetchDataPoints(callApi, 'exercise/dataPoints:reconcile', exerciseSchema, {
         filter: `exercise.interval.civil_start_time >= "${from}"`,
       }),
   },
+  { type: 'meals', scope: getScope('nutrition'), fetchItems: fetchMeals },
   {
     type: 'weight',
     scope: getScope('health_metrics_and_measurements'),
-    fetchSamples: (callApi, { from }) =>
+    fetchItems: (callApi, { from }) =>
       fetchDataPoints(callApi, 'weight/dataPoints', weightSchema, {
         filter: `weight.sample_time.civil_time >= "${from}"`,
       }),
@@ -95,7 +108,7 @@ export const TYPE_READERS: TypeReader[] = [
   {
     type: 'bodyFat',
     scope: getScope('health_metrics_and_measurements'),
-    fetchSamples: (callApi, { from }) =>
+    fetchItems: (callApi, { from }) =>
       fetchDataPoints(callApi, 'body-fat/dataPoints', bodyFatSchema, {
         filter: `body_fat.sample_time.civil_time >= "${from}"`,
       }),

@@ -18,8 +18,13 @@ const civilDateSchema = z.object({
   day: z.int().min(1).max(31),
 });
 const sampleTimeSchema = z.object({ physicalTime: timestampSchema, utcOffset: offsetSchema });
+export const intervalSchema = z.object({
+  startTime: timestampSchema,
+  endTime: timestampSchema,
+  startUtcOffset: offsetSchema,
+});
 
-function getDateAtOffset(timestamp: string, offsetMs: number): IsoDate {
+export function getDateAtOffset(timestamp: string, offsetMs: number): IsoDate {
   return getUtcDate(Date.parse(timestamp) + offsetMs);
 }
 
@@ -73,11 +78,7 @@ export const exerciseSchema = z
   .object({
     dataPointName: z.string().default(''),
     exercise: z.object({
-      interval: z.object({
-        startTime: timestampSchema,
-        endTime: timestampSchema,
-        startUtcOffset: offsetSchema,
-      }),
+      interval: intervalSchema,
       exerciseType: z.string().default(''),
       displayName: z.string().optional(),
       activeDuration: durationSchema.optional(),

@@ -4,10 +4,9 @@ import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import * as z from 'zod';
 
 import { addDays, type DateRange } from '@core/common/dates';
-import type { HealthSample } from '@core/devices/samples';
 
 import type { ProviderClient } from '../configuration';
-import { activitySchema, exerciseSchema, nightSchema } from './polarSamples';
+import { activitySchema, nightSchema, parseExercises } from './polarSamples';
 import {
   type AuthorizationResult,
   type ProviderAdapter,
@@ -21,6 +20,7 @@ import {
   parseItems,
   sendRequest,
 } from './providerRequests';
+import { createSampleList, type SampleList } from './SampleList';
 
 const MAX_ACTIVITY_DAY_COUNT = 28;
 const ALREADY_REGISTERED_STATUS = 409;
@@ -88,19 +88,22 @@ async function fetchSamples(
   client: ProviderClient,
   tokens: ProviderTokens,
   range: DateRange,
-): Promise<HealthSample[]> {
+): Promise<SampleList[]> {
   const exercises = await callApi(client, tokens, { url: '/v3/exercises' });
   const { nights } = nightsSchema.parse(
     (await callApi(client, tokens, { url: '/v3/users/sleep' })) || {},
   );
-  const samples = [...parseItems(exerciseSchema, exercises), ...parseItems(nightSchema, nights)];
+  const lists = [
+    parseExercises(exercises, range.to),
+    createSampleList(parseItems(nightSchema, nights)),
+  ];
   for (let from = range.from; from <= range.to; from = addDays(from, MAX_ACTIVITY_DAY_COUNT)) {
     const lastDate = addDays(from, MAX_ACTIVITY_DAY_COUNT - 1);
     const params = { from, to: lastDate < range.to ? lastDate : range.to };
     const activities = await callApi(client, tokens, { url: '/v3/users/activities/', params });
-    samples.push(...parseItems(activitySchema, activities));
+    lists.push(createSampleList(parseItems(activitySchema, activities)));
   }
-  return samples;
+  return lists;
 }
 
 /** Polar AccessLink v3. */

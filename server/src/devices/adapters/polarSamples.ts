@@ -2,16 +2,19 @@ import dayjs from 'dayjs';
 import durationPlugin from 'dayjs/plugin/duration';
 import * as z from 'zod';
 
-import { MINUTE_MS } from '@core/common/dates';
+import { addDays, getUtcDate, type IsoDate, listDates, MINUTE_MS } from '@core/common/dates';
 import { sumValues } from '@core/common/numbers';
 import { formatActivityName, type HealthSample } from '@core/devices/samples';
+
+import { parseItems } from './providerRequests';
+import { createSampleList, type SampleList } from './SampleList';
 
 dayjs.extend(durationPlugin);
 
 const localTimeSchema = z.iso.datetime({ local: true }).transform((time) => time.replace(/Z$/, ''));
 const stageSecondsSchema = z.number().default(0);
 
-export const exerciseSchema = z
+const exerciseSchema = z
   .object({
     id: z.string(),
     start_time: localTimeSchema,
@@ -32,6 +35,23 @@ export const exerciseSchema = z
       title: formatActivityName(exercise.detailed_sport_info ?? exercise.sport ?? ''),
     };
   });
+
+const uploadDateSchema = z
+  .object({ upload_time: z.iso.datetime({ offset: true }) })
+  .transform(({ upload_time }) => getUtcDate(Date.parse(upload_time)));
+
+/**
+ * Polar lists only recent uploads, so the list is exhaustive only for exercises that started after
+ * its oldest upload. Two days later, that holds in every time zone.
+ */
+export function parseExercises(exercises: unknown, today: IsoDate): SampleList {
+  const uploadDates = parseItems(uploadDateSchema, exercises).filter((date) => date !== null);
+  const [firstUploadDate = today] = uploadDates.sort();
+  return createSampleList(parseItems(exerciseSchema, exercises), {
+    types: ['workouts'],
+    dates: listDates({ from: addDays(firstUploadDate, 2), to: today }),
+  });
+}
 
 export const activitySchema = z
   .object({ start_time: localTimeSchema, steps: z.number() })

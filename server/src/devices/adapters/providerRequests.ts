@@ -48,15 +48,9 @@ export function createBearerHeader({ accessToken }: ProviderTokens): { Authoriza
   return { Authorization: `Bearer ${accessToken}` };
 }
 
-/** Parses each item separately and skips the malformed ones. An absent list is empty. */
-export function parseItems<Item>(schema: z.ZodType<Item>, items: unknown): Item[] {
-  return z
-    .array(z.unknown())
-    .parse(items || [])
-    .flatMap((item) => {
-      const result = schema.safeParse(item);
-      return result.success ? [result.data] : [];
-    });
+/** Parses each item separately, and returns null for a malformed one. An absent list is empty. */
+export function parseItems<Item>(schema: z.ZodType<Item>, items: unknown): (Item | null)[] {
+  return z.array(schema.nullable().catch(null)).parse(items || []);
 }
 
 export async function fetchAllPages<Item>(

@@ -2,8 +2,7 @@ import { createHmac } from 'node:crypto';
 
 import * as z from 'zod';
 
-import type { DateRange } from '@core/common/dates';
-import type { HealthSample } from '@core/devices/samples';
+import { addDays, type DateRange, listDates } from '@core/common/dates';
 
 import type { ProviderClient } from '../configuration';
 import {
@@ -20,6 +19,7 @@ import {
   numericSchema,
   sendRequest,
 } from './providerRequests';
+import { createSampleList, type SampleList } from './SampleList';
 import { parseMeasureGroups, SAMPLE_TYPES_BY_MEASURE } from './withingsSamples';
 
 const AUTHENTICATION_STATUSES = [100, 101, 102, 200, 401];
@@ -101,19 +101,20 @@ async function requestTokens(
   };
 }
 
-function fetchSamples(
+async function fetchSamples(
   client: ProviderClient,
   tokens: ProviderTokens,
-  { from }: DateRange,
+  range: DateRange,
   timezone: string,
-): Promise<HealthSample[]> {
+): Promise<SampleList[]> {
   const fields = {
     action: 'getmeas',
     meastypes: Object.keys(SAMPLE_TYPES_BY_MEASURE).join(),
     category: '1',
-    lastupdate: String(Date.parse(from) / 1000),
+    // East of UTC, `range.from` starts on the previous UTC date.
+    lastupdate: String(Date.parse(addDays(range.from, -1)) / 1000),
   };
-  return fetchAllPages(async (offset) => {
+  const items = await fetchAllPages(async (offset) => {
     const page = pageSchema.parse(
       await postForm(
         `${client.apiOrigin}/measure`,
@@ -126,6 +127,8 @@ function fetchSamples(
       nextCursor: page.more ? page.offset?.toString() : undefined,
     };
   });
+  const types = Object.values(SAMPLE_TYPES_BY_MEASURE);
+  return [createSampleList(items, { types, dates: listDates(range) })];
 }
 
 async function revokeAccess(

@@ -20,19 +20,21 @@ const groupSchema = z.object({
   measures: z.array(z.object({ type: z.number(), value: z.number(), unit: z.number() })),
 });
 
-export function parseMeasureGroups(groups: unknown, timezone: string): HealthSample[] {
-  return parseItems(groupSchema, groups)
-    .filter(({ attrib }) => !SKIPPED_ATTRIBUTIONS.includes(attrib))
-    .flatMap((group) =>
-      group.measures.flatMap((measure) => {
-        const type = SAMPLE_TYPES_BY_MEASURE[measure.type];
-        if (!type) return [];
-        return {
-          type,
-          externalId: `${group.grpid}:${type}`,
-          date: getDateInTimezone(timezone, group.date * 1000),
-          value: measure.value * 10 ** measure.unit,
-        };
-      }),
-    );
+function convertGroup(group: z.infer<typeof groupSchema>, timezone: string): HealthSample[] {
+  if (SKIPPED_ATTRIBUTIONS.includes(group.attrib)) return [];
+  return group.measures.flatMap((measure) => {
+    const type = SAMPLE_TYPES_BY_MEASURE[measure.type];
+    if (!type) return [];
+    return {
+      type,
+      externalId: `${group.grpid}:${type}`,
+      date: getDateInTimezone(timezone, group.date * 1000),
+      value: measure.value * 10 ** measure.unit,
+    };
+  });
+}
+
+/** A malformed group yields null. */
+export function parseMeasureGroups(groups: unknown, timezone: string): (HealthSample | null)[] {
+  return parseItems(groupSchema, groups).flatMap((group) => group && convertGroup(group, timezone));
 }
