@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 
-import { type IsoDate, MINUTE_MS } from '@core/common/dates';
-import { createLinkEdit } from '@core/devices/deviceLink';
-import { getImportRange, type HealthBatch, planImport } from '@core/devices/planImport';
-import { type HealthDataType, listSkippedTypes } from '@core/devices/providers';
+import { MINUTE_MS } from '@core/common/dates';
+import { createLinkEdit, type DeviceLink } from '@core/devices/deviceLink';
+import { getImportRange, planImport } from '@core/devices/planImport';
+import { listSkippedTypes } from '@core/devices/providers';
 import type { Edit } from '@core/sync/collections';
 
 import type { HealthSource } from '@/services/devices/HealthSource';
@@ -12,14 +12,10 @@ import { PersistedValue } from '@/storage/PersistedValue';
 import type { AccountContext } from '../accounts/AccountContext';
 import { getToday } from '../clock';
 import { AppError } from '../errors';
+import { type HubPosition, readHub } from './readHub';
 
-type Checkpoints = Partial<Record<HealthDataType, { lastReadDate: IsoDate; cursor?: string }>>;
-
-interface HubState {
+interface HubState extends HubPosition {
   status: 'connected' | 'expired';
-  startDate: IsoDate;
-  /** Holds the types that were readable at the latest read that found any. */
-  checkpoints: Checkpoints;
 }
 
 /** A locked phone or an exhausted quota is an expected failure, and leaves the link as it is. */
@@ -81,8 +77,13 @@ export class HubLink {
     const hasReadData = Object.keys(state.checkpoints).length > 0;
     if (types.length === 0 && (this.source.reportsPermissions || hasReadData)) return false;
 
-    const { checkpoints, ...batch } = await this.readTypes(types, state).catch(throwHubError);
     const today = getToday();
+    const { batch, checkpoints, hasSyncFailed } = await readHub(
+      this.source,
+      types,
+      state,
+      today,
+    ).catch(throwHubError);
     const timestamp = new Date().toISOString();
     const edits = [
       ...planImport(records.visible, batch, {
@@ -92,7 +93,10 @@ export class HubLink {
         maxDate: today,
         timestamp,
       }),
-      ...this.listLinkEdits(listSkippedTypes('healthHub', types), timestamp),
+      ...this.listLinkEdits(timestamp, {
+        skippedTypes: listSkippedTypes('healthHub', types),
+        hasSyncFailed,
+      }),
     ];
     if (edits.length > 0) await sync.saveEdits(edits);
     // Stored after the records, so an interruption repeats the read and never skips it.
@@ -100,34 +104,20 @@ export class HubLink {
     return true;
   }
 
-  private async readTypes(
-    types: readonly HealthDataType[],
-    { startDate, checkpoints }: HubState,
-  ): Promise<HealthBatch & { checkpoints: Checkpoints }> {
-    const today = getToday();
-    const batch: HealthBatch = { samples: [], deletedIds: [] };
-    const nextCheckpoints: Checkpoints = {};
-    for (const type of types) {
-      const { lastReadDate = null, cursor } = checkpoints[type] ?? {};
-      const range = getImportRange(today, lastReadDate);
-      const reading = await this.source.readSince(type, { range, startDate, cursor });
-      batch.samples.push(...reading.samples);
-      batch.deletedIds.push(...reading.deletedIds);
-      nextCheckpoints[type] = { lastReadDate: today, cursor: reading.cursor };
-    }
-    return { ...batch, checkpoints: nextCheckpoints };
-  }
-
   /** Repeated reads within a minute share one `lastSyncAt`, so they add nothing to the outbox. */
-  private listLinkEdits(skippedTypes: HealthDataType[], lastSyncAt: string): Edit[] {
+  private listLinkEdits(
+    lastSyncAt: string,
+    outcome: Pick<DeviceLink, 'skippedTypes' | 'hasSyncFailed'>,
+  ): Edit[] {
     const link = this.context.records.visible.get('deviceLinks', 'healthHub');
     const isCurrent =
       link?.status === 'connected' &&
-      link.skippedTypes.join() === skippedTypes.join() &&
+      link.skippedTypes.join() === outcome.skippedTypes.join() &&
+      link.hasSyncFailed === outcome.hasSyncFailed &&
       link.lastSyncAt !== null &&
       Math.abs(Date.parse(lastSyncAt) - Date.parse(link.lastSyncAt)) < MINUTE_MS;
     return isCurrent
       ? []
-      : [createLinkEdit('healthHub', { status: 'connected', lastSyncAt, skippedTypes })];
+      : [createLinkEdit('healthHub', { status: 'connected', lastSyncAt, ...outcome })];
   }
 }

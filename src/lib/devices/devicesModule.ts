@@ -1,6 +1,7 @@
 import type { Provider } from '@core/sync/recordFields';
 
 import type { AccountContext, AccountModule } from '../accounts/AccountContext';
+import { AppError } from '../errors';
 import { HubLink } from './HubLink';
 import {
   connectProvider,
@@ -33,8 +34,14 @@ export function createDevicesModule(context: AccountContext): DevicesModule {
     },
     connectSource: (provider) =>
       provider === 'healthHub' ? hub.requestAccess() : connectProvider(context, provider),
-    syncSource: (provider) =>
-      provider === 'healthHub' ? hub.importChanges() : syncProvider(context, provider),
+    async syncSource(provider) {
+      await (provider === 'healthHub' ? hub.importChanges() : syncProvider(context, provider));
+      if (context.records.visible.get('deviceLinks', provider)?.hasSyncFailed)
+        throw new AppError({
+          code: 'provider_unavailable',
+          message: `Reading provider ${provider} failed`,
+        });
+    },
     disconnectSource: (provider) =>
       provider === 'healthHub' ? hub.revokeAccess() : disconnectProvider(context, provider),
   };

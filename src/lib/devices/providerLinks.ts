@@ -5,7 +5,6 @@ import {
 } from '@core/devices/providers';
 
 import type { AccountContext } from '../accounts/AccountContext';
-import { AppError } from '../errors';
 
 /** Resolves to false if the member declines or closes the consent page. */
 export async function connectProvider(
@@ -22,16 +21,11 @@ export async function connectProvider(
 }
 
 export async function syncProvider(
-  { api, records, sync }: AccountContext,
+  { api, sync }: AccountContext,
   provider: ServerProvider,
 ): Promise<void> {
   await api.post(`/devices/${provider}/sync`, {});
   await sync.synchronize();
-  if (records.visible.get('deviceLinks', provider)?.hasSyncFailed)
-    throw new AppError({
-      code: 'provider_unavailable',
-      message: `Reading provider ${provider} failed`,
-    });
 }
 
 export async function disconnectProvider(

@@ -1,5 +1,6 @@
 import {
   CategoryValueSleepAnalysis,
+  currentAppSource,
   type DeletedSample,
   queryCategorySamples,
   queryCorrelationSamplesWithAnchor,
@@ -36,7 +37,8 @@ interface AnchoredOptions {
 }
 
 interface AnchoredPage {
-  samples: HealthSample[];
+  /** Null stands for a skipped sample, which still counts toward the page size. */
+  samples: (HealthSample | null)[];
   deletedSamples: readonly DeletedSample[];
   newAnchor: string;
 }
@@ -50,7 +52,7 @@ async function readAnchoredPages(
   let page: AnchoredPage;
   do {
     page = await readPage({ anchor: reading.cursor, limit: PAGE_SIZE, filter });
-    reading.samples.push(...page.samples);
+    reading.samples.push(...page.samples.filter((sample) => sample !== null));
     reading.deletedIds.push(...page.deletedSamples.map(({ uuid }) => uuid));
     reading.cursor = page.newAnchor;
   } while (page.samples.length + page.deletedSamples.length >= PAGE_SIZE);
@@ -93,10 +95,17 @@ export async function readSleep({ range }: HealthQuery): Promise<HealthReading> 
   return { samples: samples.filter(({ date }) => isDateInRange(date, range)), deletedIds: [] };
 }
 
+/** Skips what the watch app saved, whose bundle identifier extends this app's. It sends its own log. */
 export function readWorkouts(query: HealthQuery): Promise<HealthReading> {
+  const { bundleIdentifier } = currentAppSource();
   return readAnchoredPages(query, async (options) => {
     const page = await queryWorkoutSamplesWithAnchor(options);
-    return { ...page, samples: page.workouts.map(convertWorkout) };
+    const samples = page.workouts.map((workout) =>
+      workout.sourceRevision.source.bundleIdentifier.startsWith(bundleIdentifier)
+        ? null
+        : convertWorkout(workout),
+    );
+    return { ...page, samples };
   });
 }
 

@@ -148,6 +148,17 @@ describe('the health hub', () => {
     expect(await fetchLinkStatus(member)).toBe('connected');
   });
 
+  it('imports the other types when one fails', async ({ device, hub, member }) => {
+    vi.spyOn(hub, 'readSince').mockRejectedValueOnce(new Error('Authorization not determined'));
+
+    await connectHub(device);
+
+    expect(await fetchRecords(member, 'deviceLinks')).toMatchObject([{ hasSyncFailed: true }]);
+    expect(await fetchRecords(member, 'dailyMetrics')).toContainEqual(
+      expect.objectContaining({ date: getToday(), steps: null, sleepMin: 442 }),
+    );
+  });
+
   it('is not expired by a second phone that never connected', async ({
     server,
     device,

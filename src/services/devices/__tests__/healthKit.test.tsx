@@ -7,7 +7,7 @@ import { healthKitSource } from '../healthKit';
 
 jest.mock('@kingstinct/react-native-healthkit', () => ({
   ...jest.requireActual('@kingstinct/react-native-healthkit/types'),
-  currentAppSource: () => 'own-source',
+  currentAppSource: () => ({ bundleIdentifier: 'app.sorrel' }),
   requestAuthorization: jest.fn(),
   queryCategorySamples: jest.fn(),
   queryCorrelationSamplesWithAnchor: jest.fn(),
@@ -65,7 +65,7 @@ describe('healthKitSource', () => {
     expect(await healthKitSource.listReadableTypes()).toEqual(['sleep']);
     expect(HealthKit.queryWorkoutSamples).toHaveBeenCalledWith({
       limit: 1,
-      filter: { NOT: [{ sources: ['own-source'] }] },
+      filter: { NOT: [{ sources: [{ bundleIdentifier: 'app.sorrel' }] }] },
     });
   });
 
@@ -146,6 +146,16 @@ describe('healthKitSource', () => {
     expect(await readSamples('workouts')).toMatchObject([
       { title: 'Cross training', durationMin: 45 },
     ]);
+  });
+
+  it('skips a workout that the watch app saved', async () => {
+    const sourceRevision = { source: { bundleIdentifier: 'app.sorrel.watchkitapp' } };
+    HealthKit.queryWorkoutSamplesWithAnchor.mockResolvedValue({
+      ...LAST_PAGE,
+      workouts: [{ ...SAMPLE, sourceRevision }],
+    });
+
+    expect(await readSamples('workouts')).toEqual([]);
   });
 
   it("converts a food's kilojoules", async () => {
