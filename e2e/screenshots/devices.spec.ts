@@ -55,6 +55,17 @@ test('activity', async ({ openPhone }) => {
   await captureScreen(page, 'devices/sleep');
 });
 
+test('activity without data', async ({ openPhone, member }) => {
+  const page = await openPhone(member);
+  await changeHub(page, { samples: [] });
+  await openConnectedDevices(page);
+  await startConnection(page, 'Health Connect');
+  await getButton(page, 'Sync now').waitFor();
+  await goBack(page, 2);
+  await getButton(page, /^Steps/).click();
+  await captureScreen(page, 'devices/steps-empty');
+});
+
 test('hidden imports', async ({ openPhone, server, member }) => {
   const page = await openPhone(member);
   await openConnectedDevices(page);

@@ -1,8 +1,11 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import type { ReactNode } from 'react';
 
-import type { LinkState } from '@/hooks/devices/useDeviceLink';
+import type { Provider } from '@core/sync/recordFields';
+
+import { type LinkState, useDeviceLink } from '@/hooks/devices/useDeviceLink';
 import {
   useConnectSource,
   useDisconnectSource,
@@ -13,40 +16,42 @@ import { t } from '@/i18n';
 import { formatSourceName } from '@/lib/formatSource';
 
 import { Button } from '../Button';
+import { NavigationHeader } from '../NavigationHeader';
 import { Notice } from '../Notice';
+import { Screen } from '../Screen';
+import { HubCard } from './HubCard';
+import { SourceCard } from './SourceCard';
+import { SourceDisclosure } from './SourceDisclosure';
 
-function ConnectButton({ provider, status }: LinkState): ReactNode {
-  const { availability, reportsPermissions, openSettings } = useHealthHub();
-  const [connectSource, isConnecting, isHubDenied] = useConnectSource(provider);
-  const source = formatSourceName(provider);
+function HubDeniedNotice(): ReactNode {
+  const { reportsPermissions, openSettings } = useHealthHub();
   return (
-    <>
-      {isHubDenied && (
-        <Notice
-          icon={ShieldOff}
-          message={t(reportsPermissions ? 'devices.link.deniedAndroid' : 'devices.link.deniedIos')}
-          action={{ label: t('devices.link.open'), onPress: openSettings }}
-        />
-      )}
-      <Button
-        label={t(
-          status === 'expired' ? 'devices.link.reconnectSource' : 'devices.link.connectSource',
-          { source },
-        )}
-        disabled={provider === 'healthHub' && availability !== 'available'}
-        isLoading={isConnecting}
-        onPress={connectSource}
-      />
-    </>
+    <Notice
+      icon={ShieldOff}
+      message={t(reportsPermissions ? 'devices.link.deniedAndroid' : 'devices.link.deniedIos')}
+      action={{ label: t('devices.link.open'), onPress: openSettings }}
+    />
   );
 }
 
-export function SourceActions({ link }: { link: LinkState }): ReactNode {
-  const [syncSource, isSyncing] = useSyncSource(link.provider);
-  const [disconnectSource, isDisconnecting] = useDisconnectSource(link.provider);
+interface SourceActionsProps {
+  link: LinkState;
+  isConnecting: boolean;
+  onConnect: () => void;
+}
+
+function SourceActions({
+  link: { provider, status },
+  isConnecting,
+  onConnect,
+}: SourceActionsProps): ReactNode {
+  const { availability } = useHealthHub();
+  const [syncSource, isSyncing] = useSyncSource(provider);
+  const [disconnectSource, isDisconnecting] = useDisconnectSource(provider);
+  const action = status === 'expired' ? 'reconnect' : 'connect';
   return (
     <>
-      {link.status === 'connected' ? (
+      {status === 'connected' ? (
         <Button
           icon={RefreshCw}
           label={t('devices.link.syncNow')}
@@ -54,9 +59,14 @@ export function SourceActions({ link }: { link: LinkState }): ReactNode {
           onPress={syncSource}
         />
       ) : (
-        <ConnectButton {...link} />
+        <Button
+          label={t(`devices.link.${action}Source`, { source: formatSourceName(provider) })}
+          disabled={provider === 'healthHub' && availability !== 'available'}
+          isLoading={isConnecting}
+          onPress={onConnect}
+        />
       )}
-      {link.status !== 'disconnected' && (
+      {status !== 'disconnected' && (
         <Button
           variant="destructive"
           label={t('devices.link.disconnect')}
@@ -65,5 +75,27 @@ export function SourceActions({ link }: { link: LinkState }): ReactNode {
         />
       )}
     </>
+  );
+}
+
+export function SourceDetail({ provider }: { provider: Provider }): ReactNode {
+  const link = useDeviceLink(provider);
+  const [connectSource, isConnecting, isHubDenied] = useConnectSource(provider);
+  const isConnected = link.status === 'connected';
+  return (
+    <Screen
+      header={<NavigationHeader title={t('settings.devices')} />}
+      footer={<SourceActions link={link} isConnecting={isConnecting} onConnect={connectSource} />}
+    >
+      {provider === 'healthHub' ? <HubCard /> : <SourceCard provider={provider} />}
+      {isHubDenied && !isConnected && <HubDeniedNotice />}
+      {link.hasSyncFailed && isConnected && (
+        <Notice
+          icon={CloudAlert}
+          message={t('devices.link.syncFailed', { source: formatSourceName(provider) })}
+        />
+      )}
+      <SourceDisclosure link={link} />
+    </Screen>
   );
 }

@@ -17,10 +17,11 @@ export function useConnectSource(provider: Provider): [...Action, isHubDenied: b
   const [isHubDenied, setIsHubDenied] = useState(false);
   const action = useAction(async () => {
     const source = formatSourceName(provider);
-    if (await devices.connectSource(provider))
-      showToast(t('devices.link.connectedMessage', { source }));
-    else if (provider === 'healthHub') setIsHubDenied(true);
-    else showToast(t('devices.link.declined', { source }));
+    const isConnected = await devices.connectSource(provider);
+    setIsHubDenied(provider === 'healthHub' && !isConnected);
+    showToast(
+      t(isConnected ? 'devices.link.connectedMessage' : 'devices.link.declined', { source }),
+    );
   });
   return [...action, isHubDenied];
 }

@@ -50,16 +50,16 @@ export default function ConnectedDevicesScreen(): ReactNode {
       )}
       <ListCard>
         <ListRow
-          title={t('devices.hidden.title')}
-          subtitle={t('devices.hidden.subtitle')}
-          leading={<IconAvatar icon={EyeOff} tone="neutral" />}
-          onPress={() => router.push('/settings/hidden-imports')}
-        />
-        <ListRow
           title={t('devices.watch.title')}
           subtitle={t('devices.watch.subtitle')}
           leading={<IconAvatar icon={Watch} tone="training" />}
           onPress={() => router.push('/settings/watch')}
+        />
+        <ListRow
+          title={t('devices.hidden.title')}
+          subtitle={t('devices.hidden.subtitle')}
+          leading={<IconAvatar icon={EyeOff} tone="neutral" />}
+          onPress={() => router.push('/settings/hidden-imports')}
         />
       </ListCard>
     </SettingsPage>
