@@ -1,6 +1,6 @@
 import type { IsoDate } from '../common/dates';
 
-/** Returns the imported records of each date that has any. */
+/** Returns one array of imported records per date. */
 export function groupImportsByDate<Item extends { date: IsoDate; source: string }>(
   records: readonly Item[],
 ): Item[][] {

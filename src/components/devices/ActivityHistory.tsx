@@ -52,7 +52,7 @@ export function ActivityHistory({ field }: { field: DailyMetricField }): ReactNo
         <ChartPeriodPicker value={period} onChange={setPeriod} />
       </Card>
       <Text variant="caption" color="tertiary">
-        {t('devices.activity.oneSource')}
+        {t(rows.length > 0 ? 'devices.activity.oneSource' : 'devices.activity.noHistory')}
       </Text>
       {rows.length > 0 && <Section title={t('devices.activity.byDay')} />}
     </Column>
