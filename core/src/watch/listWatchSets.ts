@@ -3,6 +3,7 @@ import type { UnitSystem } from '../common/units';
 import type { RecordReader } from '../sync/RecordSet';
 import { findNextSetIndex } from '../training/draft/draftExercise';
 import { createWorkoutDraft, toggleActiveSet } from '../training/draft/workoutDraft';
+import { roundWorkoutLoads } from '../training/roundLoads';
 import type { ScheduledWorkout } from '../training/schemas';
 import type { WatchSet } from './snapshot';
 
@@ -19,7 +20,11 @@ export function listWatchSets(
 ): WatchSet[] {
   const { id, date } = workout;
   const watchSets: WatchSet[] = [];
-  let draft = createWorkoutDraft(records, workout, { logId: id, date, startedAtMs: 0 });
+  let draft = createWorkoutDraft(records, roundWorkoutLoads(workout, units), {
+    logId: id,
+    date,
+    startedAtMs: 0,
+  });
   for (;;) {
     const exercise = draft.exercises[draft.activeIndex];
     const setIndex = exercise ? findNextSetIndex(exercise) : -1;
