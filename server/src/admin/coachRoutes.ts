@@ -13,7 +13,7 @@ import {
   setCoachActive,
   transferClients,
 } from './coaches';
-import { config, emptyResponse } from './routeOptions';
+import { ADMIN_ONLY, EMPTY_RESPONSE } from './routeOptions';
 
 const coachParamsSchema = z.object({ coachId: uuidSchema });
 
@@ -21,7 +21,7 @@ export function registerCoachRoutes(app: App, context: ServerContext): void {
   app.get(
     '/admin/coaches',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: 'List the coaches with their client counts',
         response: { 200: createListSchema(adminCoachSchema) },
@@ -33,7 +33,7 @@ export function registerCoachRoutes(app: App, context: ServerContext): void {
   app.post(
     '/admin/coaches',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: 'Create a coach and email her an invitation',
         body: newCoachSchema,
@@ -46,11 +46,11 @@ export function registerCoachRoutes(app: App, context: ServerContext): void {
   app.post(
     '/admin/coaches/:coachId/invitations',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: "Send a coach's invitation again",
         params: coachParamsSchema,
-        response: emptyResponse,
+        response: EMPTY_RESPONSE,
       },
     },
     async ({ params }) => {
@@ -62,7 +62,7 @@ export function registerCoachRoutes(app: App, context: ServerContext): void {
   app.post(
     '/admin/coaches/:coachId/client-transfers',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: "Move all of a coach's clients to another coach, or unassign them",
         params: coachParamsSchema,
@@ -78,12 +78,12 @@ export function registerCoachRoutes(app: App, context: ServerContext): void {
   app.put(
     '/admin/coaches/:coachId/activation',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: 'Deactivate a coach who has no clients, or restore one',
         params: coachParamsSchema,
         body: z.object({ isActive: z.boolean() }),
-        response: emptyResponse,
+        response: EMPTY_RESPONSE,
       },
     },
     async ({ params, body }) => {

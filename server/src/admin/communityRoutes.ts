@@ -11,19 +11,18 @@ import { createPageSchema } from '@core/admin/paging';
 import { createListSchema } from '@core/common/api';
 import { uuidSchema } from '@core/common/fields';
 
+import { groupParamsSchema } from '../community/routeOptions';
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
 import { listReports, setReportResolved } from './coachReports';
 import { createGroup, deleteGroup, listGroups, updateGroup } from './groups';
-import { config, emptyResponse } from './routeOptions';
-
-const groupParamsSchema = z.object({ groupId: uuidSchema });
+import { ADMIN_ONLY, EMPTY_RESPONSE } from './routeOptions';
 
 export function registerGroupRoutes(app: App, context: ServerContext): void {
   app.get(
     '/admin/groups',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: 'List the open and closed groups, without their posts',
         response: { 200: createListSchema(adminGroupSchema) },
@@ -35,7 +34,7 @@ export function registerGroupRoutes(app: App, context: ServerContext): void {
   app.post(
     '/admin/groups',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: 'Create a group for a coach',
         body: newGroupSchema,
@@ -48,12 +47,12 @@ export function registerGroupRoutes(app: App, context: ServerContext): void {
   app.put(
     '/admin/groups/:groupId',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
-        summary: "Change a group's name, description or coach",
+        summary: "Change a group's name, description, illustration or coach",
         params: groupParamsSchema,
         body: groupUpdateSchema,
-        response: emptyResponse,
+        response: EMPTY_RESPONSE,
       },
     },
     async ({ params, body }) => {
@@ -65,11 +64,11 @@ export function registerGroupRoutes(app: App, context: ServerContext): void {
   app.delete(
     '/admin/groups/:groupId',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: 'Delete a group with its posts and comments',
         params: groupParamsSchema,
-        response: emptyResponse,
+        response: EMPTY_RESPONSE,
       },
     },
     async ({ params }) => {
@@ -83,7 +82,7 @@ export function registerReportRoutes(app: App, { database }: ServerContext): voi
   app.get(
     '/admin/coach-reports',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: "List members' reports about coaches",
         querystring: reportFilterSchema,
@@ -96,12 +95,12 @@ export function registerReportRoutes(app: App, { database }: ServerContext): voi
   app.put(
     '/admin/coach-reports/:reportId/resolution',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: 'Resolve or reopen a report about a coach',
         params: z.object({ reportId: uuidSchema }),
         body: z.object({ isResolved: z.boolean() }),
-        response: emptyResponse,
+        response: EMPTY_RESPONSE,
       },
     },
     async ({ params, body }) => {

@@ -13,7 +13,7 @@ import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
 import { createExercise, updateExercise } from './exerciseLibrary';
 import { storeExerciseFile } from './exerciseUploads';
-import { config } from './routeOptions';
+import { ADMIN_ONLY } from './routeOptions';
 
 const FILE_CONTENT_TYPE = 'application/octet-stream';
 
@@ -26,7 +26,7 @@ export function registerExerciseRoutes(app: App, context: ServerContext): void {
   app.post(
     '/admin/exercises',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: { summary: 'Add an exercise', body: newExerciseSchema, response: exerciseResponse },
     },
     async ({ body }) => ({ exercise: await createExercise(context, body) }),
@@ -35,7 +35,7 @@ export function registerExerciseRoutes(app: App, context: ServerContext): void {
   app.patch(
     '/admin/exercises/:exerciseId',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: 'Edit, archive or restore an exercise',
         params: z.object({ exerciseId: recordIdSchema }),
@@ -60,7 +60,7 @@ export function registerUploadRoutes(app: App, { configuration }: ServerContext)
     app.post(
       `/admin/exercise-files/${fileType}`,
       {
-        config,
+        config: ADMIN_ONLY,
         bodyLimit,
         schema: {
           summary: `Upload an exercise ${fileType} of at most ${bodyLimit} bytes`,

@@ -11,7 +11,7 @@ import { registerExerciseRoutes, registerUploadRoutes } from './exerciseRoutes';
 import { purgeUnreferencedFiles } from './exerciseUploads';
 import { registerMemberRoutes } from './memberRoutes';
 import { countWaitingMembers } from './members';
-import { config } from './routeOptions';
+import { ADMIN_ONLY } from './routeOptions';
 
 export async function registerAdmin(app: App, context: ServerContext): Promise<void> {
   await registerConsoleRoutes(app);
@@ -25,7 +25,7 @@ export async function registerAdmin(app: App, context: ServerContext): Promise<v
   app.get(
     '/admin/summary',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: 'Count the waiting members and the open reports',
         response: { 200: adminSummarySchema },

@@ -10,13 +10,13 @@ import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
 import { assignCoach } from './assignCoach';
 import { listMembers, setMemberSuspended } from './members';
-import { config, emptyResponse } from './routeOptions';
+import { ADMIN_ONLY, EMPTY_RESPONSE } from './routeOptions';
 
 export function registerMemberRoutes(app: App, context: ServerContext): void {
   app.get(
     '/admin/members',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: 'Search the members, with those who wait for a coach first',
         querystring: memberFilterSchema,
@@ -29,7 +29,7 @@ export function registerMemberRoutes(app: App, context: ServerContext): void {
   app.put(
     '/admin/members/:memberId/coach',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: "Assign or unassign a member's coach",
         params: memberParamsSchema,
@@ -49,12 +49,12 @@ export function registerMemberRoutes(app: App, context: ServerContext): void {
   app.put(
     '/admin/members/:memberId/suspension',
     {
-      config,
+      config: ADMIN_ONLY,
       schema: {
         summary: 'Suspend or restore a member',
         params: memberParamsSchema,
         body: z.object({ isSuspended: z.boolean() }),
-        response: emptyResponse,
+        response: EMPTY_RESPONSE,
       },
     },
     async ({ params, body }) => {

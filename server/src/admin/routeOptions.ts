@@ -1,4 +1,4 @@
 import * as z from 'zod';
 
-export const config = { access: ['admin'] } as const;
-export const emptyResponse = { 200: z.object({}) };
+export const ADMIN_ONLY = { access: ['admin'] } as const;
+export const EMPTY_RESPONSE = { 200: z.object({}) };
