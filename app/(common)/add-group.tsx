@@ -2,7 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { type Group, GROUP_ILLUSTRATIONS, groupInputSchema } from '@core/community/schemas';
+import {
+  DEFAULT_GROUP_ILLUSTRATION,
+  type Group,
+  GROUP_ILLUSTRATIONS,
+  groupInputSchema,
+} from '@core/community/schemas';
 
 import { GroupCard } from '@/components/community/GroupCard';
 import { ChoiceField } from '@/components/forms/ChoiceField';
@@ -12,7 +17,12 @@ import { useAccount } from '@/hooks/useAccount';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/i18n';
 
-const DEFAULT_VALUES = { name: '', description: '', open: true, illustration: 'deadlift' } as const;
+const DEFAULT_VALUES = {
+  name: '',
+  description: '',
+  open: true,
+  illustration: DEFAULT_GROUP_ILLUSTRATION,
+} as const;
 const VISIBILITY_OPTIONS = [
   { value: true, label: t('community.group.open') },
   { value: false, label: t('community.group.closed') },
@@ -22,7 +32,7 @@ const ILLUSTRATION_OPTIONS = GROUP_ILLUSTRATIONS.map((value) => ({
   label: t(`community.newGroup.illustrations.${value}`),
 }));
 
-/** For coaches. It shares the group screen's stack, because a guarded `replace` cannot leave one. */
+/** Only coaches open it. It is a modal of the stack that holds the directory and the new group. */
 export default function AddGroupScreen(): ReactNode {
   const { community } = useAccount();
   const form = useSchemaForm(groupInputSchema, DEFAULT_VALUES);

@@ -1,6 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { coachReportInputSchema } from '@core/community/schemas';
@@ -25,8 +25,9 @@ function confirmReport(): void {
 
 export default function ReportCoachScreen(): ReactNode {
   const { api } = useAccount();
-  const { coachName } = useUser();
-  const form = useSchemaForm(coachReportInputSchema, { reason: '' });
+  // A change of coach while she types must not redirect the report or discard its text.
+  const [{ coachId, coachName }] = useState(useUser());
+  const form = useSchemaForm(coachReportInputSchema, { coachId, reason: '' });
   const title = t('community.reportCoach.title');
   if (!coachName) {
     return (

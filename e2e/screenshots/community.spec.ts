@@ -108,3 +108,26 @@ test("the coach's moderation and groups", async ({ openPhone }) => {
   await page.getByRole('radio', { name: 'Plank' }).click();
   await captureScreen(page, 'community/new-group', { includesSmallPhone: true });
 });
+
+test('empty and failed lists', async ({ openPhone, server, coach }) => {
+  const page = await openPhone(coach, {
+    preparePage: (newPage) =>
+      newPage.route(`${server.url}/{moderation,groups}`, (route) =>
+        route.fulfill({ json: { items: [] } }),
+      ),
+  });
+  await openTab(page, 'Moderation');
+  await getText(page, 'Nothing to review').waitFor();
+  await captureScreen(page, 'community/moderation-empty');
+
+  await getButton(page, 'Community').click();
+  await getText(page, 'No groups yet').waitFor();
+  await captureScreen(page, 'community/directory-empty');
+
+  await getButton(page, 'Back').click();
+  await page.unrouteAll();
+  await page.route(`${server.url}/groups/*/posts`, (route) => route.abort());
+  await openGroup(page, 'New to lifting');
+  await getButton(page, /Retry|Try again/).waitFor();
+  await captureScreen(page, 'community/feed-error');
+});

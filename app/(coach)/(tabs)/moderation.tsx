@@ -24,7 +24,7 @@ export default function ModerationScreen(): ReactNode {
         {(items) => (
           <CardList
             data={items}
-            renderItem={({ item }) => <ModerationCard item={item} />}
+            renderItem={({ item }) => <ModerationCard key={item.id} item={item} />}
             ListEmptyComponent={
               <EmptyState
                 icon={ShieldCheck}

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { ROLES } from '../accounts/schemas';
-import { createTextSchema, recordIdSchema } from '../common/fields';
+import { createTextSchema, recordIdSchema, uuidSchema } from '../common/fields';
 import { mediaPathSchema } from '../media/schemas';
 
 /** The first element of every community query key, and the resource of its socket signals. */
@@ -11,6 +11,7 @@ const MAX_POST_LENGTH = 2000;
 export const MAX_COMMENT_LENGTH = 2000;
 const MAX_COACH_REPORT_LENGTH = 2000;
 export const GROUP_ILLUSTRATIONS = ['deadlift', 'squat', 'lunge', 'plank', 'stretch'] as const;
+export const DEFAULT_GROUP_ILLUSTRATION = 'deadlift';
 export const CONTENT_STATUSES = ['visible', 'reported', 'hidden'] as const;
 export const CONTENT_TYPES = ['post', 'comment'] as const;
 
@@ -95,7 +96,10 @@ export const reportInputSchema = z.object({ reason: createTextSchema(0, 500).nul
 
 export const coachReportInputSchema = z.object({
   reason: createTextSchema(1, MAX_COACH_REPORT_LENGTH),
+  /** Her current or a former coach. Defaults to the current one. */
+  coachId: uuidSchema.nullish(),
 });
+export type CoachReportInput = z.infer<typeof coachReportInputSchema>;
 
 export const moderationItemSchema = contentSchema.extend({
   type: z.enum(CONTENT_TYPES),

@@ -10,7 +10,7 @@ import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks';
 import { listModerationItems } from './moderationQueue';
-import { reportCoach } from './reports';
+import { reportCoach } from './reportCoach';
 import { COACH_ONLY, EMPTY_RESPONSE, MEMBER_ONLY } from './routeOptions';
 
 export function registerModerationRoutes(app: App, { database }: ServerContext): void {
@@ -31,13 +31,13 @@ export function registerModerationRoutes(app: App, { database }: ServerContext):
     {
       config: MEMBER_ONLY,
       schema: {
-        summary: "Report the caller's coach to the admins",
+        summary: "Report the caller's current or former coach to the admins",
         body: coachReportInputSchema,
         response: EMPTY_RESPONSE,
       },
     },
     async ({ principal, body }) => {
-      await reportCoach(database, principal, body.reason);
+      await reportCoach(database, principal, body);
       return {};
     },
   );

@@ -3,7 +3,6 @@ import { and, count, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { getReportedStatus, type ReviewDecision } from '@core/community/moderation';
 import type { ContentReference } from '@core/community/schemas';
 
-import type { Principal } from '../accounts/principal';
 import { users } from '../accounts/tables';
 import type { ServerContext } from '../context';
 import { type Queryable, runTransaction } from '../db/database';
@@ -12,7 +11,7 @@ import { CONTENT_STORAGE, lockContent, setModerationState } from './contentRows'
 import { getGroup } from './groupQueries';
 import { signalCoaches, signalVisibilityChanged } from './signals';
 import type { Viewer } from './sqlFragments';
-import { coachReports, contentReports } from './tables';
+import { contentReports } from './tables';
 
 function matchOpenReports({ type, id }: ContentReference): SQL | undefined {
   const column = contentReports[CONTENT_STORAGE[type].reportKey];
@@ -86,25 +85,4 @@ export async function reviewContent(
     return row.groupId;
   });
   await signalVisibilityChanged(context, groupId);
-}
-
-/** Stores a report for the admins. A retry with the `reason` of an open report adds no row. */
-export async function reportCoach(
-  database: Queryable,
-  { userId: reporterId, coachId }: Pick<Principal, 'userId' | 'coachId'>,
-  reason: string,
-): Promise<void> {
-  if (!coachId)
-    throw new RequestError(409, { code: 'no_coach_to_report', message: 'coachId is null' });
-  const duplicateCount = await database.$count(
-    coachReports,
-    and(
-      eq(coachReports.reporterId, reporterId),
-      eq(coachReports.coachId, coachId),
-      eq(coachReports.reason, reason),
-      isNull(coachReports.resolvedAt),
-    ),
-  );
-  if (duplicateCount === 0)
-    await database.insert(coachReports).values({ reporterId, coachId, reason });
 }

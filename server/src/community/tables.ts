@@ -11,7 +11,11 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { CONTENT_STATUSES, GROUP_ILLUSTRATIONS } from '@core/community/schemas';
+import {
+  CONTENT_STATUSES,
+  DEFAULT_GROUP_ILLUSTRATION,
+  GROUP_ILLUSTRATIONS,
+} from '@core/community/schemas';
 
 import { users } from '../accounts/tables';
 import { creationColumns, isoTimestamp } from '../db/columns';
@@ -22,7 +26,7 @@ export const groups = pgTable('groups', {
   name: text().notNull(),
   description: text().notNull().default(''),
   open: boolean().notNull(),
-  illustration: text({ enum: GROUP_ILLUSTRATIONS }).notNull().default('deadlift'),
+  illustration: text({ enum: GROUP_ILLUSTRATIONS }).notNull().default(DEFAULT_GROUP_ILLUSTRATION),
   /** The sole moderator of a closed group. While null or deactivated, every coach moderates. */
   coachId: uuid().references(() => users.id, { onDelete: 'set null' }),
   ...creationColumns,

@@ -16,7 +16,7 @@ import { Text } from '../Text';
 
 interface CommentComposerProps {
   postId: string;
-  onSent: () => void;
+  onSent: () => Promise<void>;
 }
 
 export function CommentComposer({ postId, onSent }: CommentComposerProps): ReactNode {
@@ -25,7 +25,7 @@ export function CommentComposer({ postId, onSent }: CommentComposerProps): React
   const [sendComment, isSending] = useAction(async () => {
     await community.publishDraft('comment', postId);
     playTapHaptic();
-    onSent();
+    await onSent();
   });
   const textLength = draft?.text.trim().length ?? 0;
   const isTooLong = textLength > MAX_COMMENT_LENGTH;

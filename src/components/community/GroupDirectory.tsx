@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Group } from '@core/community/schemas';
 
+import { useUser } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 
 import { ListCard } from '../Card';
@@ -24,12 +25,13 @@ function GroupSection({ title, groups }: { title: string; groups: Group[] }): Re
 }
 
 export function GroupDirectory({ groups }: { groups: readonly Group[] }): ReactNode {
+  const isCoach = useUser().role === 'coach';
   if (groups.length === 0) {
     return (
       <IllustratedCard
         illustration="stretch"
         title={t('community.directory.emptyTitle')}
-        message={t('community.directory.emptyMessage')}
+        message={t(`community.directory.${isCoach ? 'coachEmptyMessage' : 'emptyMessage'}`)}
       />
     );
   }
@@ -37,7 +39,7 @@ export function GroupDirectory({ groups }: { groups: readonly Group[] }): ReactN
   const otherGroups = groups.filter((group) => !ownGroups.includes(group));
   return (
     <>
-      {ownGroups.length === 0 && (
+      {!isCoach && ownGroups.length === 0 && (
         <Introduction
           title={t('community.directory.welcomeTitle')}
           message={t('community.directory.welcomeMessage')}

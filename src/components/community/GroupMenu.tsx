@@ -4,12 +4,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { type ReactNode, useState } from 'react';
 
+import { isInvited } from '@core/community/membership';
 import type { Group } from '@core/community/schemas';
 
-import { useCloseOwnScreen } from '@/hooks/community/useCloseOwnScreen';
-import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
-import { useConfirm } from '@/hooks/useConfirm';
+import { useLeaveGroup } from '@/hooks/community/useLeaveGroup';
 import { t } from '@/i18n';
 
 import { ActionSheet } from '../ActionSheet';
@@ -17,33 +15,25 @@ import { Icon } from '../Icon';
 import { Row } from '../Layout';
 import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
+import { InvitedTag } from './InvitedTag';
 import { RulesSheet } from './RulesSheet';
 
-/** The menu of a group that the user has joined. */
+/** The menu of a group that the user has joined or is invited to. */
 export function GroupMenu({ group }: { group: Group }): ReactNode {
-  const { community } = useAccount();
-  const closeScreen = useCloseOwnScreen();
-  const confirmAction = useConfirm();
+  const leaveGroup = useLeaveGroup(group);
   const [overlay, setOverlay] = useState<'menu' | 'rules' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
-  const [leaveGroup] = useAction(async () => {
-    const canRejoin = group.open || group.isModerator;
-    const isConfirmed = await confirmAction({
-      title: t('community.group.leaveTitle', { name: group.name }),
-      message: t(`community.group.${canRejoin ? 'leaveOpenMessage' : 'leaveClosedMessage'}`),
-      confirmLabel: t('community.group.leaveConfirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await community.sendChange({ method: 'delete', url: `/groups/${group.id}/membership` });
-    closeScreen();
-  });
 
+  if (!group.isJoined && !isInvited(group)) return null;
   return (
     <>
       <Touchable aria-label={t('community.group.options')} onPress={() => setOverlay('menu')}>
         <Row gap="sm">
-          <Tag icon={Check} label={t('community.group.joined')} />
+          {group.isJoined ? (
+            <Tag icon={Check} label={t('community.group.joined')} />
+          ) : (
+            <InvitedTag />
+          )}
           <Icon icon={Ellipsis} />
         </Row>
       </Touchable>

@@ -1,25 +1,23 @@
 import { router } from 'expo-router';
-import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isInvited } from '@core/community/membership';
 import type { Group } from '@core/community/schemas';
 
-import { t } from '@/i18n';
 import { formatGroupSummary } from '@/lib/community/formatGroup';
 import { PALETTES, RADII } from '@/theme';
 
 import { Illustration } from '../Illustration';
 import { ListRow } from '../ListRow';
-import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { getGroupTone } from './GroupCard';
+import { InvitedTag } from './InvitedTag';
 
 const THUMBNAIL_SIZE = 64;
 
 export function GroupRow({ group }: { group: Group }): ReactNode {
   const tone = getGroupTone(group);
-  const isInvited = !group.open && !group.isJoined && !group.isModerator;
   return (
     <ListRow
       title={group.name}
@@ -34,7 +32,7 @@ export function GroupRow({ group }: { group: Group }): ReactNode {
       <Text variant="captionMedium" color={tone}>
         {formatGroupSummary(group)}
       </Text>
-      {isInvited && <Tag icon={MailOpen} tone="habit" label={t('community.directory.invited')} />}
+      {isInvited(group) && <InvitedTag />}
     </ListRow>
   );
 }

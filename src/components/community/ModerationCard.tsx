@@ -46,6 +46,7 @@ function ReportSummary({ item }: { item: ModerationItem }): ReactNode {
   );
 }
 
+/** In a recycled row, key it by `item.id`, so that a pending review blocks no other item. */
 export function ModerationCard({ item }: { item: ModerationItem }): ReactNode {
   const actions = useContentActions(item.type, item);
   const [hideContent, isHiding] = useAction(() => actions.removeContent('hide'));

@@ -18,6 +18,8 @@ import { AuthorRow } from './AuthorRow';
 import { ContentMenu } from './ContentMenu';
 import { PostImage } from './PostImage';
 
+const FEED_LINE_COUNT = 10;
+
 interface PostCardProps {
   post: Post;
   isModerator: boolean;
@@ -43,7 +45,12 @@ export const PostCard = memo(function PostCard({
           onRemoved={isDetail ? closeScreen : undefined}
         />
       </AuthorRow>
-      <Text suppressHighlighting selectable={isDetail} onPress={isDetail ? undefined : openPost}>
+      <Text
+        suppressHighlighting
+        selectable={isDetail}
+        numberOfLines={isDetail ? undefined : FEED_LINE_COUNT}
+        onPress={isDetail ? undefined : openPost}
+      >
         {post.text}
       </Text>
       {post.imagePath ? <PostImage path={post.imagePath} authorName={post.authorName} /> : null}

@@ -8,6 +8,7 @@ import type { Comment, Post } from '@core/community/schemas';
 import { useGroup } from '@/hooks/community/useCommunityLists';
 import { useContentList } from '@/hooks/community/useContent';
 import { t } from '@/i18n';
+import { fetchRemainingPages } from '@/lib/community/communityQueries';
 import { DURATIONS_MS, SPACING } from '@/theme';
 
 import { Divider, ListCardItem } from '../Card';
@@ -28,7 +29,8 @@ export function PostDiscussion({ post }: { post: Post }): ReactNode {
   const isModerator = group?.isModerator ?? false;
   const lastComment = query.data?.at(-1);
 
-  function scrollToNewComment(): void {
+  async function showNewComment(): Promise<void> {
+    await fetchRemainingPages(query);
     // The list measures the new row after the query has resolved.
     setTimeout(() => listRef.current?.scrollToEnd({ animated: true }), DURATIONS_MS.fast);
   }
@@ -63,7 +65,7 @@ export function PostDiscussion({ post }: { post: Post }): ReactNode {
       {group && (
         <View style={styles.footer}>
           {group.isJoined ? (
-            <CommentComposer postId={post.id} onSent={scrollToNewComment} />
+            <CommentComposer postId={post.id} onSent={showNewComment} />
           ) : (
             <JoinButton groupId={group.id} />
           )}

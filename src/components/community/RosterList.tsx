@@ -22,7 +22,7 @@ export function RosterList({ groupId, entries }: RosterListProps): ReactNode {
       data={entries}
       renderItem={({ item, index }) => (
         <ListCardItem isFirst={index === 0} isLast={index === entries.length - 1}>
-          <RosterRow groupId={groupId} entry={item} />
+          <RosterRow key={item.id} groupId={groupId} entry={item} />
         </ListCardItem>
       )}
       ItemSeparatorComponent={null}

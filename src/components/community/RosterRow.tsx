@@ -11,6 +11,7 @@ import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { ListRow } from '../ListRow';
 
+/** In a recycled row, key it by `entry.id`, so that a pending request blocks no other entry. */
 export function RosterRow({ groupId, entry }: { groupId: string; entry: RosterEntry }): ReactNode {
   const { community } = useAccount();
   const confirmAction = useConfirm();

@@ -10,6 +10,7 @@ export const community = {
     welcomeMessage: 'Join a group to swap questions and wins with women who train like you.',
     emptyTitle: 'No groups yet',
     emptyMessage: 'When a coach starts a group, it appears here.',
+    coachEmptyMessage: 'Start an open group for everyone, or a closed one for your clients.',
     invited: 'Invited',
   },
   group: {
@@ -23,6 +24,7 @@ export const community = {
     leaveTitle: 'Leave %{name}?',
     leaveOpenMessage: 'Your posts stay in the group. You can join again at any time.',
     leaveClosedMessage: 'Your posts stay in the group. Only a coach can add you again.',
+    leaveInvitedMessage: "You won't see it any more. Only a coach can invite you again.",
     leaveConfirm: 'Leave',
     emptyTitle: 'No posts yet',
     emptyMessage: 'A hello or a question is a good way to start.',

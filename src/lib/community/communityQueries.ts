@@ -1,4 +1,4 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, InfiniteQueryObserverResult, QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import type { ListResponse } from '@core/common/api';
@@ -69,6 +69,14 @@ export function createContentListQuery<Item>(
 
 export function flattenPages<Item>({ pages }: InfiniteData<ListResponse<Item>>): Item[] {
   return pages.flatMap(({ items }) => items);
+}
+
+/** Stops at the last page or at the first failure. */
+export async function fetchRemainingPages(
+  query: Pick<InfiniteQueryObserverResult, 'fetchNextPage'>,
+): Promise<void> {
+  const { hasNextPage, isError } = await query.fetchNextPage({ cancelRefetch: false });
+  if (hasNextPage && !isError) await fetchRemainingPages(query);
 }
 
 /** Lists the posts of every cached feed. */

@@ -24,7 +24,7 @@ export default function GroupScreen(): ReactNode {
   }
   return (
     <Screen
-      header={<CommunityHeader trailing={group.isJoined && <GroupMenu group={group} />} />}
+      header={<CommunityHeader trailing={<GroupMenu group={group} />} />}
       footer={
         group.isJoined ? <WritePostButton groupId={groupId} /> : <JoinButton groupId={groupId} />
       }

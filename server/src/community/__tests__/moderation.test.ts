@@ -9,7 +9,7 @@ import {
   reportConcurrently,
 } from '@dev/testing/testCommunity';
 import { uploadTestImage } from '@dev/testing/testImages';
-import { createTestMember } from '@dev/testing/testUsers';
+import { createTestCoach, createTestMember } from '@dev/testing/testUsers';
 
 import { purgeDeletedAccounts } from '../../accountDeletion/purgeAccounts';
 import { coachReports } from '../tables';
@@ -21,6 +21,13 @@ async function fetchQueue(coach, group) {
 
 function reviewPost(user, post, decision) {
   return user.api.put(`/posts/${post.id}/review`, { decision });
+}
+
+function listCoachReports({ context }, reporter) {
+  return context.database
+    .select()
+    .from(coachReports)
+    .where(eq(coachReports.reporterId, reporter.id));
 }
 
 describe('reports', () => {
@@ -144,17 +151,30 @@ describe('a report about a coach', () => {
     await member.api.post('/coach-reports', { reason });
     await member.api.post('/coach-reports', { reason });
 
-    const rows = await server.context.database
-      .select()
-      .from(coachReports)
-      .where(eq(coachReports.reporterId, member.id));
-    expect(rows).toMatchObject([{ coachId: coach.id, reason, resolvedAt: null }]);
+    expect(await listCoachReports(server, member)).toMatchObject([
+      { coachId: coach.id, reason, resolvedAt: null },
+    ]);
   });
 
   it("stays out of the coach's queue", async ({ member, coach }) => {
     await member.api.post('/coach-reports', { reason });
 
     expect(JSON.stringify((await coach.api.get('/moderation')).data.items)).not.toContain(reason);
+  });
+
+  it('keeps its coachId after a change of coach', async ({ server, admin, member, coach }) => {
+    const newCoach = await createTestCoach(server);
+    await admin.api.put(`/admin/members/${member.id}/coach`, { coachId: newCoach.id });
+
+    await member.api.post('/coach-reports', { coachId: coach.id, reason });
+
+    expect(await listCoachReports(server, member)).toMatchObject([{ coachId: coach.id }]);
+  });
+
+  it('is refused for a coach who was never hers', async ({ server, member }) => {
+    const { id: coachId } = await createTestCoach(server);
+
+    expect((await member.api.post('/coach-reports', { coachId, reason })).status).toBe(409);
   });
 
   it('is refused without a coach', async ({ server }) => {

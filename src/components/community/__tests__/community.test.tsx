@@ -37,6 +37,22 @@ async function writeComment(text) {
   fireEvent.changeText(await screen.findByLabelText('Comment'), text);
 }
 
+describe('an invitation to a closed group', () => {
+  it('offers to leave before she accepts the rules', async () => {
+    await renderApp({
+      url: '/group/lifting',
+      responses: {
+        'GET /groups': { items: [{ ...GROUP, open: false, isJoined: false }] },
+        'GET /groups/lifting/posts': { items: [] },
+      },
+    });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Group options' }));
+
+    expect(screen.getByRole('button', { name: 'Leave group' })).toBeOnTheScreen();
+  });
+});
+
 describe('the comment composer', () => {
   it('keeps the text after a failed request', async () => {
     await writeComment('Well done.');
