@@ -121,18 +121,33 @@ test('confirms before discarding typed text, and restores the keyboard focus', a
   openConsole,
 }) => {
   const page = await openConsole(admin);
-  await openSection(page, 'Groups');
-  await getButton(page, 'Add group').press('Enter');
-  await page.keyboard.type('Early risers');
+  await openSection(page, 'Coaches');
+  await getButton(page, 'Add coach').press('Enter');
+  await page.keyboard.type('Imani Cole');
 
   await page.keyboard.press('Escape');
   await expect(getButton(page, 'Keep editing')).toBeFocused();
   await page.keyboard.press('Escape');
-  await expect(getField(page, 'Name')).toHaveValue('Early risers');
+  await expect(getField(page, 'Name')).toHaveValue('Imani Cole');
 
   await page.keyboard.press('Escape');
   await getButton(page, 'Discard').press('Enter');
-  await expect(getButton(page, 'Add group')).toBeFocused();
+  await expect(getButton(page, 'Add coach')).toBeFocused();
+});
+
+test("confirms before the browser's Back button discards typed text", async ({
+  admin,
+  openConsole,
+}) => {
+  const page = await openConsole(admin);
+  await openSection(page, 'Coaches');
+  await clickButton(page, 'Add coach');
+  await getField(page, 'Name').fill('Imani Cole');
+
+  await page.evaluate(() => history.back());
+  await clickButton(page, 'Discard');
+
+  await expect(page.getByRole('heading', { name: 'Members', level: 1 })).toBeVisible();
 });
 
 test('returns to the previous page when the last page becomes empty', async ({

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { getEmailedLink } from '@dev/testing/testServer';
 import { endSessions } from '@server/accounts/sessions';
 
 import { clickButton, openSection, submitDialog, test } from './support/console';
@@ -41,6 +42,28 @@ test('signs in with a changed password after signing out', async ({ admin, openC
   await signIn(page, { email: admin.email, password: 'replacement-password' });
 
   await expect(page.getByRole('heading', { name: 'Account' })).toBeVisible();
+});
+
+test('resets a forgotten password through an emailed link', async ({
+  server,
+  admin,
+  openConsole,
+}) => {
+  const page = await openConsole();
+  await page.getByRole('link', { name: 'Forgot your password?' }).click();
+  await page.getByRole('heading', { name: 'Reset your password' }).waitFor();
+  await getField(page, 'Email').fill(admin.email);
+  await clickButton(page, 'Email me a link');
+  await page.getByRole('heading', { name: 'Check your email' }).waitFor();
+
+  await page.goto(getEmailedLink(server, admin.email).href);
+  await getField(page, 'New password').fill('replacement-password');
+  await getField(page, 'New password again').fill('replacement-password');
+  await clickButton(page, 'Save and sign in');
+
+  await expect(page.getByRole('heading', { name: 'Members', level: 1 })).toBeVisible();
+  const credentials = { email: admin.email, password: 'replacement-password' };
+  expect((await server.api.post('/auth/login', credentials)).status).toBe(200);
 });
 
 test('shares one token refresh between concurrent requests', async ({

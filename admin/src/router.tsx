@@ -1,6 +1,8 @@
 import { createBrowserRouter, Navigate } from 'react-router';
 
 import { AccountPage } from './account/AccountPage';
+import { ForgotPasswordPage } from './account/ForgotPasswordPage';
+import { ResetPasswordPage } from './account/ResetPasswordPage';
 import { CoachesPage } from './coaches/CoachesPage';
 import { ExercisesPage } from './exercises/ExercisesPage';
 import { GroupsPage } from './groups/GroupsPage';
@@ -11,6 +13,8 @@ import { ReportsPage } from './reports/ReportsPage';
 
 export const router = createBrowserRouter(
   [
+    { path: 'forgot-password', Component: ForgotPasswordPage, ErrorBoundary: ErrorPage },
+    { path: 'reset-password', Component: ResetPasswordPage, ErrorBoundary: ErrorPage },
     {
       Component: ConsoleLayout,
       ErrorBoundary: ErrorPage,

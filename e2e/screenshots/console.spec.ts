@@ -46,6 +46,16 @@ test('sign-in and account', async ({ openConsole }) => {
   await signIn(page, ADMIN_LOGIN);
   await openSection(page, 'Account');
   await captureConsole(page, 'account');
+
+  await page.goto('/console/forgot-password');
+  await captureConsole(page, 'forgot-password');
+
+  await page.goto('/console/reset-password#expired');
+  await getField(page, 'New password').fill('replacement-password');
+  await getField(page, 'New password again').fill('replacement-password');
+  await clickButton(page, 'Save and sign in');
+  await expect(page.getByRole('alert')).toContainText('This link has expired');
+  await captureConsole(page, 'reset-password-expired');
 });
 
 test('members and coaches', async ({ server, openConsole }) => {

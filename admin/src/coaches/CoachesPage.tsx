@@ -1,19 +1,18 @@
-import { Ban, Check, ClipboardList, Mail, Plus } from 'lucide-react';
+import { Ban, Check, ClipboardList, Mail } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 
 import type { AdminCoach } from '@core/admin/accounts';
 
 import { type Column, DataTable } from '../components/DataTable';
-import { DialogButton } from '../components/dialogs/DialogButton';
 import { EmptyState } from '../components/EmptyState';
 import { PageHeader } from '../components/PageHeader';
 import { Person } from '../components/Person';
 import { QueryView } from '../components/QueryView';
 import { Tag, type TagProps } from '../components/Tag';
+import { AddCoachButton } from './AddCoachButton';
 import { CoachActions } from './CoachActions';
 import { CoachLoad } from './CoachLoad';
-import { NewCoachDialog } from './NewCoachDialog';
 import { useCoaches } from './requests';
 
 const STATUS_TAGS: Record<AdminCoach['status'], TagProps> = {
@@ -43,9 +42,7 @@ export function CoachesPage(): ReactNode {
         title="Coaches"
         description="Invite coaches and keep their client lists in balance."
       >
-        <DialogButton variant="primary" icon={Plus} dialog={<NewCoachDialog />}>
-          Add coach
-        </DialogButton>
+        <AddCoachButton />
       </PageHeader>
       <QueryView query={coachesQuery}>
         {(coaches) =>

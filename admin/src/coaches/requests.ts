@@ -25,6 +25,11 @@ export function useAssignableCoaches(): UseQueryResult<AdminCoach[]> {
   });
 }
 
+/** False until the coaches have loaded. Deactivated coaches do not count. */
+export function useHasNoCoaches(): boolean {
+  return useAssignableCoaches().data?.length === 0;
+}
+
 export async function createCoach(fields: NewCoach): Promise<string> {
   await api.post('/admin/coaches', fields);
   return `An invitation is on its way to ${fields.email}.`;

@@ -1,5 +1,7 @@
 import type { Exercise } from '@core/exercises/schemas';
 
+import { capitalizeWord } from '../lib/format';
+
 export type Category = Exercise['muscleGroup' | 'equipment' | 'trackingType'];
 
 const IRREGULAR_LABELS: Partial<Record<Category, string>> = {
@@ -8,5 +10,5 @@ const IRREGULAR_LABELS: Partial<Record<Category, string>> = {
 };
 
 export function formatCategory(category: Category): string {
-  return IRREGULAR_LABELS[category] ?? category.charAt(0).toUpperCase() + category.slice(1);
+  return IRREGULAR_LABELS[category] ?? capitalizeWord(category);
 }

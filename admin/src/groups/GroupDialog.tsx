@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { type AdminGroup, newGroupSchema } from '@core/admin/community';
+import { DEFAULT_GROUP_ILLUSTRATION, GROUP_ILLUSTRATIONS } from '@core/community/schemas';
 
 import { useAssignableCoaches } from '../coaches/requests';
 import { FormDialog } from '../components/dialogs/FormDialog';
 import { CheckboxField, SelectField, TextAreaField, TextField } from '../components/Fields';
 import { QueryView } from '../components/QueryView';
 import { useSchemaForm } from '../hooks/useSchemaForm';
+import { capitalizeWord } from '../lib/format';
 import { saveGroup } from './requests';
 
 /** Adds a group when `group` is undefined. */
@@ -16,6 +18,7 @@ export function GroupDialog({ group }: { group?: AdminGroup }): ReactNode {
     name: group?.name ?? '',
     description: group?.description ?? '',
     open: group?.open ?? true,
+    illustration: group?.illustration ?? DEFAULT_GROUP_ILLUSTRATION,
     coachId: group?.coachId ?? '',
   });
   return (
@@ -27,6 +30,13 @@ export function GroupDialog({ group }: { group?: AdminGroup }): ReactNode {
     >
       <TextField name="name" label="Name" />
       <TextAreaField name="description" label="Description" />
+      <SelectField name="illustration" label="Picture in the app">
+        {GROUP_ILLUSTRATIONS.map((illustration) => (
+          <option key={illustration} value={illustration}>
+            {capitalizeWord(illustration)}
+          </option>
+        ))}
+      </SelectField>
       <QueryView query={coachesQuery} skeletonRowCount={1}>
         {(coaches) => (
           <SelectField

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 
 import type { AdminGroup } from '@core/admin/community';
 
+import { AddCoachButton } from '../coaches/AddCoachButton';
+import { useHasNoCoaches } from '../coaches/requests';
 import { type Column, DataTable } from '../components/DataTable';
 import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
 import { DialogButton } from '../components/dialogs/DialogButton';
@@ -42,13 +44,19 @@ const COLUMNS: Column<AdminGroup>[] = [
 
 export function GroupsPage(): ReactNode {
   const groupsQuery = useGroups();
+  const hasNoCoaches = useHasNoCoaches();
   return (
     <>
       <PageHeader
         title="Groups"
         description="Every community group. Coaches read and moderate the posts in the app."
       >
-        <DialogButton variant="primary" icon={Plus} dialog={<GroupDialog />}>
+        <DialogButton
+          variant="primary"
+          icon={Plus}
+          disabled={hasNoCoaches}
+          dialog={<GroupDialog />}
+        >
           Add group
         </DialogButton>
       </PageHeader>
@@ -58,8 +66,14 @@ export function GroupsPage(): ReactNode {
             <EmptyState
               icon={MessagesSquare}
               title="No groups yet"
-              message="Add an open group to give members somewhere to meet."
-            />
+              message={
+                hasNoCoaches
+                  ? 'Every group needs a coach to look after it, so add a coach first.'
+                  : 'Add an open group to give members somewhere to meet.'
+              }
+            >
+              {hasNoCoaches && <AddCoachButton />}
+            </EmptyState>
           ) : (
             <DataTable
               label="Groups"

@@ -31,6 +31,7 @@ const ERROR_MESSAGES: Record<string, string> = {
   incorrect_password: "That isn't your current password.",
   invalid_credentials: "That email and password don't match.",
   invalid_image: "This isn't a complete JPEG, PNG or WebP picture.",
+  invalid_link: 'This link has expired or was already used. Ask for a new one.',
   mail_unavailable: "Sorrel can't send email right now, so nothing was changed. Try again soon.",
   media_storage_full: "The server's storage is full. Free some space, then upload it again.",
   not_found: 'This no longer exists. Someone may have just removed it.',

@@ -8,6 +8,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
 }
 
+export function capitalizeWord(word: string): string {
+  return word.charAt(0).toUpperCase() + word.slice(1);
+}
+
 /** Rounds up to one decimal, so that a size above a limit never prints as the limit. */
 export function formatMegabytes(byteCount: number): string {
   return `${Math.ceil((byteCount / 1024 / 1024) * 10) / 10} MB`;

@@ -1,10 +1,7 @@
-import { Check, SearchX, UsersRound } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 
 import { type MemberFilter, memberFilterSchema } from '@core/admin/accounts';
 
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
 import { PageHeader } from '../components/PageHeader';
 import { Pagination } from '../components/Pagination';
 import { QueryView } from '../components/QueryView';
@@ -13,6 +10,7 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { useUrlFilter } from '../hooks/useUrlFilter';
 import { CoachFilter } from './CoachFilter';
+import { EmptyMemberList } from './EmptyMemberList';
 import { MemberTable } from './MemberTable';
 import { useMembers } from './requests';
 
@@ -67,7 +65,7 @@ export function MembersPage(): ReactNode {
       <QueryView query={membersQuery}>
         {({ items, totalCount }) =>
           totalCount === 0 ? (
-            <NoMembers filter={filter} onClearFilter={clearFilter} />
+            <EmptyMemberList filter={filter} onClearFilter={clearFilter} />
           ) : (
             <>
               <MemberTable members={items} />
@@ -81,42 +79,5 @@ export function MembersPage(): ReactNode {
         }
       </QueryView>
     </>
-  );
-}
-
-interface NoMembersProps {
-  filter: MemberFilter;
-  onClearFilter: () => void;
-}
-
-function NoMembers({
-  filter: { query, coachId, status },
-  onClearFilter,
-}: NoMembersProps): ReactNode {
-  if (!query && !coachId && !status)
-    return (
-      <EmptyState
-        icon={UsersRound}
-        title="No members yet"
-        message="They appear here as soon as they sign up in the app."
-      />
-    );
-  if (!query && !coachId && status === 'waiting')
-    return (
-      <EmptyState
-        icon={Check}
-        tone="nutrition"
-        title="Nobody is waiting"
-        message="New members appear here until you give them a coach."
-      />
-    );
-  return (
-    <EmptyState
-      icon={SearchX}
-      title="No members match"
-      message="Try another spelling, or fewer filters."
-    >
-      <Button onClick={onClearFilter}>Show all</Button>
-    </EmptyState>
   );
 }

@@ -150,9 +150,14 @@
   }
 }
 
-.sign-in-form {
-  gap: 20px;
+.auth-card {
   padding: clamp(20px, 5vw, 32px);
+  padding-bottom: 16px;
+
+  form {
+    gap: 20px;
+    margin-top: 4px;
+  }
 }
 
 @media (width < 860px) {

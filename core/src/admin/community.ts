@@ -6,7 +6,14 @@ import { adminMemberSchema } from './accounts';
 import { cursorSchema } from './paging';
 
 export const adminGroupSchema = groupSchema
-  .pick({ id: true, name: true, description: true, open: true, memberCount: true })
+  .pick({
+    id: true,
+    name: true,
+    description: true,
+    open: true,
+    illustration: true,
+    memberCount: true,
+  })
   .extend({
     /** Null, like `coachName`, while the group has no active coach. */
     coachId: uuidSchema.nullable(),

@@ -20,6 +20,7 @@ export function listGroups(database: Database): Promise<AdminGroup[]> {
       name: groups.name,
       description: groups.description,
       open: groups.open,
+      illustration: groups.illustration,
       coachId: users.id,
       coachName: users.name,
       memberCount: database.$count(memberships, eq(memberships.groupId, groups.id)),

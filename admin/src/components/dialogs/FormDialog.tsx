@@ -1,12 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, FormProvider } from 'react-hook-form';
 
+import { useNavigationGuard } from '../../hooks/useNavigationGuard';
 import { type SchemaForm, useSubmit } from '../../hooks/useSchemaForm';
 import { Alert } from '../Alert';
 import { Button } from '../Button';
 import { useShowToast } from '../ToastProvider';
 import { Dialog, type DialogProps } from './Dialog';
 import { useCloseDialog } from './DialogButton';
+import { DiscardDialog } from './DiscardDialog';
 
 interface FormDialogProps<Input extends FieldValues, Output> extends Omit<
   DialogProps,
@@ -37,6 +39,8 @@ export function FormDialog<Input extends FieldValues, Output>({
   const showToast = useShowToast();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { isDirty, errors } = form.formState;
+  const hasUnsavedChanges = shouldConfirmDiscard && (isDirty || isUploading);
+  const blocker = useNavigationGuard(hasUnsavedChanges);
   const [submitForm, isSubmitting] = useSubmit(form, onSubmit, (message) => {
     closeDialog();
     showToast({ message });
@@ -44,14 +48,19 @@ export function FormDialog<Input extends FieldValues, Output>({
 
   function dismissDialog(): void {
     if (isSubmitting) return;
-    if (shouldConfirmDiscard && (isDirty || isUploading)) setIsConfirmingDiscard(true);
+    if (hasUnsavedChanges) setIsConfirmingDiscard(true);
     else closeDialog();
   }
 
   return (
     <FormProvider {...form}>
       {/* Unmounts first, so that closing the form's dialog can focus the page again. */}
-      {isConfirmingDiscard && <DiscardDialog onDismiss={() => setIsConfirmingDiscard(false)} />}
+      {isConfirmingDiscard && (
+        <DiscardDialog onDismiss={() => setIsConfirmingDiscard(false)} onDiscard={closeDialog} />
+      )}
+      {blocker.state === 'blocked' && (
+        <DiscardDialog onDismiss={blocker.reset} onDiscard={blocker.proceed} />
+      )}
       <Dialog {...dialogProps} onDismiss={dismissDialog}>
         <form noValidate onSubmit={submitForm}>
           {children && <div className="dialog-body stack">{children}</div>}
@@ -71,23 +80,5 @@ export function FormDialog<Input extends FieldValues, Output>({
         </form>
       </Dialog>
     </FormProvider>
-  );
-}
-
-function DiscardDialog({ onDismiss }: Pick<DialogProps, 'onDismiss'>): ReactNode {
-  const closeDialog = useCloseDialog();
-  return (
-    <Dialog
-      title="Discard your changes?"
-      description="They haven't been saved."
-      onDismiss={onDismiss}
-    >
-      <div className="dialog-footer">
-        <Button onClick={onDismiss}>Keep editing</Button>
-        <Button variant="danger" onClick={closeDialog}>
-          Discard
-        </Button>
-      </div>
-    </Dialog>
   );
 }

@@ -3,7 +3,12 @@ import { describe, expect } from 'vitest';
 import { it } from '@dev/testing/serverFixture';
 import { createTestCoach } from '@dev/testing/testUsers';
 
-const GROUP_FIELDS = { name: 'Morning crew', description: 'Before work', open: false };
+const GROUP_FIELDS = {
+  name: 'Morning crew',
+  description: 'Before work',
+  open: false,
+  illustration: 'plank',
+};
 
 async function createGroup(admin, coach) {
   const { data } = await admin.api.post('/admin/groups', { ...GROUP_FIELDS, coachId: coach.id });
