@@ -15,7 +15,10 @@ interface ConsoleFixtures {
   openConsole: (credentials?: Credentials) => Promise<Page>;
 }
 
-export const test = base.extend<ConsoleFixtures>({
+export const test = base.extend<ConsoleFixtures, { hasOwnServer: boolean }>({
+  // The console lists every account and edits the exercise library. An additional worker fixture
+  // makes Playwright run its tests in a separate worker, and thus against a separate server.
+  hasOwnServer: [true, { scope: 'worker' }],
   admin: async ({ server }, provide) => provide(await createTestAdmin(server)),
   // Builds on `openPhone`, which fails a test on a logged error such as a policy violation.
   openConsole: ({ server, openPhone }, provide) =>
