@@ -1,11 +1,7 @@
 import { Archive, Plus, SearchX } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 
-import {
-  EMPTY_EXERCISE_FILTER,
-  type ExerciseFilter,
-  filterExercises,
-} from '@core/exercises/filterExercises';
+import { EMPTY_EXERCISE_FILTER, filterExercises } from '@core/exercises/filterExercises';
 import { type Exercise, MUSCLE_GROUPS } from '@core/exercises/schemas';
 
 import { Button } from '../components/Button';
@@ -25,22 +21,10 @@ const ARCHIVE_OPTIONS = [
   { value: true, label: 'Archived' },
 ];
 
-function selectExercises(
-  library: Exercise[],
-  isArchived: boolean,
-  filter: ExerciseFilter,
-): Exercise[] {
-  // `filterExercises` omits archived exercises, so the flag is cleared for the call.
-  const candidates = library
-    .filter((exercise) => exercise.isArchived === isArchived)
-    .map((exercise) => ({ ...exercise, isArchived: false }));
-  return filterExercises(candidates, filter).map((exercise) => ({ ...exercise, isArchived }));
-}
-
 export function ExercisesPage(): ReactNode {
   const exercisesQuery = useExercises();
-  const [isArchived, setIsArchived] = useState(false);
   const [filter, setFilter] = useState(EMPTY_EXERCISE_FILTER);
+  const { isArchived } = filter;
 
   function renderLibrary(library: Exercise[]): ReactNode {
     if (isArchived && !library.some((exercise) => exercise.isArchived))
@@ -51,14 +35,16 @@ export function ExercisesPage(): ReactNode {
           message="Archive an exercise to keep it out of new plans. You can restore it here."
         />
       );
-    const exercises = selectExercises(library, isArchived, filter);
+    const exercises = filterExercises(library, filter);
     return exercises.length === 0 ? (
       <EmptyState
         icon={SearchX}
         title="No exercises match"
         message="Try another word, or fewer filters."
       >
-        <Button onClick={() => setFilter(EMPTY_EXERCISE_FILTER)}>Show all</Button>
+        <Button onClick={() => setFilter({ ...EMPTY_EXERCISE_FILTER, isArchived })}>
+          Show all
+        </Button>
       </EmptyState>
     ) : (
       <div className="exercise-grid">
@@ -103,7 +89,7 @@ export function ExercisesPage(): ReactNode {
           label="Status"
           options={ARCHIVE_OPTIONS}
           value={isArchived}
-          onChange={setIsArchived}
+          onChange={(value) => setFilter({ ...filter, isArchived: value })}
         />
       </div>
       <QueryView query={exercisesQuery}>{renderLibrary}</QueryView>

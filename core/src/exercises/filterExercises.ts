@@ -5,12 +5,14 @@ export interface ExerciseFilter {
   searchText: string;
   muscleGroup: Exercise['muscleGroup'] | null;
   equipment: Exercise['equipment'] | null;
+  isArchived: boolean;
 }
 
 export const EMPTY_EXERCISE_FILTER: ExerciseFilter = {
   searchText: '',
   muscleGroup: null,
   equipment: null,
+  isArchived: false,
 };
 
 /** Removes a plural "s", so that "squats" matches "Back squat". */
@@ -20,17 +22,17 @@ function parseSearchTerms(searchText: string): string[] {
     .map((term) => term.replace(/(..)s$/, '$1'));
 }
 
-/** Returns the unarchived matches. Matches by name precede those by muscle group or equipment. */
+/** Matches by name precede those by muscle group or equipment. */
 export function filterExercises(
   exercises: readonly Exercise[],
-  { searchText, muscleGroup, equipment }: ExerciseFilter,
+  { searchText, muscleGroup, equipment, isArchived }: ExerciseFilter,
 ): Exercise[] {
   const terms = parseSearchTerms(searchText);
   const hasAllTerms = (text: string): boolean =>
     terms.every((term) => normalizeSearchText(text).includes(term));
   const matches = exercises.filter(
     (exercise) =>
-      !exercise.isArchived &&
+      exercise.isArchived === isArchived &&
       (muscleGroup === null || exercise.muscleGroup === muscleGroup) &&
       (equipment === null || exercise.equipment === equipment) &&
       hasAllTerms(`${exercise.name} ${exercise.muscleGroup} ${exercise.equipment}`),

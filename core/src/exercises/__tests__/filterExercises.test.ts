@@ -40,6 +40,10 @@ describe('filterExercises', () => {
     expect(listMatchingNames({ searchText: 'squat' })).toEqual(['Back squat', 'Plié squat']);
   });
 
+  it('returns only archived exercises with isArchived', () => {
+    expect(listMatchingNames({ isArchived: true })).toEqual(['Hack squat']);
+  });
+
   it('orders a match by name before a match by muscle group', () => {
     expect(listMatchingNames({ searchText: 'back' })).toEqual(['Back squat', 'Bent-over row']);
   });
