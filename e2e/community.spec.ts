@@ -55,10 +55,10 @@ test('the feed and a failed post survive an offline restart', async ({
   member,
 }) => {
   const group = await createTestGroup(coach, [member], { name: 'Hikers' });
-  const post = await createTestPost(coach, group.id, { text: 'Where did you walk?' });
+  await createTestPost(coach, group.id, { text: 'Where did you walk?' });
   const page = await openPhone(member);
   await openGroup(page, 'Hikers');
-  await page.waitForFunction((postId) => JSON.stringify(localStorage).includes(postId), post.id);
+  await getText(page, 'Where did you walk?').waitFor();
 
   await goOffline(page);
   await getButton(page, 'Write a post').click();
