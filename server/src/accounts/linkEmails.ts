@@ -1,3 +1,5 @@
+import type { Role } from '@core/accounts/schemas';
+
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
 import { sendEmailInBackground } from '../mail/composeEmail';
@@ -16,7 +18,7 @@ const LINK_EMAILS = {
   },
   resetPassword: {
     subject: 'Choose a new Sorrel password',
-    introduction: 'Open this link on your phone to choose a new password.',
+    introduction: 'Open this link to choose a new password.',
     label: 'Choose a password',
   },
   inviteCoach: {
@@ -41,9 +43,16 @@ export async function assertMailAvailable({ mailer, logger }: ServerContext): Pr
   });
 }
 
+/** An admin resets her password in the console. The fragment keeps `code` out of access logs. */
+function buildLinkPath(code: string, role: Role, purpose: SignInLinkPurpose): string {
+  return role === 'admin' && purpose === 'resetPassword'
+    ? `/console/reset-password#${code}`
+    : `/auth/link?code=${code}`;
+}
+
 export async function sendSignInLink(
   context: ServerContext,
-  user: { id: string; email: string },
+  user: { id: string; email: string; role: Role },
   purpose: SignInLinkPurpose,
 ): Promise<void> {
   const { subject, introduction, label } = LINK_EMAILS[purpose];
@@ -52,7 +61,10 @@ export async function sendSignInLink(
     to: user.email,
     subject,
     introduction,
-    action: { label, url: `${context.configuration.publicUrl}/auth/link?code=${code}` },
+    action: {
+      label,
+      url: context.configuration.publicUrl + buildLinkPath(code, user.role, purpose),
+    },
     footnote: `The link works once, for ${LINK_LIFETIME_MIN} minutes. If you weren't expecting it, you can ignore this email.`,
   });
 }

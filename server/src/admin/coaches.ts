@@ -61,7 +61,7 @@ export async function resendInvitation(context: ServerContext, coachId: string):
     });
   }
   await assertMailAvailable(context);
-  await sendSignInLink(context, coach, 'inviteCoach');
+  await sendSignInLink(context, { ...coach, role: 'coach' }, 'inviteCoach');
 }
 
 /**
