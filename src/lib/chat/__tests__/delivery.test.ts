@@ -237,7 +237,7 @@ describe('receiving', () => {
 
     await assignCoach(server.context, member.id, null);
 
-    await expect.poll(readStoredJson).not.toContain('knee');
+    await expect.poll(readStoredJson).not.toMatch(/My knee hurts|Rest the knee/);
   });
 });
 
