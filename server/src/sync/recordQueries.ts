@@ -9,7 +9,6 @@ import {
   type RecordOf,
   selectRecords,
 } from '@core/sync/collections';
-import type { DatedCollectionName } from '@core/sync/RecordSet';
 
 import type { Queryable } from '../db/database';
 import { COLLECTION_SQL } from './recordTables';
@@ -93,18 +92,6 @@ export async function listRecords<Name extends CollectionName>(
 ): Promise<RecordOf<Name>[]> {
   return selectRecords(
     await readChanges(database, memberId, [selectLiveRecords(collection)]),
-    collection,
-  );
-}
-
-export async function listRecordsInRange<Name extends DatedCollectionName>(
-  database: Queryable,
-  memberId: string,
-  collection: Name,
-  range: DateRange,
-): Promise<RecordOf<Name>[]> {
-  return selectRecords(
-    await readChanges(database, memberId, [selectDateRange(collection, range)]),
     collection,
   );
 }
