@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import type { ToastAction } from '@/lib/toast';
-import { createStyles, RADII, SPACING } from '@/theme';
+import { createStyles, DURATIONS_MS, RADII, SPACING } from '@/theme';
 
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -12,6 +12,7 @@ import { Touchable } from './Touchable';
 
 const TAB_BAR_CLEARANCE = 58;
 const FOOTER_CLEARANCE = 78;
+const ANIMATION_CONFIG = { type: 'timing', duration: DURATIONS_MS.normal } as const;
 
 function ToastMessage({ message, action }: { message?: string; action?: ToastAction }): ReactNode {
   const styles = useStyles();
@@ -54,6 +55,7 @@ export function ToastHost(): ReactNode {
       config={TOAST_CONFIG}
       position="bottom"
       bottomOffset={0}
+      animationConfig={ANIMATION_CONFIG}
       avoidKeyboard={false}
     />
   );
