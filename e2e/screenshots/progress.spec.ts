@@ -45,6 +45,9 @@ test('a member with history', async ({ openPhone }) => {
   await captureScreen(page, 'progress/body-selected');
   await chooseOption(page, 'Waist');
   await captureScreen(page, 'progress/body-waist');
+  await getButton(page, / cm$/).first().click();
+  await captureScreen(page, 'progress/measurement-edit');
+  await getButton(page, 'Close').click();
 
   await openTab(page, 'Badges');
   await captureScreen(page, 'progress/badges', WITH_SMALL_PHONE);
@@ -156,6 +159,7 @@ test('hidden weight and pregnancy', async ({ openPhone, server }) => {
     ...createDailyWeighIns(4),
     createMutation('intakes', { lifeStage: 'pregnant' }),
     createMutation('goals'),
+    createMutation('goals', { start: 65, target: 75 }),
     createMutation('goals', { type: 'steps', unit: 'steps', start: 0, target: 7000 }),
     createMutation('goals', {
       type: 'bodyFat',
@@ -170,6 +174,6 @@ test('hidden weight and pregnancy', async ({ openPhone, server }) => {
   await captureScreen(page, 'progress/body-hidden');
   await openTab(page, 'Goals');
   await captureScreen(page, 'progress/goals-pregnant');
-  await getButton(page, /^Weight goal/).click();
+  await getButton(page, /On hold/).click();
   await captureScreen(page, 'progress/goal-hidden', WITH_SMALL_PHONE);
 });
