@@ -23,10 +23,10 @@ export function getPeriodRange(
   return { from: firstDate < latestFrom ? firstDate : latestFrom, to };
 }
 
-/** Returns three months, unless the series is shorter than one or has under two recent points. */
+/** Returns three months, or all of a series that is shorter than one or has under two recent points. */
 export function getDefaultPeriod(points: readonly SeriesPoint[], today: IsoDate): ChartPeriod {
   const includesPoint = (period: ChartPeriod, point: SeriesPoint | undefined): boolean =>
     point !== undefined && point.date >= getPeriodRange(period, points, today).from;
-  if (includesPoint('month', points[0])) return 'month';
+  if (includesPoint('month', points[0])) return 'all';
   return includesPoint('quarter', points.at(-2)) ? 'quarter' : 'all';
 }

@@ -21,7 +21,7 @@ describe('getPeriodRange', () => {
 
 describe('getDefaultPeriod', () => {
   it.each([
-    [['2025-01-02', TODAY], 'month'],
+    [['2025-01-02', TODAY], 'all'],
     [['2023-01-02', '2024-12-01', TODAY], 'quarter'],
     [['2023-01-02', '2023-06-01'], 'all'],
   ])('shows %j as %s', (dates, expectedPeriod) => {
