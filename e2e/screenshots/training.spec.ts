@@ -106,6 +106,13 @@ test('no plan, and an unplanned workout', async ({ openPhone, member }) => {
 
   await getButton(page, 'Log a workout').click();
   await captureScreen(page, 'training/logger-empty');
+
+  await goOffline(page);
+  await getButton(page, 'Add exercise').click();
+  await page.getByRole('checkbox', { name: 'Barbell bench press' }).click();
+  await getButton(page, 'Add 1 exercise').click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'training/logger-offline', WITH_SMALL_PHONE);
 });
 
 test('paused plan, superset and first workout', async ({ openPhone, coach, member }) => {
@@ -151,4 +158,19 @@ test('finished plan', async ({ openPhone, coach, member }) => {
   const page = await openPhone(member);
   await getText(page, 'Plan finished').click();
   await captureScreen(page, 'training/plan-finished');
+});
+
+test('upcoming plan, empty chart and missing workout', async ({ openPhone, coach, member }) => {
+  await assignWorkout(coach, member, { startDate: addDays(getToday(), 3) });
+  const page = await openPhone(member);
+  await getText(page, /Your plan starts on/).click();
+  await captureScreen(page, 'training/plan-upcoming');
+
+  await page.goto('/exercise-history/back-squat');
+  await getText(page, 'Nothing logged yet').waitFor();
+  await captureScreen(page, 'training/strength-chart-empty');
+
+  await page.goto('/workout/unknown');
+  await getText(page, "We can't find that workout").waitFor();
+  await captureScreen(page, 'training/not-found');
 });

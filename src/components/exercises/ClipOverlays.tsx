@@ -34,7 +34,13 @@ export function ClipError({ onRetry }: { onRetry: () => void }): ReactNode {
 
   return (
     <View style={[styles.overlay, styles.error]}>
-      <Text role="alert" variant="captionMedium" color="secondary" align="center">
+      <Text
+        role="alert"
+        variant="captionMedium"
+        color="secondary"
+        align="center"
+        maxFontSizeMultiplier={1.3}
+      >
         {t(isOnline ? 'exercises.clip.failed' : 'exercises.clip.offline')}
       </Text>
       <Button
@@ -50,5 +56,5 @@ export function ClipError({ onRetry }: { onRetry: () => void }): ReactNode {
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  error: { gap: SPACING.md, padding: SPACING.lg, backgroundColor: PALETTES.light.training.tint },
+  error: { gap: SPACING.sm, padding: SPACING.sm, backgroundColor: PALETTES.light.training.tint },
 });

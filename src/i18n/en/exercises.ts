@@ -36,7 +36,7 @@ export const exercises = {
     label: 'Video of %{name}',
     loading: 'Loading video',
     failed: "The video didn't load.",
-    offline: "You're offline. Reconnect to watch this video.",
+    offline: 'This video needs a connection.',
     play: 'Play video',
     pause: 'Pause video',
     fullScreen: 'Full screen',
