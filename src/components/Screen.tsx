@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, type Ref, useContext, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAction } from '@/hooks/useAction';
@@ -20,6 +24,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when the child is a list that scrolls and pads itself. */
   isScrollable?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
@@ -28,6 +33,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  scrollRef,
   onRefresh,
   children,
 }: ScreenProps): ReactNode {
@@ -44,6 +50,7 @@ export function Screen({
       {header && <View style={styles.header}>{header}</View>}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={(footer ? footerHeight : 0) + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

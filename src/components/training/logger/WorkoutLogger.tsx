@@ -1,5 +1,6 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { findUpcomingExercise, type WorkoutDraft } from '@core/training/draft/workoutDraft';
 
@@ -31,9 +32,15 @@ export function WorkoutLogger({ draft }: { draft: WorkoutDraft }): ReactNode {
   const active = exercises[activeIndex];
   const upcoming = findUpcomingExercise(draft);
   const coachNote = useRecord('scheduledWorkouts', draft.workoutId)?.note;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [activeIndex]);
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<LoggerHeader draft={draft} />}
       footer={
         active && (
