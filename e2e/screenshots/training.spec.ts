@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { addDays, getWeekRange } from '@core/common/dates';
 import { createStrongStartPlan } from '@dev/seed/planTemplates';
 import { createMutation } from '@dev/testing/fixtures';
@@ -12,6 +14,12 @@ import { getButton, getField, getText, goOffline, openTab } from '../support/pho
 import { assignWorkout, getSetCheckbox, saveWorkout } from '../support/training';
 
 const WITH_SMALL_PHONE = { includesSmallPhone: true };
+
+/** A browser scrolls back to the button that opened a dialog once the dialog has closed. */
+async function scrollToClip(page: Page) {
+  await page.locator('[aria-modal]').waitFor({ state: 'detached' });
+  await page.getByRole('img', { name: 'Video of' }).evaluate((clip) => clip.scrollIntoView(false));
+}
 
 test('plan, follow-along and history', async ({ openPhone }) => {
   const page = await openPhone(getSeededLogin('maya'));
@@ -75,6 +83,7 @@ test('logger, finish and personal best', async ({ openPhone, coach, member }) =>
 
   await getButton(page, /High plank/).click();
   await getButton(page, 'Start timer').click();
+  await scrollToClip(page);
   await captureScreen(page, 'training/logger-timed');
 
   await getButton(page, 'Close').click();
@@ -112,6 +121,7 @@ test('no plan, and an unplanned workout', async ({ openPhone, member }) => {
   await page.getByRole('checkbox', { name: 'Barbell bench press' }).click();
   await getButton(page, 'Add 1 exercise').click();
   await getButton(page, 'Retry').waitFor();
+  await scrollToClip(page);
   await captureScreen(page, 'training/logger-offline', WITH_SMALL_PHONE);
 });
 
