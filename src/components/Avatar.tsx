@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getInitials } from '@core/accounts/profile';
-import { sumValues } from '@core/common/numbers';
+import { getAvatarTone, getInitials } from '@core/accounts/profile';
 
 import { RADII, type Tone, usePalette } from '@/theme';
 
 import { Icon, type LucideIcon } from './Icon';
 import { Text } from './Text';
 
-const AVATAR_TONES: Tone[] = ['training', 'nutrition', 'habit', 'body'];
 const DEFAULT_SIZE = 40;
 
 function TintedCircle({
@@ -36,8 +34,7 @@ function TintedCircle({
 
 /** A person's initials, in a tone that stays the same for her name. */
 export function Avatar({ name, size = DEFAULT_SIZE }: { name: string; size?: number }): ReactNode {
-  const checksum = sumValues([...name].map((character) => character.charCodeAt(0)));
-  const tone = AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'neutral';
+  const tone = getAvatarTone(name);
   return (
     <TintedCircle tone={tone} size={size}>
       <Text

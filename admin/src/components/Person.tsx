@@ -1,17 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { getInitials } from '@core/accounts/profile';
+import { getAvatarTone, getInitials } from '@core/accounts/profile';
 
 import { getDisplayName } from '../lib/format';
 import { Identity } from './Identity';
-import type { Tone } from './Tag';
-
-const AVATAR_TONES: Tone[] = ['training', 'nutrition', 'habit', 'body'];
-
-function getAvatarTone(name: string): Tone {
-  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'neutral';
-}
 
 interface PersonProps {
   person: { name: string; email: string };

@@ -1,4 +1,5 @@
 import type { IsoDate } from '../common/dates';
+import { sumValues } from '../common/numbers';
 import type { User } from './schemas';
 
 export const MIN_AGE_YEARS = 18;
@@ -28,4 +29,12 @@ export function getInitials(name: string): string {
     .map((word) => [...word][0] ?? '');
   const lastInitial = initials.length > 1 ? initials[initials.length - 1] : '';
   return `${initials[0]}${lastInitial}`.toUpperCase();
+}
+
+const AVATAR_TONES = ['training', 'nutrition', 'habit', 'body'] as const;
+
+/** A name has the same tone in the app and in the console. */
+export function getAvatarTone(name: string): (typeof AVATAR_TONES)[number] {
+  const checksum = sumValues([...name].map((character) => character.charCodeAt(0)));
+  return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? AVATAR_TONES[0];
 }
