@@ -1,6 +1,6 @@
 import { createAttemptLimiter } from './accounts/attemptLimiter';
 import type { ServerContext, ServerDependencies } from './context';
-import { type Database, openDatabase } from './db/database';
+import { closeDatabase, type Database, openDatabase } from './db/database';
 import { migrateDatabase, runWithStartupLock } from './db/migrateDatabase';
 import { registerFeatures } from './features';
 import { type App, createApp } from './http/createApp';
@@ -23,7 +23,7 @@ function registerShutdownHooks(app: App, { database, jobs, sockets }: ServerCont
   app.addHook('onClose', async () => {
     await stopJobQueue(jobs);
     await sockets.of('/').adapter.close();
-    await database.$client.end();
+    await closeDatabase(database);
   });
 }
 

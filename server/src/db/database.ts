@@ -52,6 +52,13 @@ export async function openDatabase(
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
+/** `Pool.end` drops the statements that wait for a connection, such as a last socket signal. */
+export async function closeDatabase({ $client: pool }: Database): Promise<void> {
+  // Connections are granted in order, so this statement starts after all of those.
+  if (pool.waitingCount > 0) await Promise.allSettled([pool.query('select 1')]);
+  await pool.end();
+}
+
 /** Unlike `database.transaction`, exposes the connection, which prepared statements need. */
 export async function runTransaction<Result>(
   database: Database,
