@@ -12,6 +12,8 @@ import { t } from '@/i18n';
 
 import { getLocalDate, getToday } from './clock';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 const timeFormatter = new Intl.DateTimeFormat(undefined, {
   hour: 'numeric',
   minute: '2-digit',
@@ -62,7 +64,7 @@ export function formatWeekday(isoWeekday: number, width: 'long' | 'short' | 'nar
 
 /** Formats `HH:mm` for the device's locale: "17:30" or "5:30 PM". */
 export function formatTime(time: string): string {
-  return timeFormatter.format(new Date(`2000-01-01T${time}:00Z`));
+  return timeFormatter.format(new Date(`2000-01-01T${time}:00Z`)).replace(/\s/g, NO_BREAK_SPACE);
 }
 
 /** Formats the local time of day of an ISO timestamp. */
