@@ -18,6 +18,8 @@ export default defineConfig<object, { isSeeded: boolean }>({
   tsconfig: './tsconfig.json',
   globalSetup: './e2e/support/globalSetup.ts',
   workers: 2,
+  // A test that passes only on its retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
