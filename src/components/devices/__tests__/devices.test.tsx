@@ -1,18 +1,14 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { FakeHealthSource } from '@dev/standIns/devices';
 import { createChange } from '@dev/testing/fixtures';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/screenActions';
 
 import { getToday } from '@/lib/clock';
 
 const HUB_NAME = Platform.select({ ios: 'Apple Health', android: 'Health Connect' });
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 describe('Connected devices', () => {
   it.each([
@@ -28,9 +24,9 @@ describe('Connected devices', () => {
       });
       await renderApp({ services: { healthSource } });
 
-      await pressButton(/No steps or sleep yet/);
-      await pressButton(`Connect ${HUB_NAME}`);
-      await pressButton(`Connect ${HUB_NAME}`);
+      await pressControl(/No steps or sleep yet/);
+      await pressControl(`Connect ${HUB_NAME}`);
+      await pressControl(`Connect ${HUB_NAME}`);
 
       expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     },
@@ -40,7 +36,7 @@ describe('Connected devices', () => {
     const healthSource = Object.assign(new FakeHealthSource(), { availability: 'unsupported' });
     await renderApp({ services: { healthSource } });
 
-    await pressButton(/No steps or sleep yet/);
+    await pressControl(/No steps or sleep yet/);
 
     expect(await screen.findByText("This phone doesn't support it.")).toBeOnTheScreen();
   });
@@ -48,8 +44,8 @@ describe('Connected devices', () => {
   it('tells a second phone that its hub is not connected', async () => {
     await renderApp({ changes: [createChange('deviceLinks')] });
 
-    await pressButton(/Steps/);
-    await pressButton('Connected devices');
+    await pressControl(/Steps/);
+    await pressControl('Connected devices');
 
     expect(await screen.findByText('Not connected on this phone')).toBeOnTheScreen();
   });

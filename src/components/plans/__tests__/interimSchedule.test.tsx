@@ -3,10 +3,11 @@ import { screen } from 'expo-router/testing-library';
 import { addDays } from '@core/common/dates';
 import { createChange } from '@dev/testing/fixtures';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/screenActions';
 
 import { getToday } from '@/lib/clock';
 
-import { pressControl } from '../../training/__tests__/trainingScreens';
+import {} from '../../training/__tests__/trainingScreens';
 
 /** "Last legs" of the previous plan is due tomorrow, and the active plan starts in three days. */
 async function renderBeforeNextPlan() {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createExercise } from '@dev/testing/exerciseFixtures';
 import { createPlanContent, createPlanItem, createPlanWorkout } from '@dev/testing/planFixtures';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/screenActions';
 
 const PLAN_ID = '00000000-0000-4000-8000-000000000002';
 
@@ -23,11 +24,6 @@ async function renderBuilder(units = 'metric') {
   });
 }
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 async function enterText(label, text) {
   await act(async () => fireEvent.changeText(screen.getAllByLabelText(label)[0], text));
 }
@@ -35,7 +31,7 @@ async function enterText(label, text) {
 describe('Plan builder', () => {
   it("states the load range in the coach's unit", async () => {
     await renderBuilder('imperial');
-    await pressButton(/Back squat/);
+    await pressControl(/Back squat/);
 
     await enterText('Load in lb', '2000');
 
@@ -44,9 +40,9 @@ describe('Plan builder', () => {
 
   it('reorders exercises without dragging', async () => {
     await renderBuilder();
-    await pressButton(/Back squat/);
+    await pressControl(/Back squat/);
 
-    await pressButton('Move down');
+    await pressControl('Move down');
 
     const names = screen.getAllByText(/Back squat|Deadlift/).map((text) => text.props.children);
     expect(names).toEqual(['Deadlift', 'Back squat']);
@@ -54,7 +50,7 @@ describe('Plan builder', () => {
 
   it('warns before a shorter plan drops workouts', async () => {
     await renderBuilder();
-    await pressButton('Plan length, 2 weeks');
+    await pressControl('Plan length, 2 weeks');
 
     await enterText('Weeks', '1');
 
@@ -63,11 +59,11 @@ describe('Plan builder', () => {
 
   it('returns to the invalid value when saving from another week', async () => {
     await renderBuilder();
-    await pressButton(/Back squat/);
+    await pressControl(/Back squat/);
     await enterText('Sets', '99');
     fireEvent.press(screen.getByRole('radio', { name: 'Week 2' }));
 
-    await pressButton('Save plan');
+    await pressControl('Save plan');
 
     expect(screen.getByLabelText('Sets')).toHaveDisplayValue('99');
   });

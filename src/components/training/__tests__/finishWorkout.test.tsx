@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createChange } from '@dev/testing/fixtures';
+import { pressControl } from '@dev/testing/screenActions';
 import { createTestServices } from '@dev/testing/testServices';
 
-import { pressControl, renderWithWorkout, toggleSet, typeText } from './trainingScreens';
+import { renderWithWorkout, toggleSet, typeText } from './trainingScreens';
 
 /** Ticks one of three sets, and opens the finish form. Resolves to the member's records. */
 async function openFinishForm(options) {

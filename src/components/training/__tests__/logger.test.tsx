@@ -2,14 +2,9 @@ import * as Haptics from 'expo-haptics';
 import { screen } from 'expo-router/testing-library';
 
 import { createChange } from '@dev/testing/fixtures';
+import { pressControl } from '@dev/testing/screenActions';
 
-import {
-  advanceSeconds,
-  pressControl,
-  renderWithWorkout,
-  toggleSet,
-  typeText,
-} from './trainingScreens';
+import { advanceSeconds, renderWithWorkout, toggleSet, typeText } from './trainingScreens';
 
 const mockOnRowRender = jest.fn();
 

@@ -3,8 +3,9 @@ import { act, screen } from 'expo-router/testing-library';
 import { Modal } from 'react-native';
 
 import { createChange } from '@dev/testing/fixtures';
+import { pressControl } from '@dev/testing/screenActions';
 
-import { advanceSeconds, pressControl, renderWithWorkout } from './trainingScreens';
+import { advanceSeconds, renderWithWorkout } from './trainingScreens';
 
 async function openRoute(url, options) {
   const account = await renderWithWorkout(options);

@@ -4,6 +4,7 @@ import { createExercise } from '@dev/testing/exerciseFixtures';
 import { createChange } from '@dev/testing/fixtures';
 import { createPlanItem } from '@dev/testing/planFixtures';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/screenActions';
 
 import { getToday } from '@/lib/clock';
 
@@ -34,11 +35,6 @@ export async function renderWithWorkout({
     ...options,
   });
   return session.getAccount();
-}
-
-export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 export function toggleSet(setNumber) {

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { addDays } from '@core/common/dates';
 import { createChange } from '@dev/testing/fixtures';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/screenActions';
 
 import { getToday } from '@/lib/clock';
 
@@ -16,18 +17,13 @@ async function openScreen(url, options) {
   return session.getAccount();
 }
 
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 describe('Intake', () => {
   it('saves her answers', async () => {
     const { records } = await openScreen('/edit-intake');
 
-    await pressControl('radio', 'New to training');
-    await pressControl('checkbox', 'Tue');
-    await pressControl('button', 'Save');
+    await pressControl('New to training', 'radio');
+    await pressControl('Tue', 'checkbox');
+    await pressControl('Save');
 
     expect(records.visible.list('intakes')).toMatchObject([
       { experience: 'beginner', availableWeekdays: [2], lifeStage: null },
@@ -38,7 +34,7 @@ describe('Intake', () => {
     const changes = [createChange('intakes', { lifeStage: 'pregnant' })];
     const { records } = await openScreen('/edit-intake', { changes });
 
-    await pressControl('button', 'Clear stage');
+    await pressControl('Clear stage');
 
     expect(records.visible.list('intakes')).toMatchObject([{ lifeStage: null }]);
   });
@@ -48,7 +44,7 @@ describe('Pause', () => {
   it('ends yesterday when she resumes', async () => {
     const { records } = await openScreen('/pause', { changes: [createChange('pauses')] });
 
-    await pressControl('button', 'Resume today');
+    await pressControl('Resume today');
 
     expect(records.visible.list('pauses')).toMatchObject([{ endDate: addDays(getToday(), -1) }]);
   });
@@ -67,7 +63,7 @@ describe('Cycle log', () => {
     const user = { ...COACH_FIELDS, isCycleLogEnabled: true, isCycleSharedWithCoach: true };
     const { profile } = await openScreen('/cycle', { user });
 
-    await pressControl('button', /^Turn off cycle log/);
+    await pressControl(/^Turn off cycle log/);
 
     expect(profile.getUser()).toMatchObject({
       isCycleLogEnabled: false,
@@ -102,7 +98,7 @@ describe('The switch for all photos', () => {
     });
     jest.spyOn(services.systemUi, 'confirmAction').mockResolvedValue(isConfirmed);
     act(() => connection.setState({ isOnline: true }));
-    await pressControl('switch', 'Progress photos');
+    await pressControl('Progress photos', 'switch');
     return records.visible.list('progressPhotos').map(({ sharedWithCoach }) => sharedWithCoach);
   }
 

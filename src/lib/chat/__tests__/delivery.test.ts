@@ -3,6 +3,7 @@ import { describe, expect, onTestFinished } from 'vitest';
 
 import { startDevServer } from '@dev/startDevServer';
 import { createMutation } from '@dev/testing/fixtures';
+import { connectDevice, listLoadedTexts } from '@dev/testing/processFixture';
 import { it } from '@dev/testing/serverFixture';
 import {
   createMessageTexts,
@@ -10,22 +11,11 @@ import {
   fetchThread,
   sendTestMessages,
 } from '@dev/testing/testChat';
-import { TestDevice } from '@dev/testing/TestDevice';
 import { importTestImage } from '@dev/testing/testImages';
 import { createTestCoach } from '@dev/testing/testUsers';
 import { assignCoach } from '@server/admin/assignCoach';
 import { chatMessages, chatThreads } from '@server/chat/tables';
 import { createLogger } from '@server/logger';
-
-import { createSocket } from '@/services/socket';
-
-async function connectDevice(server, user) {
-  const device = await new TestDevice(server.url, { createSocket }).signIn(user);
-  onTestFinished(() => device.close());
-  await expect.poll(() => device.account.socket.connected).toBe(true);
-  await device.account.refresh();
-  return device;
-}
 
 function goOffline(device) {
   device.network = 'offline';
@@ -46,11 +36,6 @@ async function restartOffline(device) {
 
 function listTexts(messages) {
   return messages.map(({ text }) => text);
-}
-
-function listLoadedTexts({ account: { chat } }) {
-  const [thread] = chat.threads.listThreads();
-  return listTexts(chat.histories.openHistory(thread.id).state.getState().messages);
 }
 
 /** Starts another server on the database of `server`. */
