@@ -5,6 +5,7 @@ import type { Services } from '@/services/Services';
 import { createSocket } from '@/services/socket';
 
 import { BrowserDateTimePicker } from './standIns/BrowserDateTimePicker';
+import { reportFontScale } from './standIns/browserFontScale';
 import { browserSystemUi } from './standIns/browserSystemUi';
 import { createFeatureStandIns } from './standIns/featureStandIns';
 
@@ -14,6 +15,7 @@ declare global {
 }
 
 export function createDevServices(apiPort: string): Services {
+  reportFontScale();
   return {
     ...createFeatureStandIns(),
     apiUrl: globalThis.sorrelApiUrl ?? `http://${location.hostname}:${apiPort}`,

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createTestCoach, createTestMember } from '@dev/testing/testUsers';
 import { coachReports } from '@server/community/tables';
 
-import { getSeededLogin, listSeriousViolations, saveScreenshot } from '../support/captureScreen';
+import { getSeededLogin, saveScreenshot } from '../support/captureScreen';
 import {
   chooseVideo,
   clickButton,
@@ -15,6 +15,7 @@ import {
 } from '../support/console';
 import { expect } from '../support/fixtures';
 import { getButton, getField, signIn } from '../support/phone';
+import { listSeriousViolations } from '../support/screenAudits';
 
 const NARROW_VIEWPORT = { width: 360, height: 780 };
 const ADMIN_LOGIN = getSeededLogin('admin', 'admin');

@@ -1,18 +1,25 @@
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import logins from '@dev/accounts.json';
 
-import { PHONE_VIEWPORT } from './fixtures';
+import {
+  emulatePhone,
+  LARGE_TEXT_PHONE,
+  SMALL_PHONE,
+  STANDARD_PHONE,
+  waitForLayout,
+} from './emulatePhone';
+import {
+  listOverflowingTexts,
+  listSeriousViolations,
+  listSmallTargets,
+  listSplitWords,
+  MIN_TARGET_SIZE,
+} from './screenAudits';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const MIN_TARGET_SIZE = 44;
-const LAYOUT_DELAY_MS = 250;
-
-const STANDARD_PHONE = { viewport: PHONE_VIEWPORT, insets: { top: 47, bottom: 34 } };
-const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
 
 /** Returns the credentials of a seeded account, whose address is her first name. */
 export function getSeededLogin(firstName: string, role = 'member') {
@@ -22,57 +29,30 @@ export function getSeededLogin(firstName: string, role = 'member') {
   };
 }
 
-async function emulatePhone(page: Page, { viewport, insets }: typeof STANDARD_PHONE) {
-  await page.setViewportSize(viewport);
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-}
-
 export async function saveScreenshot(page: Page, fileName: string, colorScheme: 'light' | 'dark') {
   await page.emulateMedia({ colorScheme });
-  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await waitForLayout(page);
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`),
     animations: 'disabled',
   });
 }
 
-export async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(
-        ({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200)}`,
-      ),
-    );
+async function captureLayout(page: Page, fileName: string, phone: typeof STANDARD_PHONE) {
+  await emulatePhone(page, phone);
+  await saveScreenshot(page, fileName, 'light');
+  expect.soft(await listOverflowingTexts(page), `overflowing texts on ${fileName}`).toEqual([]);
+  expect.soft(await listSplitWords(page), `split words on ${fileName}`).toEqual([]);
 }
 
-function listSmallTargets(page: Page) {
-  const controls = page.locator(
-    ':is(input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]):not([aria-hidden=true] *):visible',
-  );
-  return controls.evaluateAll(
-    (elements: HTMLElement[], minSize) =>
-      elements
-        .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
-        .map((element) => element.ariaLabel ?? element.textContent),
-    MIN_TARGET_SIZE,
-  );
-}
-
-/** Saves `screenshots/<name>.light.png` and `.dark.png`, and audits the screen's accessibility. */
+/**
+ * Saves `screenshots/<name>.light.png`, `.dark.png` and `.large.png`, which has 200% text, and
+ * audits the screen's layout and accessibility.
+ */
 export async function captureScreen(page: Page, name: string, { includesSmallPhone = false } = {}) {
-  if (includesSmallPhone) {
-    await emulatePhone(page, SMALL_PHONE);
-    await saveScreenshot(page, `${name}.small`, 'light');
-  }
   await emulatePhone(page, STANDARD_PHONE);
   await saveScreenshot(page, `${name}.dark`, 'dark');
-  await saveScreenshot(page, `${name}.light`, 'light');
+  await captureLayout(page, `${name}.light`, STANDARD_PHONE);
 
   // A phone scrolls by touch or by screen reader, so a scroll view needs no keyboard focus.
   const violations = (await listSeriousViolations(page)).filter(
@@ -82,4 +62,9 @@ export async function captureScreen(page: Page, name: string, { includesSmallPho
   expect
     .soft(await listSmallTargets(page), `targets under ${MIN_TARGET_SIZE} pt on ${name}`)
     .toEqual([]);
+
+  if (includesSmallPhone) await captureLayout(page, `${name}.small`, SMALL_PHONE);
+  await captureLayout(page, `${name}.large`, LARGE_TEXT_PHONE);
+  await emulatePhone(page, STANDARD_PHONE);
+  await waitForLayout(page);
 }
