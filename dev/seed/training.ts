@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { sortByDate } from '@core/common/dates';
-import { type Edit, selectRecords } from '@core/sync/collections';
+import type { Edit } from '@core/sync/collections';
 import { estimateDurationMin } from '@core/training/estimateDuration';
 import { roundTargetLoad } from '@core/training/roundLoads';
 import type { LoggedSet, ScheduledWorkout, WorkoutItem } from '@core/training/schemas';
-import { readChanges, selectLiveRecords } from '@server/sync/recordQueries';
+import { listRecords } from '@server/sync/recordQueries';
 
 import type { SeedMember } from './accounts';
 import { getPastTimestamp, getSeededFraction, pushHistory, type Seed } from './Seed';
@@ -24,10 +24,10 @@ function createSets(member: SeedMember, workout: ScheduledWorkout, item: Workout
   const { exerciseId, targetDurationSec } = item;
   const loadKg = roundTargetLoad(item, member.units ?? 'metric').targetLoadKg ?? 0;
   const extraReps = item.targetRepsMax !== null && workout.week % 2 === 0 ? 1 : 0;
-  const endsShort = getSeededFraction(member.name, workout.date, exerciseId) < 0.3;
+  const isLastRepMissed = getSeededFraction(member.name, workout.date, exerciseId) < 0.3;
   return Array.from({ length: item.sets }, (_, index) => {
     if (targetDurationSec) return { exerciseId, loadKg, reps: 0, durationSec: targetDurationSec };
-    const missedReps = endsShort && index === item.sets - 1 ? 1 : 0;
+    const missedReps = isLastRepMissed && index === item.sets - 1 ? 1 : 0;
     return { exerciseId, loadKg, reps: item.targetReps + extraReps - missedReps };
   });
 }
@@ -57,10 +57,8 @@ function createLog(member: SeedMember, workout: ScheduledWorkout, isLatest: bool
 /** Logs the past workouts at each client's completion rate, and always her latest one. */
 export async function seedTraining(seed: Seed): Promise<void> {
   for (const member of seed.clients) {
-    const changes = await readChanges(seed.context.database, member.id, [
-      selectLiveRecords('scheduledWorkouts'),
-    ]);
-    const workouts = sortByDate(selectRecords(changes, 'scheduledWorkouts')).filter(
+    const schedule = await listRecords(seed.context.database, member.id, 'scheduledWorkouts');
+    const workouts = sortByDate(schedule).filter(
       ({ date }) => date < seed.today && member.activeDates.includes(date),
     );
     const logs = workouts.flatMap((workout, index) => {

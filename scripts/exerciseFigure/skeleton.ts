@@ -1,3 +1,5 @@
+import { clampValue } from '@core/common/numbers';
+
 import { type Point, toRadians, type Transform, transformPoint } from './geometry';
 import { type Arm, BONE_LENGTHS, type Leg, solveArm, solveLeg } from './limbs';
 import type { Pose } from './Pose';
@@ -21,7 +23,7 @@ export interface Skeleton {
 /** Bends the spine into a parabola whose ends stay at the hip and the shoulder. */
 function bendTorsoPoint([x, y]: Point, flexion: number): Point {
   const length = BONE_LENGTHS.torso;
-  const spineY = Math.min(Math.max(y, 0), length);
+  const spineY = clampValue(y, 0, length);
   const fraction = spineY / length;
   const spineX = (-toRadians(flexion) * length * fraction * (1 - fraction)) / 2;
   return transformPoint({ origin: [spineX, spineY], rotation: flexion * (0.5 - fraction) }, [

@@ -1,7 +1,6 @@
-import * as z from 'zod';
-
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { EMPTY_RESPONSE, MEMBER_OR_COACH } from '../http/routeOptions';
 import { registerJob } from '../jobs/jobQueue';
 import { deleteAccount } from './deleteAccount';
 import { registerDeletionPages } from './pageRoutes';
@@ -13,8 +12,8 @@ export async function registerAccountDeletion(app: App, context: ServerContext):
   app.delete(
     '/account',
     {
-      config: { access: ['member', 'coach'] },
-      schema: { summary: "Delete the caller's account", response: { 200: z.object({}) } },
+      config: MEMBER_OR_COACH,
+      schema: { summary: "Delete the caller's account", response: EMPTY_RESPONSE },
     },
     async ({ principal }) => {
       await deleteAccount(context, principal.userId);

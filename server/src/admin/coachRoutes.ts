@@ -6,6 +6,7 @@ import { uuidSchema } from '@core/common/fields';
 
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { ADMIN_ONLY, EMPTY_RESPONSE } from '../http/routeOptions';
 import {
   createCoach,
   listCoaches,
@@ -13,7 +14,6 @@ import {
   setCoachActive,
   transferClients,
 } from './coaches';
-import { ADMIN_ONLY, EMPTY_RESPONSE } from './routeOptions';
 
 const coachParamsSchema = z.object({ coachId: uuidSchema });
 

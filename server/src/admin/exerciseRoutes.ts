@@ -11,9 +11,9 @@ import { exerciseSchema } from '@core/exercises/schemas';
 
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { ADMIN_ONLY } from '../http/routeOptions';
 import { createExercise, updateExercise } from './exerciseLibrary';
 import { storeExerciseFile } from './exerciseUploads';
-import { ADMIN_ONLY } from './routeOptions';
 
 const FILE_CONTENT_TYPE = 'application/octet-stream';
 

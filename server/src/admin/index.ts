@@ -2,16 +2,17 @@ import { adminSummarySchema } from '@core/admin/accounts';
 
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { ADMIN_ONLY } from '../http/routeOptions';
 import { registerJob } from '../jobs/jobQueue';
+import { registerCoachReportRoutes } from './coachReportRoutes';
 import { countReports } from './coachReports';
 import { registerCoachRoutes } from './coachRoutes';
-import { registerGroupRoutes, registerReportRoutes } from './communityRoutes';
 import { registerConsoleRoutes } from './consoleRoutes';
 import { registerExerciseRoutes, registerUploadRoutes } from './exerciseRoutes';
 import { purgeUnreferencedFiles } from './exerciseUploads';
+import { registerGroupRoutes } from './groupRoutes';
 import { registerMemberRoutes } from './memberRoutes';
 import { countWaitingMembers } from './members';
-import { ADMIN_ONLY } from './routeOptions';
 
 export async function registerAdmin(app: App, context: ServerContext): Promise<void> {
   await registerConsoleRoutes(app);
@@ -20,7 +21,7 @@ export async function registerAdmin(app: App, context: ServerContext): Promise<v
   registerExerciseRoutes(app, context);
   registerUploadRoutes(app, context);
   registerGroupRoutes(app, context);
-  registerReportRoutes(app, context);
+  registerCoachReportRoutes(app, context);
 
   app.get(
     '/admin/summary',

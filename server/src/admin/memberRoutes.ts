@@ -8,9 +8,9 @@ import { uuidSchema } from '@core/common/fields';
 import { memberParamsSchema } from '../coaching/memberAccess';
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { ADMIN_ONLY, EMPTY_RESPONSE } from '../http/routeOptions';
 import { assignCoach } from './assignCoach';
 import { listMembers, setMemberSuspended } from './members';
-import { ADMIN_ONLY, EMPTY_RESPONSE } from './routeOptions';
 
 export function registerMemberRoutes(app: App, context: ServerContext): void {
   app.get(

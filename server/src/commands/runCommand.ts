@@ -1,4 +1,4 @@
-import { type Database, openDatabase } from '../db/database';
+import { closeDatabase, type Database, openDatabase } from '../db/database';
 import { migrateDatabase, runWithStartupLock } from '../db/migrateDatabase';
 import { createLogger } from '../logger';
 import { exitWithError } from '../process';
@@ -11,7 +11,7 @@ async function executeCommand(command: Command): Promise<void> {
   const database = await openDatabase(databaseUrl, createLogger('error'));
   await runWithStartupLock(database, () => migrateDatabase(database));
   await command(database, process.argv.slice(2));
-  await database.$client.end();
+  await closeDatabase(database);
 }
 
 /** Runs an operator command against the migrated database at `DATABASE_URL`. */

@@ -1,12 +1,13 @@
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { MEMBER_ONLY } from '../http/routeOptions';
 import { createExportArchive } from './exportArchive';
 
 export function registerDataExport(app: App, context: ServerContext): void {
   app.get(
     '/account/export',
     {
-      config: { access: ['member'] },
+      config: MEMBER_ONLY,
       schema: { summary: "Download all of the member's data as a ZIP" },
     },
     async ({ principal: { userId }, ip }, reply) => {

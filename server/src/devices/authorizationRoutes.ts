@@ -9,6 +9,7 @@ import {
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
 import { renderHtmlPage, renderLinkButton, sendHtml } from '../http/htmlPage';
+import { EMPTY_RESPONSE, MEMBER_ONLY } from '../http/routeOptions';
 import { completeAuthorization, createReturnUrl, startAuthorization } from './authorization';
 import { revokeGrant } from './revokeGrants';
 import { enqueueSyncJobs } from './syncJobs';
@@ -27,7 +28,7 @@ export function registerAuthorizationRoutes(app: App, context: ServerContext): v
   app.post(
     '/devices/:provider/authorization',
     {
-      config: { access: ['member'] },
+      config: MEMBER_ONLY,
       schema: {
         summary: "Get the URL of a provider's consent page",
         params: providerParamsSchema,
@@ -69,13 +70,13 @@ export function registerAuthorizationRoutes(app: App, context: ServerContext): v
   app.post(
     '/devices/:provider/link',
     {
-      config: { access: ['member'] },
+      config: MEMBER_ONLY,
       schema: {
         summary:
           'Redeem the ticket of an authorization that the caller started, and queue the first import',
         params: providerParamsSchema,
         body: linkRequestSchema,
-        response: { 200: z.object({}) },
+        response: EMPTY_RESPONSE,
       },
     },
     async ({ principal, params, body }) => {
@@ -88,11 +89,11 @@ export function registerAuthorizationRoutes(app: App, context: ServerContext): v
   app.delete(
     '/devices/:provider/link',
     {
-      config: { access: ['member'] },
+      config: MEMBER_ONLY,
       schema: {
         summary: 'Disconnect a provider and keep its imports',
         params: providerParamsSchema,
-        response: { 200: z.object({}) },
+        response: EMPTY_RESPONSE,
       },
     },
     async ({ principal, params }) => {

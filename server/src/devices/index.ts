@@ -1,11 +1,10 @@
-import * as z from 'zod';
-
 import { createListSchema } from '@core/common/api';
 import { MINUTE_MS } from '@core/common/dates';
 import { serverProviderSchema } from '@core/devices/providers';
 
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { EMPTY_RESPONSE, MEMBER_ONLY } from '../http/routeOptions';
 import { listConfiguredProviders } from './adapters';
 import { providerParamsSchema, registerAuthorizationRoutes } from './authorizationRoutes';
 import { syncGrant } from './syncGrant';
@@ -20,7 +19,7 @@ export async function registerDevices(app: App, context: ServerContext): Promise
   app.get(
     '/devices/providers',
     {
-      config: { access: ['member'] },
+      config: MEMBER_ONLY,
       schema: {
         summary: 'List the providers that the operator has configured',
         response: { 200: createListSchema(serverProviderSchema) },
@@ -32,10 +31,10 @@ export async function registerDevices(app: App, context: ServerContext): Promise
   app.post(
     '/devices/sync',
     {
-      config: { access: ['member'] },
+      config: MEMBER_ONLY,
       schema: {
         summary: "Queue a read of the caller's providers",
-        response: { 200: z.object({}) },
+        response: EMPTY_RESPONSE,
       },
     },
     async ({ principal }) => {
@@ -47,11 +46,11 @@ export async function registerDevices(app: App, context: ServerContext): Promise
   app.post(
     '/devices/:provider/sync',
     {
-      config: { access: ['member'] },
+      config: MEMBER_ONLY,
       schema: {
         summary: 'Read one provider now. Its deviceLinks record holds the outcome',
         params: providerParamsSchema,
-        response: { 200: z.object({}) },
+        response: EMPTY_RESPONSE,
       },
     },
     async ({ principal, params }) => {

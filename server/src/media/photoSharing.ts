@@ -8,6 +8,7 @@ import { type ProgressPhoto, progressPhotoSchema } from '@core/progress/schemas'
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
 import { createNotFoundError, RequestError } from '../http/RequestError';
+import { MEMBER_ONLY } from '../http/routeOptions';
 import { saveRecords } from '../sync/applyMutations';
 import { type MemberTransaction, runMemberTransaction } from '../sync/memberTransaction';
 import { readChanges, selectIds } from '../sync/recordQueries';
@@ -34,7 +35,7 @@ export function registerPhotoSharingRoute(app: App, context: ServerContext): voi
   app.put(
     '/progress-photos/:photoId/sharing',
     {
-      config: { access: ['member'] },
+      config: MEMBER_ONLY,
       schema: {
         summary: "Share a progress photo with the caller's coach, or make it private",
         params: z.object({ photoId: recordIdSchema }),

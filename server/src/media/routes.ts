@@ -16,6 +16,7 @@ import {
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
 import { createNotFoundError } from '../http/RequestError';
+import { MEMBER_OR_COACH } from '../http/routeOptions';
 import { getReadableUpload } from './mediaAccess';
 import { getMediaFilePath } from './mediaPaths';
 import { parseMultipartBody } from './parseMultipartBody';
@@ -40,7 +41,7 @@ export async function registerMediaRoutes(app: App, context: ServerContext): Pro
   app.post(
     '/media',
     {
-      config: { access: ['member', 'coach'] },
+      config: MEMBER_OR_COACH,
       preValidation: parseMultipartBody,
       schema: {
         summary: 'Upload an image',

@@ -3,13 +3,14 @@ import { checkInReadSchema, painReportReadSchema } from '@core/wellbeing/schemas
 import { memberParamsSchema } from '../coaching/memberAccess';
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { COACH_ONLY } from '../http/routeOptions';
 import { markCheckInRead, markPainReportRead } from './readMarks';
 
 export async function registerWellbeing(app: App, context: ServerContext): Promise<void> {
   app.put(
     '/clients/:memberId/check-in-read',
     {
-      config: { access: ['coach'] },
+      config: COACH_ONLY,
       schema: {
         summary: "Mark a client's latest check-in as read by the caller",
         params: memberParamsSchema,
@@ -26,7 +27,7 @@ export async function registerWellbeing(app: App, context: ServerContext): Promi
   app.put(
     '/clients/:memberId/pain-report-read',
     {
-      config: { access: ['coach'] },
+      config: COACH_ONLY,
       schema: {
         summary: "Mark the pain report of a client's workout log as read by the caller",
         params: memberParamsSchema,

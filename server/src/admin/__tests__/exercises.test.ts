@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import sharp from 'sharp';
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 
 import { DAY_MS } from '@core/common/dates';
 import { it } from '@dev/testing/serverFixture';
@@ -115,12 +115,12 @@ describe('PATCH /admin/exercises/:exerciseId', () => {
 
   it("signals a member's open app", async ({ server, admin, member }) => {
     const socket = await connectSocket(server, member);
+    onTestFinished(() => void socket.close());
     const signal = new Promise((resolve) => socket.once('resource:changed', resolve));
 
     await admin.api.patch('/admin/exercises/wall-sit', { isArchived: true });
 
     expect(await signal).toEqual({ resource: 'exercises' });
-    socket.close();
   });
 });
 

@@ -1,22 +1,14 @@
 import * as z from 'zod';
 
-import {
-  adminGroupSchema,
-  coachReportSchema,
-  groupUpdateSchema,
-  newGroupSchema,
-  reportFilterSchema,
-} from '@core/admin/community';
-import { createPageSchema } from '@core/admin/paging';
+import { adminGroupSchema, groupUpdateSchema, newGroupSchema } from '@core/admin/community';
 import { createListSchema } from '@core/common/api';
 import { uuidSchema } from '@core/common/fields';
 
 import { groupParamsSchema } from '../community/routeOptions';
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
-import { listReports, setReportResolved } from './coachReports';
+import { ADMIN_ONLY, EMPTY_RESPONSE } from '../http/routeOptions';
 import { createGroup, deleteGroup, listGroups, updateGroup } from './groups';
-import { ADMIN_ONLY, EMPTY_RESPONSE } from './routeOptions';
 
 export function registerGroupRoutes(app: App, context: ServerContext): void {
   app.get(
@@ -73,38 +65,6 @@ export function registerGroupRoutes(app: App, context: ServerContext): void {
     },
     async ({ params }) => {
       await deleteGroup(context, params.groupId);
-      return {};
-    },
-  );
-}
-
-export function registerReportRoutes(app: App, { database }: ServerContext): void {
-  app.get(
-    '/admin/coach-reports',
-    {
-      config: ADMIN_ONLY,
-      schema: {
-        summary: "List members' reports about coaches",
-        querystring: reportFilterSchema,
-        response: { 200: createPageSchema(coachReportSchema) },
-      },
-    },
-    ({ query }) => listReports(database, query),
-  );
-
-  app.put(
-    '/admin/coach-reports/:reportId/resolution',
-    {
-      config: ADMIN_ONLY,
-      schema: {
-        summary: 'Resolve or reopen a report about a coach',
-        params: z.object({ reportId: uuidSchema }),
-        body: z.object({ isResolved: z.boolean() }),
-        response: EMPTY_RESPONSE,
-      },
-    },
-    async ({ params, body }) => {
-      await setReportResolved(database, params.reportId, body.isResolved);
       return {};
     },
   );
