@@ -121,6 +121,16 @@ export default defineConfig(
     },
   },
   {
+    files: ['{app,src}/**'],
+    ignores: ['src/components/ScreenList.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: '@shopify/flash-list', importNames: ['FlashList'], message: 'Use ScreenList.' },
+      ],
+    },
+  },
+  {
     files: ['**/*.js', 'dev/index.ts', '**/*.test.tsx'],
     rules: { 'no-undef': 'off', '@typescript-eslint/no-require-imports': 'off' },
   },

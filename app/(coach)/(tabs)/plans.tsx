@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,7 +7,8 @@ import { NewPlanButton } from '@/components/plans/NewPlanButton';
 import { NoPlansCard } from '@/components/plans/NoPlansCard';
 import { PlanRow } from '@/components/plans/PlanRow';
 import { QueryView } from '@/components/QueryView';
-import { Screen, SCREEN_CONTENT_STYLE } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
+import { ScreenList } from '@/components/ScreenList';
 import { TabHeader } from '@/components/TabHeader';
 import { usePlanDrafts, usePlans } from '@/hooks/plans/usePlans';
 import { useAction } from '@/hooks/useAction';
@@ -29,13 +29,11 @@ export default function PlansScreen(): ReactNode {
       header={<TabHeader overline={overline} title={t('common.tabs.plans')} />}
       footer={<NewPlanButton />}
     >
-      <FlashList
+      <ScreenList
         data={entries}
         keyExtractor={({ id }) => id}
         refreshing={isRefreshing}
         onRefresh={refreshPlans}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={SCREEN_CONTENT_STYLE}
         ListFooterComponent={
           <QueryView query={query}>{() => count === 0 && <NoPlansCard />}</QueryView>
         }

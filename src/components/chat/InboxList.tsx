@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,12 +12,9 @@ import { SPACING } from '@/theme';
 
 import { ListCardItem } from '../Card';
 import { EmptyState } from '../EmptyState';
-import { SCREEN_CONTENT_STYLE } from '../Screen';
+import { ScreenList } from '../ScreenList';
 import { SearchInput } from '../SearchInput';
 import { InboxRow } from './InboxRow';
-
-/** A thread that moves to the top must appear there, and not be scrolled out of view. */
-const POSITION_OPTIONS = { disabled: true };
 
 interface InboxListProps {
   threads: readonly LocalThread[];
@@ -40,7 +36,7 @@ export function InboxList({ threads, onRefresh }: InboxListProps): ReactNode {
           onChangeText={setSearchText}
         />
       </View>
-      <FlashList
+      <ScreenList
         data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
@@ -56,10 +52,6 @@ export function InboxList({ threads, onRefresh }: InboxListProps): ReactNode {
             message={t('chat.inbox.noMatchMessage')}
           />
         }
-        maintainVisibleContentPosition={POSITION_OPTIONS}
-        contentContainerStyle={SCREEN_CONTENT_STYLE}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         refreshing={isRefreshing}
         onRefresh={refreshThreads}
       />

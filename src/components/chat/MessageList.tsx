@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native';
@@ -17,6 +17,7 @@ import { SPACING } from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { ImageViewer } from '../media/ImageViewer';
+import { ScreenList } from '../ScreenList';
 import { CountBadge } from '../Tag';
 import { EarlierPageStatus } from './EarlierPageStatus';
 import { MessageRow } from './MessageRow';
@@ -80,19 +81,18 @@ export function MessageList({ thread, history, unsentMessages }: MessageListProp
   return (
     // The keyboard and a growing composer shorten the list, which must then stay at its end.
     <View style={styles.container} onLayout={() => isAtEnd && scrollToEnd()}>
-      <FlashList
+      <ScreenList
         ref={listRef}
         data={messages}
         renderItem={renderRow}
         keyExtractor={getMessageKey}
         getItemType={getRowType}
         maintainVisibleContentPosition={POSITION_OPTIONS}
+        contentContainerStyle={null}
         ListHeaderComponent={<EarlierPageStatus history={history} />}
         onStartReached={history.fetchEarlierPage}
         onStartReachedThreshold={0.5}
         onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
       />
       {!isAtEnd && (
         <View style={styles.jumpControl}>

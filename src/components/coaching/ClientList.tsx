@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +12,7 @@ import { SPACING } from '@/theme';
 
 import { ListCardItem } from '../Card';
 import { EmptyState } from '../EmptyState';
-import { SCREEN_CONTENT_STYLE } from '../Screen';
+import { ScreenList } from '../ScreenList';
 import { Section } from '../Section';
 import { ClientRow } from './ClientRow';
 
@@ -48,18 +47,13 @@ export function ClientList({ clients, searchText, onRefresh }: ClientListProps):
     [clients, searchText],
   );
   return (
-    <FlashList
+    <ScreenList
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
-      // A client who moves to the top of the list must appear, and not be inserted above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       refreshing={isRefreshing}
       onRefresh={refreshList}
-      contentContainerStyle={SCREEN_CONTENT_STYLE}
       ListEmptyComponent={
         <EmptyState
           icon={SearchX}

@@ -8,10 +8,11 @@ import { SIZES, SPACING, usePalette } from '@/theme';
 import { Button } from '../Button';
 import { Row } from '../Layout';
 import { QueryView } from '../QueryView';
+import type { ScreenListProps } from '../ScreenList';
 import { Text } from '../Text';
-import { CardList, type CardListProps } from './CardList';
+import { CardList } from './CardList';
 
-type PagedListProps<Item> = Omit<CardListProps<Item>, 'data'> & {
+type PagedListProps<Item> = Omit<ScreenListProps<Item>, 'data'> & {
   query: UseInfiniteQueryResult<Item[]>;
   emptyState: ReactNode;
 };

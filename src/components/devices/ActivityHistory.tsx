@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +17,7 @@ import { Card, ListCardItem } from '../Card';
 import { ChartPeriodPicker } from '../charts/ChartPeriodPicker';
 import { Column } from '../Layout';
 import { ListRow } from '../ListRow';
-import { SCREEN_CONTENT_STYLE } from '../Screen';
+import { ScreenList } from '../ScreenList';
 import { Section } from '../Section';
 import { Text } from '../Text';
 import { ActivityChart } from './ActivityChart';
@@ -59,13 +59,11 @@ export function ActivityHistory({ field }: { field: DailyMetricField }): ReactNo
   );
 
   return (
-    <FlashList
+    <ScreenList
       data={rows}
       keyExtractor={({ date }) => date}
       renderItem={renderRow}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={SCREEN_CONTENT_STYLE}
     />
   );
 }

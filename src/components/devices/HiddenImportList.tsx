@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 
@@ -15,7 +14,7 @@ import { Button } from '../Button';
 import { ListCardItem } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { ListRow } from '../ListRow';
-import { SCREEN_CONTENT_STYLE } from '../Screen';
+import { ScreenList } from '../ScreenList';
 
 function HiddenImportRow({ collection, id, date, provider, name }: HiddenImport): ReactNode {
   const today = useToday();
@@ -45,7 +44,7 @@ function HiddenImportRow({ collection, id, date, provider, name }: HiddenImport)
 export function HiddenImportList(): ReactNode {
   const hiddenImports = useHiddenImports();
   return (
-    <FlashList
+    <ScreenList
       data={hiddenImports}
       keyExtractor={({ collection, id }) => `${collection}/${id}`}
       renderItem={({ item, index }) => (
@@ -61,8 +60,6 @@ export function HiddenImportList(): ReactNode {
           message={t('devices.hidden.emptyMessage')}
         />
       }
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={SCREEN_CONTENT_STYLE}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,7 +18,7 @@ import { SPACING } from '@/theme';
 import { ListCardItem } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { QueryView } from '../QueryView';
-import { SCREEN_CONTENT_STYLE } from '../Screen';
+import { ScreenList } from '../ScreenList';
 import { ExerciseFilters } from './ExerciseFilters';
 import { ExerciseOption } from './ExerciseOption';
 
@@ -64,14 +64,10 @@ export function ExerciseOptionList({
   }, [filter]);
 
   return (
-    <FlashList
+    <ScreenList
       ref={listRef}
       data={matches}
       keyExtractor={({ id }) => id}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={SCREEN_CONTENT_STYLE}
       ListHeaderComponent={<ExerciseFilters filter={filter} onChange={onFilterChange} />}
       ListHeaderComponentStyle={styles.filters}
       ListEmptyComponent={

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +18,7 @@ import { SPACING } from '@/theme';
 
 import { ListCard } from '../Card';
 import { EmptyState } from '../EmptyState';
+import { ScreenList } from '../ScreenList';
 import { Section } from '../Section';
 import { BadgeTile } from './BadgeTile';
 import { LockedBadgeRow } from './LockedBadgeRow';
@@ -81,12 +81,11 @@ export function BadgesPanel(): ReactNode {
   );
 
   return (
-    <FlashList
+    <ScreenList
       data={isExpanded ? newestBadges : selectFeaturedBadges(newestBadges, COLLAPSED_BADGE_COUNT)}
       keyExtractor={({ id }) => id}
       numColumns={columnCount}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
       onRefresh={refreshAccount}
       ListHeaderComponent={

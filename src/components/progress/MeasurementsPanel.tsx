@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -24,7 +23,7 @@ import { ListCardItem } from '../Card';
 import { SingleChoiceChips } from '../Chips';
 import { EmptyState } from '../EmptyState';
 import { Column } from '../Layout';
-import { SCREEN_CONTENT_STYLE } from '../Screen';
+import { ScreenList } from '../ScreenList';
 import { MeasurementChartCard } from './MeasurementChartCard';
 import { MeasurementRow } from './MeasurementRow';
 
@@ -82,11 +81,9 @@ export function MeasurementsPanel({
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={history}
       keyExtractor={({ measurement }) => measurement.id}
-      contentContainerStyle={SCREEN_CONTENT_STYLE}
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
       onRefresh={refreshAccount}
       ListHeaderComponent={

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -12,7 +11,7 @@ import { SPACING } from '@/theme';
 
 import { EmptyState } from '../EmptyState';
 import { Column } from '../Layout';
-import { SCREEN_CONTENT_STYLE } from '../Screen';
+import { ScreenList } from '../ScreenList';
 import { Section } from '../Section';
 import { CheckInCard } from './CheckInCard';
 import { CheckInTrend } from './CheckInTrend';
@@ -36,11 +35,9 @@ function TrendSection({ checkIns }: { checkIns: readonly CheckIn[] }): ReactNode
 /** The latest check-in, the trend, and then the earlier check-ins. */
 export function CheckInHistory({ checkIns }: { checkIns: readonly CheckIn[] }): ReactNode {
   return (
-    <FlashList
+    <ScreenList
       data={sortByDate(checkIns).reverse()}
       keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={SCREEN_CONTENT_STYLE}
       renderItem={({ item, index }) => (
         <Column style={styles.item}>
           <CheckInCard checkIn={item} dateLabel={formatFullDate(item.date)} />

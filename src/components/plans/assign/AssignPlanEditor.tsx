@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +13,8 @@ import { SPACING } from '@/theme';
 import { ListCardItem } from '../../Card';
 import { Column } from '../../Layout';
 import { NavigationHeader } from '../../NavigationHeader';
-import { Screen, SCREEN_CONTENT_STYLE } from '../../Screen';
+import { Screen } from '../../Screen';
+import { ScreenList } from '../../ScreenList';
 import { SearchInput } from '../../SearchInput';
 import { Section } from '../../Section';
 import { Text } from '../../Text';
@@ -94,13 +94,9 @@ export function AssignPlanEditor({
         )
       }
     >
-      <FlashList
+      <ScreenList
         data={plan ? listedClients : []}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={SCREEN_CONTENT_STYLE}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         // Without the header, the matches appear above the keyboard.
         ListHeaderComponent={searchText === '' ? listHeader : null}
         ListEmptyComponent={

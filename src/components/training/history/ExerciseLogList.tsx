@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +12,7 @@ import { SPACING } from '@/theme';
 import { ListCardItem } from '../../Card';
 import { Column } from '../../Layout';
 import { ListRow } from '../../ListRow';
-import { SCREEN_CONTENT_STYLE } from '../../Screen';
+import { ScreenList } from '../../ScreenList';
 import { Section } from '../../Section';
 import { LoggedSetTags } from '../LoggedSetTags';
 import { StrengthChartCard } from './StrengthChartCard';
@@ -23,7 +22,7 @@ export function ExerciseLogList(props: ExerciseLogs & { exerciseId: string }): R
   const { exerciseId, logs } = props;
   const newestFirstLogs = useMemo(() => [...logs].reverse(), [logs]);
   return (
-    <FlashList
+    <ScreenList
       data={newestFirstLogs}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={
@@ -41,8 +40,6 @@ export function ExerciseLogList(props: ExerciseLogs & { exerciseId: string }): R
           </ListRow>
         </ListCardItem>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={SCREEN_CONTENT_STYLE}
     />
   );
 }

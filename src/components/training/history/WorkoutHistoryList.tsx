@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,7 @@ import { SPACING } from '@/theme';
 
 import { ListCardItem } from '../../Card';
 import { EmptyState } from '../../EmptyState';
-import { SCREEN_CONTENT_STYLE } from '../../Screen';
+import { ScreenList } from '../../ScreenList';
 import { Section } from '../../Section';
 import { InitialSyncGate } from '../../sync/InitialSyncGate';
 import { WorkoutLogRow } from './WorkoutLogRow';
@@ -57,14 +57,12 @@ export function WorkoutHistoryList(): ReactNode {
   }
 
   return (
-    <FlashList
+    <ScreenList
       data={logs}
       keyExtractor={({ id }) => id}
       renderItem={renderLog}
       onEndReached={loadNextPage}
       ListEmptyComponent={EmptyHistory}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={SCREEN_CONTENT_STYLE}
     />
   );
 }
