@@ -7,7 +7,8 @@ import { useExercise } from '@/hooks/exercises/useExercises';
 import { useUnits } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 import { formatShortDate } from '@/lib/formatDate';
-import { formatLoggedSet, joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
+import { formatLoggedSet } from '@/lib/training/formatTraining';
 import { createStyles, RADII, SPACING } from '@/theme';
 
 import { IconAvatar } from '../Avatar';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { getFirstName } from '@core/accounts/profile';
 
 import { useClient } from '@/hooks/coaching/useClients';
-import { joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
 
 import { NavigationHeader } from '../NavigationHeader';
 import { ConnectionStatus } from '../sync/ConnectionStatus';

@@ -6,7 +6,7 @@ import type { AttentionReason, ClientDetail } from '@core/coaching/schemas';
 
 import { t } from '@/i18n';
 import { openWorkoutLog } from '@/lib/coaching/openWorkoutLog';
-import { joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatPause } from '@/lib/wellbeing/formatWellbeing';
 
 import { Column } from '../Layout';

@@ -7,7 +7,8 @@ import type { WorkoutLog } from '@core/training/schemas';
 import { t } from '@/i18n';
 import { openWorkoutLog } from '@/lib/coaching/openWorkoutLog';
 import { formatRelativeDate } from '@/lib/formatDate';
-import { formatLogSummary, formatWorkoutTitle, joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
+import { formatLogSummary, formatWorkoutTitle } from '@/lib/training/formatTraining';
 
 import { ListRow } from '../ListRow';
 import { Tag } from '../Tag';

@@ -6,7 +6,7 @@ import type { Exercise } from '@core/exercises/schemas';
 import { useUser } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 import { formatEquipment, formatMuscleGroup } from '@/lib/exercises/formatExercise';
-import { joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
 import { openExerciseHistory } from '@/lib/training/trainingRoutes';
 
 import { IconAvatar } from '../Avatar';

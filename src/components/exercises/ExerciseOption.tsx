@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Exercise } from '@core/exercises/schemas';
 
 import { formatEquipment, formatMuscleGroup } from '@/lib/exercises/formatExercise';
-import { joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
 import { createStyles, RADII } from '@/theme';
 
 import { CheckMark } from '../Checkbox';

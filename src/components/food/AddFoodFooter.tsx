@@ -8,7 +8,7 @@ import { useKcalFormatter } from '@/hooks/food/useFoodFormatters';
 import { useMealActions } from '@/hooks/food/useMealActions';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
-import { joinDetails } from '@/lib/food/formatFood';
+import { joinDetails } from '@/lib/joinDetails';
 import { closeScreen } from '@/lib/navigation';
 import { SPACING } from '@/theme';
 

@@ -5,8 +5,9 @@ import type { MealEntry } from '@core/food/schemas';
 
 import { useUser } from '@/hooks/useAccount';
 import { t } from '@/i18n';
-import { formatProtein, joinDetails } from '@/lib/food/formatFood';
+import { formatProtein } from '@/lib/food/formatFood';
 import { formatNumber } from '@/lib/formatNumber';
+import { joinDetails } from '@/lib/joinDetails';
 import { RADII, SPACING } from '@/theme';
 
 import { Row } from '../Layout';

@@ -18,7 +18,8 @@ import { useMealActions } from '@/hooks/food/useMealActions';
 import { useUnits } from '@/hooks/useAccount';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/i18n';
-import { convertServingToMeal, formatGrams, joinDetails } from '@/lib/food/formatFood';
+import { convertServingToMeal, formatGrams } from '@/lib/food/formatFood';
+import { joinDetails } from '@/lib/joinDetails';
 
 import { Card } from '../Card';
 import { SingleChoiceChips } from '../Chips';

@@ -15,7 +15,7 @@ import { useMealsInSlot } from '@/hooks/food/useMeals';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useClock';
 import { t } from '@/i18n';
-import { joinDetails } from '@/lib/food/formatFood';
+import { joinDetails } from '@/lib/joinDetails';
 import { SPACING } from '@/theme';
 
 import { ListCard } from '../Card';

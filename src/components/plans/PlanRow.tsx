@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '@/i18n';
+import { joinDetails } from '@/lib/joinDetails';
 import type { PlanListEntry } from '@/lib/plans/planListEntries';
-import { joinDetails } from '@/lib/training/formatTraining';
 import { SPACING } from '@/theme';
 
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';

@@ -6,7 +6,8 @@ import type { ExerciseResult } from '@core/training/exerciseResults';
 import { useExerciseName } from '@/hooks/training/useExerciseName';
 import { useUnits } from '@/hooks/useAccount';
 import { t } from '@/i18n';
-import { formatTargetLabel, joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
+import { formatTargetLabel } from '@/lib/training/formatTraining';
 
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 import { ListRow } from '../ListRow';

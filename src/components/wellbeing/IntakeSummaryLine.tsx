@@ -6,7 +6,7 @@ import { type Intake, INTAKE_ID } from '@core/wellbeing/schemas';
 import { useClientRecords } from '@/hooks/useClientRecords';
 import { t } from '@/i18n';
 import { formatEquipment } from '@/lib/exercises/formatExercise';
-import { joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatAvailableWeekdays } from '@/lib/wellbeing/formatWellbeing';
 import { SPACING } from '@/theme';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { t } from '@/i18n';
 import { countUnreadMessages } from '@/lib/chat/ThreadStore';
-import { joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
 
 import { useThreads } from './useThreads';
 

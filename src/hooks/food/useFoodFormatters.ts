@@ -1,6 +1,7 @@
 import type { MealContent } from '@core/food/meals';
 
-import { formatKcal, formatProtein, joinDetails } from '@/lib/food/formatFood';
+import { formatKcal, formatProtein } from '@/lib/food/formatFood';
+import { joinDetails } from '@/lib/joinDetails';
 
 import { useUser } from '../useAccount';
 

@@ -29,11 +29,6 @@ export function formatGrams(grams: number): string {
   return appendUnit(formatNumber(Math.round(grams)), QUANTITIES.macronutrient.symbol);
 }
 
-/** Joins the non-empty `details`: "1 bowl · 31 g protein". */
-export function joinDetails(...details: (string | null)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 /** Returns null below 1 g, where the value is negligible or unknown. */
 export function formatProtein(proteinG: number): string | null {
   return proteinG < 1 ? null : t('food.proteinAmount', { grams: formatGrams(proteinG) });

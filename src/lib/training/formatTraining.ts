@@ -11,11 +11,7 @@ import { findSuperset } from '@core/training/supersets';
 import { t } from '@/i18n';
 
 import { appendUnit, formatNumber, formatQuantity, formatQuantityValue } from '../formatNumber';
-
-/** Joins the non-empty parts with a middle dot. */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+import { joinDetails } from '../joinDetails';
 
 /** "22 kg" */
 export function formatLoad(loadKg: number, units: UnitSystem): string {

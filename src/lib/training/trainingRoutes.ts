@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 
+import { openTab } from '../navigation';
+
 export function openLogger(): void {
   router.navigate('/log-workout');
 }
@@ -26,7 +28,5 @@ export function openExerciseHistory(exerciseId: string): void {
 
 /** Returns to the tabs, and attaches the log to the chat's composer. */
 export function openChatWithLog(workoutLogId: string): void {
-  const href = { pathname: '/chat', params: { workoutLogId } };
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
+  openTab({ pathname: '/chat', params: { workoutLogId } });
 }

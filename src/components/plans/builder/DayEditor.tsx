@@ -9,7 +9,7 @@ import type { PlanBuilderState } from '@/hooks/plans/usePlanBuilder';
 import { useAction } from '@/hooks/useAction';
 import { useConfirm } from '@/hooks/useConfirm';
 import { t } from '@/i18n';
-import { joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
 
 import { IconButton } from '../../IconButton';
 import { PrescriptionEditor } from '../workout/PrescriptionEditor';

@@ -6,7 +6,8 @@ import { type DraftItem, hasInvalidTarget } from '@core/plans/draft';
 import { useExercise } from '@/hooks/exercises/useExercises';
 import { useUnits } from '@/hooks/useAccount';
 import { t } from '@/i18n';
-import { formatTarget, joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
+import { formatTarget } from '@/lib/training/formatTraining';
 import { createStyles, SPACING } from '@/theme';
 
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';

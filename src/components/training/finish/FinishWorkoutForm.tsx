@@ -9,7 +9,8 @@ import { useFinishWorkout } from '@/hooks/training/useFinishWorkout';
 import { useUpdateDraft } from '@/hooks/training/useWorkoutDraft';
 import { useSchemaForm, useSubmit } from '@/hooks/useSchemaForm';
 import { t } from '@/i18n';
-import { formatWorkoutTitle, joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
+import { formatWorkoutTitle } from '@/lib/training/formatTraining';
 
 import { Button } from '../../Button';
 import { Card } from '../../Card';

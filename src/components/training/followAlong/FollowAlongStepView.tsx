@@ -7,7 +7,8 @@ import { useExercise } from '@/hooks/exercises/useExercises';
 import { useExerciseName } from '@/hooks/training/useExerciseName';
 import { useUnits } from '@/hooks/useAccount';
 import { t } from '@/i18n';
-import { formatClock, formatTargetLabel, joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
+import { formatClock, formatTargetLabel } from '@/lib/training/formatTraining';
 import { SPACING } from '@/theme';
 
 import { Card } from '../../Card';

@@ -9,7 +9,8 @@ import { useRecordSelector } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 import { getToday } from '@/lib/clock';
 import { formatRelativeDate } from '@/lib/formatDate';
-import { formatLogSummary, formatWorkoutTitle, joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
+import { formatLogSummary, formatWorkoutTitle } from '@/lib/training/formatTraining';
 import { openWorkoutLog } from '@/lib/training/trainingRoutes';
 
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';

@@ -5,7 +5,7 @@ import { countSets, type DraftExercise } from '@core/training/draft/draftExercis
 
 import { useExerciseName } from '@/hooks/training/useExerciseName';
 import { t } from '@/i18n';
-import { joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
 
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
 import { ListRow } from '../../ListRow';

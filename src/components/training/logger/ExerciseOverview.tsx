@@ -5,7 +5,8 @@ import type { WorkoutDraft } from '@core/training/draft/workoutDraft';
 
 import { useLoggerActions } from '@/hooks/training/useLoggerActions';
 import { t } from '@/i18n';
-import { formatSupersetPosition, joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
+import { formatSupersetPosition } from '@/lib/training/formatTraining';
 
 import { Button } from '../../Button';
 import { ListCard } from '../../Card';

@@ -8,7 +8,8 @@ import { useStartWorkout } from '@/hooks/training/useStartWorkout';
 import { useDraftSummary } from '@/hooks/training/useWorkoutDraft';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/i18n';
-import { formatWorkoutSummary, joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
+import { formatWorkoutSummary } from '@/lib/training/formatTraining';
 import { openLogger, openWorkout } from '@/lib/training/trainingRoutes';
 
 import type { IllustrationName } from '../../Illustration';

@@ -8,7 +8,7 @@ import type { ScheduleEntry } from '@core/training/schedule';
 import { useAreClipsSaved } from '@/hooks/exercises/useExercises';
 import { t } from '@/i18n';
 import { formatShortDate } from '@/lib/formatDate';
-import { joinDetails } from '@/lib/training/formatTraining';
+import { joinDetails } from '@/lib/joinDetails';
 import { createStyles, RADII, SPACING } from '@/theme';
 
 import { Icon, type LucideIcon } from '../../Icon';
