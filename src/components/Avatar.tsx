@@ -60,7 +60,7 @@ export function IconAvatar({
 }): ReactNode {
   return (
     <TintedCircle tone={tone} size={size}>
-      <Icon icon={icon} size={size * 0.48} color={tone} />
+      <Icon isFixedSize icon={icon} size={size * 0.48} color={tone} />
     </TintedCircle>
   );
 }

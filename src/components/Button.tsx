@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { createStyles, RADII, SIZES, SPACING, useTextColor } from '@/theme';
 
 import { Icon, type LucideIcon } from './Icon';
@@ -38,6 +39,7 @@ export function Button({
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
   const spinnerColor = useTextColor(color);
+  const hasRoomForIcon = !(useIsLargeText() && fill);
   return (
     <Touchable
       aria-label={label}
@@ -54,7 +56,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden size="small" color={spinnerColor} />
       ) : (
-        icon && <Icon icon={icon} size={16} color={color} />
+        icon && hasRoomForIcon && <Icon icon={icon} size={16} color={color} />
       )}
       <Text variant={isCompact ? 'label' : 'button'} color={color} align="center">
         {label}
@@ -65,6 +67,7 @@ export function Button({
 
 const useStyles = createStyles((palette) => ({
   button: {
+    maxWidth: '100%',
     minHeight: SIZES.control,
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,7 +19,7 @@ export function CheckMark({
   const styles = useStyles();
   return (
     <View style={[styles.box, isRadio && styles.radio, isChecked && styles.checkedBox]}>
-      {isChecked && <Icon icon={Check} size={17} color="inverse" />}
+      {isChecked && <Icon isFixedSize icon={Check} size={17} color="inverse" />}
     </View>
   );
 }

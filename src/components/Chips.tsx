@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { createStyles, RADII, SIZES, SPACING } from '@/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { createStyles, SIZES, SPACING } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Round for one line at any font size, and clear of the text when a label wraps. */
+const CHIP_RADIUS = 28;
 
 export interface Option<Value> {
   value: Value;
@@ -22,7 +26,13 @@ interface ChipProps {
 function Chip({ label, role, isSelected, isCompact, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable role={role} aria-checked={isSelected} aria-label={label} onPress={onPress}>
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      aria-label={label}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View
         style={[styles.chip, isCompact && styles.compactChip, isSelected && styles.selectedChip]}
       >
@@ -39,7 +49,7 @@ interface ChipGroupProps<Value, Selection> {
   label: string;
   options: readonly Option<Value>[];
   onChange: (selection: Selection) => void;
-  /** Fits seven short labels, such as weekdays, in one line. */
+  /** Fits seven short labels, such as weekdays, in one line, unless the text is large. */
   isCompact?: boolean;
 }
 
@@ -58,13 +68,14 @@ export function SingleChoiceChips<Value>({
   isScrollable,
 }: SingleChoiceChipsProps<Value>): ReactNode {
   const styles = useStyles();
+  const fitsOneLine = !useIsLargeText() && isCompact;
   const chips = (
     <View
       role="radiogroup"
       aria-label={label}
       style={[
         styles.group,
-        isCompact && styles.compactGroup,
+        fitsOneLine && styles.compactGroup,
         isScrollable && styles.scrollingGroup,
       ]}
     >
@@ -73,7 +84,7 @@ export function SingleChoiceChips<Value>({
           key={option.label}
           role="radio"
           label={option.label}
-          isCompact={isCompact}
+          isCompact={fitsOneLine}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -101,6 +112,7 @@ export function MultiChoiceChips<Value>({
   isCompact,
 }: ChipGroupProps<Value, Value[]> & { values: readonly Value[] }): ReactNode {
   const styles = useStyles();
+  const fitsOneLine = !useIsLargeText() && isCompact;
 
   function toggleValue(value: Value): void {
     onChange(
@@ -109,13 +121,17 @@ export function MultiChoiceChips<Value>({
   }
 
   return (
-    <View role="group" aria-label={label} style={[styles.group, isCompact && styles.compactGroup]}>
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.group, fitsOneLine && styles.compactGroup]}
+    >
       {options.map((option) => (
         <Chip
           key={option.label}
           role="checkbox"
           label={option.label}
-          isCompact={isCompact}
+          isCompact={fitsOneLine}
           isSelected={values.includes(option.value)}
           onPress={() => toggleValue(option.value)}
         />
@@ -128,6 +144,7 @@ const useStyles = createStyles((palette) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.xl },
   scrollingGroup: { flexWrap: 'nowrap', paddingHorizontal: SPACING.xl },
+  target: { maxWidth: '100%' },
   chip: {
     alignItems: 'center',
     marginVertical: 3,
@@ -135,7 +152,7 @@ const useStyles = createStyles((palette) => ({
     paddingVertical: 9,
     borderWidth: 1,
     borderColor: palette.border,
-    borderRadius: RADII.round,
+    borderRadius: CHIP_RADIUS,
     backgroundColor: palette.surface,
   },
   compactGroup: {

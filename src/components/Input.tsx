@@ -1,7 +1,15 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useContext, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { createStyles, FONTS, RADII, SIZES, SPACING, usePalette } from '@/theme';
+import {
+  createStyles,
+  FONTS,
+  MaxFontScaleContext,
+  RADII,
+  SIZES,
+  SPACING,
+  usePalette,
+} from '@/theme';
 
 export interface InputProps extends TextInputProps {
   'aria-label': string;
@@ -23,6 +31,7 @@ export function Input({
 }: InputProps): ReactNode {
   const styles = useInputStyles();
   const palette = usePalette();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.box, isFocused && styles.focusedBox, isInvalid && styles.invalidBox]}>
@@ -30,7 +39,7 @@ export function Input({
       <TextInput
         placeholderTextColor={palette.text.tertiary}
         selectionColor={palette.training.fill}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScale}
         style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
         onFocus={(event) => {
           setIsFocused(true);
@@ -66,7 +75,8 @@ export const useInputStyles = createStyles((palette) => ({
     flex: 1,
     minWidth: 0,
     minHeight: SIZES.control - 2,
-    padding: 0,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.sm,
     fontFamily: FONTS.body,
     fontSize: 16,
     color: palette.text.primary,

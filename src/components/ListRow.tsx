@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { SIZES, SPACING } from '@/theme';
 
 import { Icon } from './Icon';
@@ -14,11 +15,13 @@ export interface ListRowProps {
   /** A capital label above the title. */
   overline?: string;
   subtitle?: string;
-  /** Short text before the chevron. */
+  /** Short text before the chevron. Large text moves it below the title. */
   value?: string;
   leading?: ReactNode;
-  /** Replaces the chevron of a pressable row. Must not be a control when the row has `onPress`. */
+  /** An icon or a mark in place of the chevron. Must not be a control when the row has `onPress`. */
   trailing?: ReactNode;
+  /** Like `trailing`, for a tag or a button with text. Large text moves it below the title. */
+  accessory?: ReactNode;
   /** Appears below the subtitle, such as tags. */
   children?: ReactNode;
   onPress?: () => void;
@@ -33,10 +36,13 @@ export function ListRow({
   value,
   leading,
   trailing,
+  accessory,
   children,
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const isStacked = useIsLargeText();
+  const chevron = onPress && <Icon icon={ChevronRight} size={18} color="tertiary" />;
   const content = (
     <>
       {leading}
@@ -52,14 +58,20 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && isStacked ? (
+          <Text variant="caption" color="tertiary">
+            {value}
+          </Text>
+        ) : null}
         {children}
+        {accessory && isStacked ? <View style={styles.stackedAccessory}>{accessory}</View> : null}
       </View>
-      {value ? (
+      {value && !isStacked ? (
         <Text variant="caption" color="tertiary" align="right" style={styles.value}>
           {value}
         </Text>
       ) : null}
-      {trailing ?? (onPress && <Icon icon={ChevronRight} size={18} color="tertiary" />)}
+      {accessory && !isStacked ? accessory : (trailing ?? chevron)}
     </>
   );
   return onPress ? (
@@ -82,4 +94,5 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 1 },
   value: { maxWidth: '50%' },
+  stackedAccessory: { flexDirection: 'row', marginTop: SPACING.xs },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { RADII, SPACING, type Tone, usePalette } from '@/theme';
 
 import { Button } from './Button';
@@ -17,30 +18,27 @@ interface NoticeProps {
 
 export function Notice({ icon, message, tone = 'habit', action }: NoticeProps): ReactNode {
   const { fill, tint } = usePalette()[tone];
+  const isStacked = useIsLargeText();
+  const button = action && <Button variant="plain" isCompact {...action} />;
   return (
-    <Row
-      wrap
-      justify="flex-end"
+    <View
       role={tone === 'error' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: tint, borderColor: `${fill}40` }]}
     >
-      <Icon icon={icon} size={18} color={tone} />
-      <Text variant="caption" style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="plain" isCompact {...action} />}
-    </Row>
+      <Row>
+        <Icon icon={icon} size={18} color={tone} />
+        <Text variant="caption" style={styles.message}>
+          {message}
+        </Text>
+        {!isStacked && button}
+      </Row>
+      {isStacked && button && <View style={styles.stackedAction}>{button}</View>}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
-    rowGap: 0,
-    paddingLeft: 14,
-    paddingRight: SPACING.sm,
-    borderWidth: 1,
-    borderRadius: RADII.card,
-  },
-  // With large text, the minimum width moves the action to its own line.
-  message: { flex: 1, minWidth: '40%', paddingVertical: SPACING.md },
+  notice: { paddingLeft: 14, paddingRight: SPACING.sm, borderWidth: 1, borderRadius: RADII.card },
+  message: { flex: 1, paddingVertical: SPACING.md },
+  stackedAction: { alignItems: 'flex-end', marginTop: -SPACING.md },
 });

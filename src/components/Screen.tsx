@@ -9,7 +9,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAction } from '@/hooks/useAction';
-import { createStyles, SPACING, usePalette } from '@/theme';
+import { useReportToastInsets } from '@/hooks/useToastInsets';
+import { createStyles, MAX_FONT_SCALES, MaxFontScaleContext, SPACING, usePalette } from '@/theme';
 
 /** The `contentContainerStyle` of a list inside a screen with `isScrollable={false}`. */
 export const SCREEN_CONTENT_STYLE = {
@@ -41,17 +42,24 @@ export function Screen({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
   const [refreshScreen, isRefreshing] = useAction(async () => onRefresh?.());
   const paddingBottom = tabBarHeight === undefined ? insets.bottom : 0;
+  const bottomInset = tabBarHeight ?? insets.bottom;
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  useReportToastInsets({ bottomInset, footerHeight });
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top + SPACING.sm, paddingBottom }]}>
-      {header && <View style={styles.header}>{header}</View>}
+      {header && (
+        <View style={styles.header}>
+          <MaxFontScaleContext value={MAX_FONT_SCALES.pinned}>{header}</MaxFontScaleContext>
+        </View>
+      )}
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={(footer ? footerHeight : 0) + SPACING.xxl}
+          bottomOffset={footerHeight + SPACING.xxl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           refreshControl={
@@ -70,12 +78,12 @@ export function Screen({
         <View style={styles.body}>{children}</View>
       )}
       {footer && (
-        <KeyboardStickyView offset={{ opened: tabBarHeight ?? insets.bottom }}>
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
             style={styles.footer}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            <MaxFontScaleContext value={MAX_FONT_SCALES.pinned}>{footer}</MaxFontScaleContext>
           </View>
         </KeyboardStickyView>
       )}

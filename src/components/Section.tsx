@@ -18,7 +18,7 @@ interface SectionProps {
 export function Section({ title, detail, action, children }: SectionProps): ReactNode {
   return (
     <Column gap="sm" style={styles.section}>
-      <Row>
+      <Row wrap style={styles.heading}>
         <Text role="heading" variant="label" color="secondary" style={styles.title}>
           {title}
         </Text>
@@ -36,7 +36,8 @@ export function Section({ title, detail, action, children }: SectionProps): Reac
 
 const styles = StyleSheet.create({
   section: { marginTop: SPACING.xs },
+  heading: { rowGap: 0 },
   title: { flexGrow: 1 },
   // The touch target overlaps the gaps above and below, so the heading keeps its height.
-  action: { marginVertical: -13, alignItems: 'flex-end' },
+  action: { marginVertical: -13, paddingVertical: 13, alignItems: 'flex-end' },
 });

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/i18n';
-import { createStyles, RADII, SPACING } from '@/theme';
+import { createStyles, MAX_FONT_SCALES, MaxFontScaleContext, RADII, SPACING } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -45,7 +45,11 @@ export function Sheet({ title, isVisible, onClose, onDismiss, children }: SheetP
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
         >
           <Row justify="space-between" style={styles.header}>
-            <Text role="heading" variant="subheading">
+            <Text
+              role="heading"
+              variant="subheading"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.pinned}
+            >
               {title}
             </Text>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
@@ -55,7 +59,8 @@ export function Sheet({ title, isVisible, onClose, onDismiss, children }: SheetP
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}
           >
-            {children}
+            {/* A sheet that a pinned bar renders would inherit that bar's limit. */}
+            <MaxFontScaleContext value={MAX_FONT_SCALES.content}>{children}</MaxFontScaleContext>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

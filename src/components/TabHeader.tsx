@@ -10,6 +10,9 @@ import { Column, Row } from './Layout';
 import { ConnectionStatus } from './sync/ConnectionStatus';
 import { Text } from './Text';
 
+/** The title is pinned beside two buttons, and is twice the size of body text already. */
+const MAX_TITLE_FONT_SCALE = 1.2;
+
 interface TabHeaderProps {
   overline: string;
   title: string;
@@ -23,10 +26,15 @@ export function TabHeader({ overline, title, action }: TabHeaderProps): ReactNod
     <Column gap="sm">
       <Row gap="sm">
         <Column gap="xs" fill>
-          <Text variant="label" color="secondary" numberOfLines={1}>
+          <Text variant="label" color="secondary" numberOfLines={2}>
             {overline}
           </Text>
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </Text>
         </Column>

@@ -1,9 +1,15 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { TEXT_STYLES, type TextColor, type TextVariant, useTextColor } from '@/theme';
+import {
+  MaxFontScaleContext,
+  TEXT_STYLES,
+  type TextColor,
+  type TextVariant,
+  useTextColor,
+} from '@/theme';
 
-/** Text follows the system's font size up to 200%, and display text up to this size. */
+/** Display text follows the system's font size only up to this size. */
 const MAX_SCALED_FONT_SIZE = 44;
 
 export interface TextProps extends NativeTextProps {
@@ -23,9 +29,13 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const textStyle = TEXT_STYLES[variant];
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    MAX_SCALED_FONT_SIZE / textStyle.fontSize,
+  );
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.max(1, Math.min(2, MAX_SCALED_FONT_SIZE / textStyle.fontSize))}
+      maxFontSizeMultiplier={Math.max(1, maxFontScale)}
       style={[
         styles.text,
         textStyle,

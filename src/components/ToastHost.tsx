@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { useToastInsets } from '@/hooks/useToastInsets';
 import type { ToastAction } from '@/lib/toast';
 import { createStyles, DURATIONS_MS, RADII, SPACING } from '@/theme';
 
@@ -10,17 +10,16 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const TAB_BAR_CLEARANCE = 58;
-const FOOTER_CLEARANCE = 78;
+/** Also clears a message composer, which a screen renders as content. */
+const MIN_FOOTER_HEIGHT = 68;
 const ANIMATION_CONFIG = { type: 'timing', duration: DURATIONS_MS.normal } as const;
 
 function ToastMessage({ message, action }: { message?: string; action?: ToastAction }): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { bottomInset, footerHeight } = useToastInsets();
   // The library avoids the keyboard only on iOS, and there it covers the pinned footer.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const marginBottom =
-    Math.max(keyboardHeight, insets.bottom + TAB_BAR_CLEARANCE) + FOOTER_CLEARANCE;
+  const marginBottom = Math.max(keyboardHeight, bottomInset) + Math.max(footerHeight, MIN_FOOTER_HEIGHT) + SPACING.sm;
 
   function runAction(): void {
     Toast.hide();
@@ -28,7 +27,7 @@ function ToastMessage({ message, action }: { message?: string; action?: ToastAct
   }
 
   return (
-    <Row style={[styles.toast, { marginBottom }]}>
+    <Row wrap justify="flex-end" style={[styles.toast, { marginBottom }]}>
       <Text variant="bodyMedium" color="inverse" style={styles.message}>
         {message}
       </Text>
@@ -64,10 +63,12 @@ export function ToastHost(): ReactNode {
 const useStyles = createStyles((palette) => ({
   toast: {
     alignSelf: 'stretch',
+    rowGap: 0,
     marginHorizontal: SPACING.xl,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.card,
     backgroundColor: palette.text.primary,
   },
-  message: { flex: 1, paddingVertical: 14 },
+  // With large text, the minimum width moves a long action to its own line.
+  message: { flex: 1, minWidth: '60%', paddingVertical: 14 },
 }));

@@ -1,2 +1,3 @@
+export * from './fontScale';
 export * from './palette';
 export * from './tokens';

@@ -31,8 +31,8 @@ function StatusCell({ status, tone }: { status: DayStatus; tone: Tone }): ReactN
   const backgroundColor = usePalette()[tone].fill;
   return (
     <View style={[styles.cell, status === 'done' ? { backgroundColor } : styles[status]]}>
-      {status === 'done' && <Icon icon={Check} size={14} color="inverse" />}
-      {status === 'paused' && <Icon icon={Pause} size={12} color="body" />}
+      {status === 'done' && <Icon isFixedSize icon={Check} size={14} color="inverse" />}
+      {status === 'paused' && <Icon isFixedSize icon={Pause} size={12} color="body" />}
     </View>
   );
 }

@@ -22,7 +22,7 @@ export function BlockedMemberRow({ member }: { member: PublicProfile }): ReactNo
     <ListRow
       title={name}
       leading={<Avatar name={name} />}
-      trailing={
+      accessory={
         <Button
           isCompact
           variant="secondary"

@@ -35,7 +35,7 @@ export function RosterRow({ groupId, entry }: { groupId: string; entry: RosterEn
       title={name}
       subtitle={isClient ? undefined : t('community.members.notClient')}
       leading={<Avatar name={name} />}
-      trailing={
+      accessory={
         <Button
           isCompact
           variant={isInGroup ? 'secondary' : 'primary'}

@@ -35,7 +35,7 @@ export function ActivityHistory({ field }: { field: DailyMetricField }): ReactNo
           title={formatRelativeDate(item.date, today)}
           titleVariant="bodyMedium"
           subtitle={formatSourceName(item.source)}
-          trailing={
+          accessory={
             <Text variant="numberSmall" isTabular>
               {formatDailyMetric(field, item.value)}
             </Text>

@@ -28,7 +28,7 @@ function HiddenImportRow({ collection, id, date, provider, name }: HiddenImport)
       overline={formatRelativeDate(date, today)}
       title={name}
       subtitle={provider ? formatSourceName(provider) : undefined}
-      trailing={
+      accessory={
         <Button
           isCompact
           variant="secondary"

@@ -19,7 +19,7 @@ export function HubCard({ onOpen }: { onOpen?: () => void }): ReactNode {
         title={formatSourceName('healthHub')}
         subtitle={t(`devices.link.${availability}`)}
         leading={<SourceAvatar provider="healthHub" />}
-        trailing={
+        accessory={
           availability === 'needsInstall' && (
             <Button
               isCompact

@@ -34,7 +34,7 @@ export function ExerciseThumbnail({ exerciseId, size = 52 }: ExerciseThumbnailPr
         />
       ) : (
         <ColorSchemeContext value="light">
-          <Icon icon={Dumbbell} size={size * 0.42} color="training" />
+          <Icon isFixedSize icon={Dumbbell} size={size * 0.42} color="training" />
         </ColorSchemeContext>
       )}
     </View>

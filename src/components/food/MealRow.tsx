@@ -34,7 +34,7 @@ export function MealRow({ entry }: { entry: MealEntry }): ReactNode {
           />
         )
       }
-      trailing={
+      accessory={
         !areCaloriesHidden && (
           <Text variant="numberSmall" isTabular style={styles.kcal}>
             {formatNumber(entry.kcal)}

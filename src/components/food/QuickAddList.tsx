@@ -51,6 +51,7 @@ function QuickAddRow({
         trailing={
           <View style={[styles.indicator, addedEntry && styles.checkedIndicator]}>
             <Icon
+              isFixedSize
               icon={addedEntry ? Check : Plus}
               size={18}
               color={addedEntry ? 'inverse' : 'primary'}

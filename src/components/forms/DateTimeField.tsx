@@ -10,6 +10,7 @@ import type { IsoDate } from '@core/common/dates';
 import { t } from '@/i18n';
 import { getToday } from '@/lib/clock';
 import { formatDate, formatTime } from '@/lib/formatDate';
+import { SPACING } from '@/theme';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -105,4 +106,4 @@ export function DateTimeField<Values extends FieldValues>({
   );
 }
 
-const styles = StyleSheet.create({ target: { flex: 1 } });
+const styles = StyleSheet.create({ target: { flex: 1, paddingVertical: SPACING.sm } });

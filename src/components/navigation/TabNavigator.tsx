@@ -33,7 +33,7 @@ function TabBar({
   return (
     <View
       role="tablist"
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
+      style={styles.bar}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
       {tabs.map(({ name, title, icon, count = 0 }) => {
@@ -46,10 +46,10 @@ function TabBar({
             aria-selected={isSelected}
             aria-label={count > 0 ? t('common.tabWithCount', { title, count }) : title}
             onPress={() => navigation.navigate(name)}
-            style={styles.tab}
+            style={[styles.tab, { marginBottom: insets.bottom }]}
           >
             <View>
-              <Icon icon={icon} size={22} color={color} />
+              <Icon isFixedSize icon={icon} size={22} color={color} />
               <View style={styles.count}>
                 <CountBadge count={count} />
               </View>

@@ -103,7 +103,7 @@ function GoalStateCard({ goal, state, onPress }: GoalStateCardProps): ReactNode 
       <ListRow
         title={useGoalTitle(goal)}
         subtitle={state === 'achieved' && goal.achievedOn ? formatDate(goal.achievedOn) : undefined}
-        trailing={<Tag {...STATE_TAGS[state]} label={t(`progress.goals.states.${state}`)} />}
+        accessory={<Tag {...STATE_TAGS[state]} label={t(`progress.goals.states.${state}`)} />}
         onPress={onPress}
       >
         <SyncTag collection="goals" id={goal.id} />

@@ -13,7 +13,7 @@ export function IconTile({ icon, tone }: { icon: LucideIcon; tone: Tone }): Reac
   const backgroundColor = usePalette()[tone].tint;
   return (
     <Column align="center" justify="center" style={[styles.tile, { backgroundColor }]}>
-      <Icon icon={icon} size={22} color={tone} />
+      <Icon isFixedSize icon={icon} size={22} color={tone} />
     </Column>
   );
 }

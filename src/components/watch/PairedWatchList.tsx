@@ -21,7 +21,7 @@ function PairedWatchRow({ watch }: { watch: PairedWatch }): ReactNode {
       title={watch.name}
       subtitle={t('watch.paired.since', { date: formatShortDate(getLocalDate(watch.pairedAt)) })}
       leading={<IconAvatar icon={Watch} tone="training" />}
-      trailing={
+      accessory={
         <Button
           variant="secondary"
           isCompact

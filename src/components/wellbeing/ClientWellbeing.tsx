@@ -60,7 +60,7 @@ function SharedCycleEntries({ client, records }: ClientWellbeingProps): ReactNod
             titleVariant="bodyMedium"
             title={formatRelativeDate(entry.date, client.today)}
             subtitle={formatSymptoms(entry)}
-            trailing={
+            accessory={
               entry.isPeriodDay && <Tag tone="training" label={t('wellbeing.cycle.periodDay')} />
             }
           />

@@ -1,6 +1,6 @@
 export const training = {
   seconds: '%{count} s',
-  minutes: '%{count} min',
+  minutes: '%{count}\u00a0min',
   restSeconds: 'rest %{count} s',
   perSide: '%{volume} each side',
   effortValue: 'effort %{rpe}',

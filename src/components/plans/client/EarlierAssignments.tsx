@@ -20,7 +20,7 @@ function EarlierAssignmentRow({ assignment }: { assignment: PlanAssignment }): R
         count: assignment.weeks,
         date: formatShortDate(assignment.startDate),
       })}
-      trailing={
+      accessory={
         <Tag
           tone={isCompleted ? 'nutrition' : 'neutral'}
           label={t(isCompleted ? 'plans.client.completed' : 'plans.client.cancelled')}

@@ -19,7 +19,7 @@ export function BestImprovementRow({ best, gainKg }: BestImprovement): ReactNode
       leading={<ExerciseThumbnail exerciseId={best.exerciseId} size={44} />}
       title={useExerciseName(best.exerciseId)}
       subtitle={t('training.celebration.bestSet', { set: formatLoggedSet(best, units) })}
-      trailing={<Tag tone="training" icon={Trophy} label={`+${formatEstimate(gainKg, units)}`} />}
+      accessory={<Tag tone="training" icon={Trophy} label={`+${formatEstimate(gainKg, units)}`} />}
     />
   );
 }

@@ -31,7 +31,7 @@ export function DraftExerciseRow({
       leading={<ExerciseThumbnail exerciseId={exercise.exerciseId} size={44} />}
       overline={overline}
       title={name}
-      trailing={<Tag label={`${done} / ${total}`} {...completedStyle} />}
+      accessory={<Tag label={`${done} / ${total}`} {...completedStyle} />}
       onPress={onPress}
     />
   );

@@ -30,7 +30,7 @@ export function ScheduleEntryRow({
       overline={overline}
       title={workout.title}
       subtitle={log ? formatLogSummary(log) : formatWorkoutSummary(workout.items)}
-      trailing={status === 'upcoming' ? undefined : <WorkoutStatusTag status={status} />}
+      accessory={status === 'upcoming' ? undefined : <WorkoutStatusTag status={status} />}
       onPress={() => (log ? openWorkoutLog(log.id) : openWorkout(workout.id))}
     >
       <SyncTag collection={log ? 'workoutLogs' : 'workoutOverrides'} id={(log ?? workout).id} />
