@@ -22,6 +22,12 @@ export interface TestServer extends DevServer {
 export type TestServerOptions = Partial<Configuration> &
   Partial<Pick<ServerDependencies, 'mailer' | 'logger'>>;
 
+/** Otherwise a test's result would depend on whether a recurring job is due while it runs. */
+async function removeSchedules({ context: { jobs } }: DevServer): Promise<void> {
+  for (const { name } of await jobs.getSchedules()) await jobs.unschedule(name);
+  for (const { name } of await jobs.getQueues()) await jobs.purgeQueue(name);
+}
+
 /** Starts a server on a loopback port, with a database and a media directory that `close` removes. */
 export async function startTestServer({
   mailer,
@@ -47,6 +53,7 @@ export async function startTestServer({
     await dropDatabase(databaseUrl);
     throw error;
   });
+  await removeSchedules(server);
 
   return {
     ...server,

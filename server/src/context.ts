@@ -1,9 +1,9 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type PgBoss from 'pg-boss';
 
 import type { AttemptLimiter } from './accounts/attemptLimiter';
 import type { Configuration } from './configuration';
 import type { Database } from './db/database';
+import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './mail/mailer';
 import type { SocketServer } from './realtime/socketServer';
 
@@ -18,6 +18,6 @@ export interface ServerDependencies {
 export interface ServerContext extends ServerDependencies {
   database: Database;
   sockets: SocketServer;
-  jobs: PgBoss;
+  jobs: JobQueue;
   attemptLimiter: AttemptLimiter;
 }

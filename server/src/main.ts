@@ -10,6 +10,8 @@ async function main(): Promise<void> {
   await prepareMediaDirectory(configuration.mediaDirectory);
   const mailer = createSmtpMailer(configuration.smtpUrl, configuration.mailFrom);
   const logger = createLogger(configuration.logLevel);
+  // pg-boss 10 does not await the statement that ends a job, which rejects in a database outage.
+  process.on('unhandledRejection', (err) => logger.error({ err }, 'Unhandled rejection'));
   const { app } = await createServer({ configuration, mailer, logger });
   closeOnSignal(async () => {
     await app.close();

@@ -1,4 +1,4 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 
 import { createMutation } from '@dev/testing/fixtures';
 import { connectDevice, it as processIt, listLoadedTexts } from '@dev/testing/processFixture';
@@ -6,6 +6,7 @@ import { createMessageTexts, fetchMessages, sendTestMessages } from '@dev/testin
 import { importTestImage } from '@dev/testing/testImages';
 import { connectSocket, fetchRecords } from '@dev/testing/testUsers';
 
+import { PURGE_JOB_NAME } from '../accountDeletion/purgeAccounts';
 import { lockTables, terminateConnections, waitForBlockedStatements } from './databaseFaults';
 
 const NAMES = createMessageTexts(6);
@@ -118,6 +119,22 @@ describe('a process that loses its database connections', () => {
     await member.api.post('/auth/logout', {});
 
     await expect.poll(() => socket.connected).toBe(false);
+  });
+
+  it('keeps serving when it cannot record the end of a job', async ({ server, serverProcess }) => {
+    const { database, jobs } = server.context;
+    await jobs.offWork(PURGE_JOB_NAME);
+    await database.execute(`alter table pgboss.job add constraint drop_connection
+      check (name <> '${PURGE_JOB_NAME}' or state <> 'completed'
+        or pg_terminate_backend(pg_backend_pid())) not valid`);
+    onTestFinished(() =>
+      database.execute('alter table pgboss.job drop constraint drop_connection'),
+    );
+
+    await jobs.send(PURGE_JOB_NAME, {});
+    await expect.poll(() => serverProcess.outputLines.join()).toContain('Unhandled rejection');
+
+    await expect.poll(() => serverProcess.api.get('/health')).toMatchObject({ status: 200 });
   });
 
   it('returns the lost LISTEN connection to its pool', async ({ server }) => {

@@ -1,5 +1,7 @@
 import nodemailer from 'nodemailer';
 
+import { PendingOperations } from '../PendingOperations';
+
 export interface Email {
   to: string;
   subject: string;
@@ -28,18 +30,14 @@ export function createSmtpMailer(smtpUrl: string, from: string): SmtpMailer {
     greetingTimeout: CONNECTION_TIMEOUT_MS,
     socketTimeout: IDLE_TIMEOUT_MS,
   });
-  const pendingDeliveries = new Set<Promise<unknown>>();
+  const deliveries = new PendingOperations();
   return {
     async sendEmail(email) {
-      const delivery = transport.sendMail({ ...email, from });
-      pendingDeliveries.add(delivery);
-      await delivery.finally(() => pendingDeliveries.delete(delivery));
+      await deliveries.trackOperation(transport.sendMail({ ...email, from }));
     },
     async verifyConnection() {
       await transport.verify();
     },
-    async waitForDeliveries() {
-      await Promise.allSettled(pendingDeliveries);
-    },
+    waitForDeliveries: () => deliveries.waitUntilIdle(),
   };
 }
