@@ -5,6 +5,7 @@ import type { Configuration } from './configuration';
 import type { Database } from './db/database';
 import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './mail/mailer';
+import type { RecordSignals } from './realtime/RecordSignals';
 import type { SocketServer } from './realtime/socketServer';
 
 /** What an entry point hands to `createServer`. */
@@ -19,5 +20,6 @@ export interface ServerContext extends ServerDependencies {
   database: Database;
   sockets: SocketServer;
   jobs: JobQueue;
+  recordSignals: RecordSignals;
   attemptLimiter: AttemptLimiter;
 }

@@ -6,6 +6,7 @@ import { registerFeatures } from './features';
 import { type App, createApp } from './http/createApp';
 import { startJobQueue, stopJobQueue } from './jobs/jobQueue';
 import { acceptConnections } from './realtime/connections';
+import { RecordSignals } from './realtime/RecordSignals';
 import { createSocketServer } from './realtime/socketServer';
 
 export interface Server {
@@ -13,7 +14,10 @@ export interface Server {
   context: ServerContext;
 }
 
-function registerShutdownHooks(app: App, { database, jobs, sockets }: ServerContext): void {
+function registerShutdownHooks(
+  app: App,
+  { database, jobs, recordSignals, sockets }: ServerContext,
+): void {
   app.addHook('preClose', async () => {
     // Closing the transports, unlike a disconnect packet, makes clients reconnect by themselves.
     sockets.engine.close();
@@ -22,6 +26,7 @@ function registerShutdownHooks(app: App, { database, jobs, sockets }: ServerCont
   });
   app.addHook('onClose', async () => {
     await stopJobQueue(jobs);
+    recordSignals.close();
     await sockets.of('/').adapter.close();
     await closeDatabase(database);
   });
@@ -30,10 +35,12 @@ function registerShutdownHooks(app: App, { database, jobs, sockets }: ServerCont
 async function buildServer(dependencies: ServerDependencies, database: Database): Promise<Server> {
   const { configuration, logger } = dependencies;
   const app = await createApp(dependencies);
+  const sockets = createSocketServer(app.server, database, logger);
   const context: ServerContext = {
     ...dependencies,
     database,
-    sockets: createSocketServer(app.server, database, logger),
+    sockets,
+    recordSignals: new RecordSignals(sockets),
     jobs: await startJobQueue(database, logger),
     attemptLimiter: createAttemptLimiter(database, configuration.rateLimits),
   };

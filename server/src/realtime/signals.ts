@@ -1,4 +1,5 @@
 import type { ServerContext } from '../context';
+import type { ChangedMember } from './RecordSignals';
 
 export function getUserRoom(userId: string): string {
   return `user:${userId}`;
@@ -8,17 +9,15 @@ export function getSessionRoom(sessionId: string): string {
   return `session:${sessionId}`;
 }
 
-function listUserRooms(userIds: readonly (string | null)[]): string[] {
+export function listUserRooms(userIds: readonly (string | null)[]): string[] {
   return userIds.filter((userId) => userId !== null).map(getUserRoom);
 }
 
 export function signalRecordsChanged(
-  { sockets }: ServerContext,
-  member: { id: string; coachId: string | null },
+  { recordSignals }: ServerContext,
+  member: ChangedMember,
 ): void {
-  sockets
-    .to(listUserRooms([member.id, member.coachId]))
-    .emit('records:changed', { memberId: member.id });
+  recordSignals.sendSignal(member);
 }
 
 export function signalAccountChanged({ sockets }: ServerContext, userId: string): void {

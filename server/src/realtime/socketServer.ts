@@ -2,20 +2,25 @@ import type { Server as HttpServer } from 'node:http';
 
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
-import { type DefaultEventsMap, Server, type Socket } from 'socket.io';
+import { Server, type Socket } from 'socket.io';
 
 import type { ClientEvents, ServerEvents } from '@core/common/socketEvents';
 
 import type { Principal } from '../accounts/principal';
 import type { Database } from '../db/database';
 import { createAdapterPool } from './adapterPool';
+import type { ChangedMember } from './RecordSignals';
+
+interface InterProcessEvents {
+  'records:changed': (members: ChangedMember[]) => void;
+}
 
 interface SocketData {
   principal: Principal;
 }
 
-export type SocketServer = Server<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
-export type ServerSocket = Socket<ClientEvents, ServerEvents, DefaultEventsMap, SocketData>;
+export type SocketServer = Server<ClientEvents, ServerEvents, InterProcessEvents, SocketData>;
+export type ServerSocket = Socket<ClientEvents, ServerEvents, InterProcessEvents, SocketData>;
 
 const MAX_EVENT_BYTES = 64 * 1024;
 
