@@ -2,7 +2,7 @@ import { compareStrings } from '../common/dates';
 import { roundToDecimals } from '../common/numbers';
 import type { LoggedSet, PersonalBest, WorkoutLog } from './schemas';
 
-const MIN_IMPROVEMENT_KG = 0.01;
+export const MIN_IMPROVEMENT_KG = 0.01;
 const MAX_PLAUSIBLE_LOAD_RATIO = 2;
 
 export type BestSet = Pick<
@@ -38,18 +38,25 @@ export function compareLogs(left: WorkoutLog, right: WorkoutLog): number {
   );
 }
 
-/** Returns the set of `exerciseId` with the highest estimate. The earliest set wins a tie. */
-export function findBestSet(logs: readonly WorkoutLog[], exerciseId: string): BestSet | null {
-  let bestSet: BestSet | null = null;
-  for (const log of logs.filter(isEligibleLog).sort(compareLogs)) {
-    for (const { reps, loadKg } of log.sets.filter((set) => set.exerciseId === exerciseId)) {
+/** Returns the sets of `exerciseId` that count toward a best, each with its estimate. */
+function listCandidateSets({ id, date, sets }: WorkoutLog, exerciseId: string): BestSet[] {
+  return sets
+    .filter((set) => set.exerciseId === exerciseId)
+    .map(({ reps, loadKg }) => {
       const best1RmKg = estimateOneRepMax({ reps, loadKg });
-      if (improvesOnBest(best1RmKg, bestSet?.best1RmKg ?? 0)) {
-        bestSet = { exerciseId, best1RmKg, reps, loadKg, workoutLogId: log.id, date: log.date };
-      }
-    }
-  }
-  return bestSet;
+      return { exerciseId, best1RmKg, reps, loadKg, workoutLogId: id, date };
+    })
+    .filter(({ best1RmKg }) => improvesOnBest(best1RmKg, 0));
+}
+
+/** Returns the earliest set of `exerciseId` on which no other set improves. */
+export function findBestSet(logs: readonly WorkoutLog[], exerciseId: string): BestSet | null {
+  const sets = logs
+    .filter(isEligibleLog)
+    .sort(compareLogs)
+    .flatMap((log) => listCandidateSets(log, exerciseId));
+  const highestKg = sets.reduce((maxKg, set) => Math.max(maxKg, set.best1RmKg), 0);
+  return sets.find((set) => !improvesOnBest(highestKg, set.best1RmKg)) ?? null;
 }
 
 /** Returns true if the best set of `log` is still `best`, as it is after an edit of the note. */

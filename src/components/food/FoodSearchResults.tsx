@@ -3,7 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { type ReactNode, useMemo } from 'react';
 
-import { createFoodSearch } from '@core/food/frequentFoods';
+import { createFoodSearch } from '@core/food/foodSearch';
 import type { MealEntry } from '@core/food/schemas';
 
 import { useIsOnline } from '@/hooks/useAccount';
