@@ -43,8 +43,10 @@ export function listOverflowingTexts(page: Page) {
       .filter((element) => {
         const text = element.getBoundingClientRect();
         for (let view = element; view.parentElement; view = view.parentElement) {
-          if (getComputedStyle(view).position === 'absolute') return false;
-          if (/auto|scroll/.test(getComputedStyle(view.parentElement).overflow)) return false;
+          if (/absolute|fixed/.test(getComputedStyle(view).position)) return false;
+          const { display, overflow } = getComputedStyle(view.parentElement);
+          if (/auto|scroll/.test(overflow)) return false;
+          if (display === 'contents') continue;
           const { top, right, bottom, left } = view.parentElement.getBoundingClientRect();
           const overflows = [
             top - text.top,
