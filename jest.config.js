@@ -33,4 +33,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The default leaves one core idle, which is half of a small CI machine.
+  maxWorkers: '100%',
+  testTimeout: 120_000,
+};

@@ -1,4 +1,5 @@
 import { execSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 
 import { PREVIEW_DIRECTORY } from './previewServer';
 
@@ -6,7 +7,8 @@ import { PREVIEW_DIRECTORY } from './previewServer';
 export default function buildClients() {
   if (process.env.E2E_REUSE_BUILD) return;
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  execSync(`npx expo export --platform web --no-minify --output-dir "${PREVIEW_DIRECTORY}"`, {
+  const options = `--platform web --no-minify --max-workers ${availableParallelism()}`;
+  execSync(`npx expo export ${options} --output-dir "${PREVIEW_DIRECTORY}"`, {
     cwd: 'dev',
     env,
     stdio: ['ignore', 'ignore', 'inherit'],
