@@ -90,7 +90,7 @@ module.exports = function withHealthRationale(config, { apiUrl = '' }) {
       await mkdir(directory, { recursive: true });
       await writeFile(
         path.join(directory, `${ACTIVITY_NAME}.kt`),
-        renderActivitySource(packageName, `${apiUrl}/privacy-policy`),
+        renderActivitySource(packageName, `${apiUrl.replace(/\/+$/, '')}/privacy-policy`),
       );
       return modConfig;
     },

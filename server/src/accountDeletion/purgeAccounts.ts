@@ -9,11 +9,14 @@ import { getUserMediaDirectory } from '../media/mediaPaths';
 
 export const PURGE_JOB_NAME = 'purge-deleted-accounts';
 
+const JOB_TABLES = [sql`pgboss.job`, sql`pgboss.archive`];
+
 async function purgeAccount(context: ServerContext, userId: string): Promise<void> {
   const { configuration, database } = context;
   await revokeAllGrants(context, userId);
   await rm(getUserMediaDirectory(configuration, userId), { recursive: true, force: true });
-  await database.execute(sql`delete from pgboss.job where strpos(data::text, ${userId}) > 0`);
+  for (const table of JOB_TABLES)
+    await database.execute(sql`delete from ${table} where strpos(data::text, ${userId}) > 0`);
   // Last, so that a failed step is repeated by the next run. Every other row cascades from this one.
   await database.delete(users).where(eq(users.id, userId));
 }

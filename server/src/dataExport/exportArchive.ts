@@ -2,11 +2,10 @@ import { PassThrough, type Readable } from 'node:stream';
 
 import archiver, { type ZipEntryData } from 'archiver';
 import { type Options, stringify } from 'csv-stringify/sync';
-import { and, eq, isNull } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
+import { listOwnUploads } from '../media/mediaAccess';
 import { getMediaFilePath } from '../media/mediaPaths';
-import { mediaFiles } from '../media/tables';
 import { readExportTables } from './exportTables';
 
 /** The byte order mark makes Excel read UTF-8, and the escaping keeps a formula as text. */
@@ -29,11 +28,7 @@ export async function createExportArchive(
     archive.append(stringify(rows, CSV_OPTIONS), { name: `csv/${name}.csv` });
   }
 
-  const uploads = await database
-    .select()
-    .from(mediaFiles)
-    .where(and(eq(mediaFiles.ownerId, memberId), isNull(mediaFiles.purgedAt)));
-  for (const { path, purpose } of uploads) {
+  for (const { path, purpose } of await listOwnUploads(database, memberId)) {
     const entry: ZipEntryData = { name: `photos/${purpose}/${path}`, store: true };
     archive.file(getMediaFilePath(configuration, memberId, path), entry);
   }

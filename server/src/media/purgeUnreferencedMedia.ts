@@ -1,7 +1,7 @@
 import { DAY_MS } from '@core/common/dates';
 
 import type { ServerContext } from '../context';
-import { type Queryable, runTransaction } from '../db/database';
+import { runTransaction } from '../db/database';
 import { removeUploadFiles } from './uploads';
 
 /** Outlasts Undo, and a phone that goes offline between an upload and the push of its record. */
@@ -24,12 +24,15 @@ const REFERENCING_COLUMNS_QUERY = `
     and source.attnum = conkey[array_position(confkey, target.attnum)]
   where contype = 'f' and confrelid = 'media_files'::regclass`;
 
-/** Returns an SQL condition that holds for a row of `media_files` without a live reference. */
-async function buildUnreferencedCondition(database: Queryable): Promise<string> {
-  const { rows } = await database.$client.query<ReferencingColumn>(REFERENCING_COLUMNS_QUERY);
-  return rows
+/** Returns an SQL condition that holds for a row of `media_files` that none of `columns` references. */
+function buildUnreferencedCondition(
+  columns: readonly ReferencingColumn[],
+  { ignoresTombstones }: { ignoresTombstones: boolean },
+): string {
+  return columns
     .map(({ tableName, columnName, hasTombstones }) => {
-      const liveFilter = hasTombstones ? 'and referrer.deleted_at is null' : '';
+      const liveFilter =
+        ignoresTombstones && hasTombstones ? 'and referrer.deleted_at is null' : '';
       return `not exists (
         select from ${tableName} referrer
         where referrer.${columnName} = media_files.path ${liveFilter})`;
@@ -42,7 +45,9 @@ export async function purgeUnreferencedMedia(
   { configuration, database }: ServerContext,
   nowMs: number,
 ): Promise<void> {
-  const isUnreferenced = await buildUnreferencedCondition(database);
+  const { rows: columns } =
+    await database.$client.query<ReferencingColumn>(REFERENCING_COLUMNS_QUERY);
+  const isUnreferenced = buildUnreferencedCondition(columns, { ignoresTombstones: true });
   await database.$client.query(
     `update media_files set unreferenced_since = null
     where unreferenced_since is not null and purged_at is null and not (${isUnreferenced})`,
@@ -62,4 +67,10 @@ export async function purgeUnreferencedMedia(
     );
     for (const { ownerId, path } of rows) await removeUploadFiles(configuration, ownerId, path);
   });
+
+  // Without the row, a record that arrives late is rejected, and its phone uploads the image again.
+  await database.$client.query(
+    `delete from media_files where purged_at is not null
+    and ${buildUnreferencedCondition(columns, { ignoresTombstones: false })}`,
+  );
 }

@@ -23,7 +23,7 @@ export const mediaFiles = pgTable(
     purpose: text({ enum: MEDIA_PURPOSES }).notNull(),
     /** When the cleanup job first found no live row that references the upload. */
     unreferencedSince: isoTimestamp(),
-    /** When the files were removed. The row stays, because tombstones still reference it. */
+    /** When the files were removed. The row stays while a tombstone references it. */
     purgedAt: isoTimestamp(),
     ...creationColumns,
   },

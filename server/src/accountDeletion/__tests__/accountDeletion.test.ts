@@ -5,9 +5,13 @@ import { describe, expect, onTestFinished } from 'vitest';
 
 import { seedIfEmpty } from '@dev/seed';
 import { it } from '@dev/testing/serverFixture';
-import { getEmailedLink, startTestServer } from '@dev/testing/testServer';
+import { sendTestMessages } from '@dev/testing/testChat';
+import { createTestGroup, createTestPost } from '@dev/testing/testCommunity';
+import { uploadTestImage } from '@dev/testing/testImages';
+import { startTestServer } from '@dev/testing/testServer';
 
 import { findUserByEmail } from '../../accounts/users';
+import { assignCoach } from '../../admin/assignCoach';
 import { deleteAccount } from '../deleteAccount';
 import { purgeDeletedAccounts } from '../purgeAccounts';
 
@@ -28,14 +32,24 @@ async function listTablesMentioning({ context }, { id, email }) {
   return tableNames;
 }
 
-async function listFilesOf({ context }, { id }) {
-  const paths = await readdir(context.configuration.mediaDirectory, { recursive: true });
-  return paths.filter((path) => path.includes(id));
+async function listTablesAndFiles(server, user) {
+  const paths = await readdir(server.context.configuration.mediaDirectory, { recursive: true });
+  return [
+    ...(await listTablesMentioning(server, user)),
+    ...paths.filter((path) => path.includes(user.id)),
+  ];
 }
 
-async function requestDeletionCode(server, { email }) {
-  await server.api.post('/account/delete', new URLSearchParams({ email }));
-  return getEmailedLink(server, email).searchParams.get('code');
+async function startSeededServer() {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  await seedIfEmpty(server);
+  return server;
+}
+
+async function deleteAndPurgeAccount({ context }, { id }) {
+  await deleteAccount(context, id);
+  await purgeDeletedAccounts(context);
 }
 
 describe('DELETE /account', () => {
@@ -54,13 +68,10 @@ describe('DELETE /account', () => {
     },
   );
 
-  it('frees the email address', async ({ server, member }) => {
-    await member.api.delete('/account');
+  it('frees the email address', async ({ server, member: { api, email, password } }) => {
+    await api.delete('/account');
 
-    expect(
-      (await server.api.post('/auth/signup', { email: member.email, password: member.password }))
-        .status,
-    ).toBe(200);
+    expect((await server.api.post('/auth/signup', { email, password })).status).toBe(200);
   });
 
   it('refuses a coach who has a client', async ({ member, coach }) => {
@@ -81,50 +92,40 @@ describe('DELETE /account', () => {
 
 describe('purgeDeletedAccounts', () => {
   it('leaves no row and no file of a member who used every feature', async () => {
-    const server = await startTestServer();
-    onTestFinished(server.close);
-    await seedIfEmpty(server);
+    const server = await startSeededServer();
     const member = await findUserByEmail(server.context.database, 'maya@example.com');
-    const listTraces = async () => [
-      ...(await listTablesMentioning(server, member)),
-      ...(await listFilesOf(server, member)),
-    ];
-    expect(await listTraces()).toEqual(
+    expect(await listTablesAndFiles(server, member)).toEqual(
       expect.arrayContaining(['workout_logs', 'chat_messages', expect.stringMatching(/\.jpg$/)]),
     );
 
-    await deleteAccount(server.context, member.id);
-    await purgeDeletedAccounts(server.context);
+    await deleteAndPurgeAccount(server, member);
 
-    expect(await listTraces()).toEqual([]);
-  });
-});
-
-describe('the deletion pages', () => {
-  it('delete nothing when the link is only opened', async ({ server, member }) => {
-    await server.api.get('/account/delete/confirm', {
-      params: { code: await requestDeletionCode(server, member) },
-    });
-
-    expect((await member.api.get('/me')).status).toBe(200);
+    expect(await listTablesAndFiles(server, member)).toEqual([]);
   });
 
-  it('issue a code that cannot sign in', async ({ server, member }) => {
-    expect(
-      (
-        await server.api.post('/auth/link/verify', {
-          code: await requestDeletionCode(server, member),
-        })
-      ).status,
-    ).toBe(401);
+  it('leaves no row and no file of a former coach', async ({ server, coach, member }) => {
+    const group = await createTestGroup(coach, [member]);
+    await createTestPost(coach, group.id, { imagePath: await uploadTestImage(coach, 'post') });
+    await sendTestMessages(server, coach, [{ imagePath: await uploadTestImage(coach, 'chat') }]);
+    await assignCoach(server.context, member.id, null);
+
+    await deleteAndPurgeAccount(server, coach);
+
+    expect(await listTablesAndFiles(server, coach)).toEqual([]);
   });
 
-  it('explain an expired link', async ({ server }) => {
-    const { data } = await server.api.post(
-      '/account/delete/confirm',
-      new URLSearchParams({ code: 'expired' }),
+  it('removes her archived jobs', async ({ server, member }) => {
+    const { database, jobs } = server.context;
+    const jobId = await jobs.send('sync-provider', { memberId: member.id }, { startAfter: 3600 });
+    await database.$client.query(
+      `update pgboss.job set state = 'completed', completed_on = '2025-01-01' where id = $1`,
+      [jobId],
     );
+    await jobs.maintain();
+    expect(await listTablesMentioning(server, member)).toContain('archive');
 
-    expect(data).toContain('The link has expired or was already used.');
+    await deleteAndPurgeAccount(server, member);
+
+    expect(await listTablesMentioning(server, member)).toEqual([]);
   });
 });

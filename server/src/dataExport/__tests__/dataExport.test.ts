@@ -7,8 +7,11 @@ import { describe, expect, vi } from 'vitest';
 import { COLLECTION_NAMES } from '@core/sync/collections';
 import { createMutation } from '@dev/testing/fixtures';
 import { it } from '@dev/testing/serverFixture';
+import { sendTestMessages } from '@dev/testing/testChat';
+import { createTestGroup, createTestPost } from '@dev/testing/testCommunity';
 import { uploadTestImage } from '@dev/testing/testImages';
-import { connectSocket, createTestMember, pushMutations } from '@dev/testing/testUsers';
+import { createTestPhoto, updateTestPhoto } from '@dev/testing/testPhotos';
+import { createTestMember, pushMutations } from '@dev/testing/testUsers';
 
 import { getMediaFilePath } from '../../media/mediaPaths';
 import { createExportArchive } from '../exportArchive';
@@ -20,15 +23,8 @@ async function downloadExport(member) {
   );
 }
 
-async function sendMessage(server, sender, text) {
-  const socket = await connectSocket(server, sender);
-  const [thread] = (await sender.api.get('/threads')).data.items;
-  await socket.emitWithAck('message:send', {
-    threadId: thread.id,
-    clientId: crypto.randomUUID(),
-    text,
-  });
-  socket.disconnect();
+async function listPhotoNames(member) {
+  return Object.keys(await downloadExport(member)).filter((name) => name.startsWith('photos/'));
 }
 
 describe('GET /account/export', () => {
@@ -52,14 +48,29 @@ describe('GET /account/export', () => {
   });
 
   it('holds her photos', async ({ member }) => {
-    const storagePath = await uploadTestImage(member, 'progress');
-    await pushMutations(member, [createMutation('progressPhotos', { storagePath })]);
+    const { storagePath } = await createTestPhoto(member);
 
-    expect(Object.keys(await downloadExport(member))).toContain(`photos/progress/${storagePath}`);
+    expect(await listPhotoNames(member)).toEqual([`photos/progress/${storagePath}`]);
+  });
+
+  it('omits a photo that she deleted', async ({ server, member }) => {
+    const photo = await createTestPhoto(member);
+    await updateTestPhoto(server, photo, { deletedAt: photo.updatedAt });
+
+    expect(await listPhotoNames(member)).toEqual([]);
+  });
+
+  it('holds her posts', async ({ coach, member }) => {
+    const group = await createTestGroup(coach, [member]);
+    await createTestPost(member, group.id, { text: 'First squat today.' });
+
+    expect(JSON.parse((await downloadExport(member))['json/posts.json'])).toMatchObject([
+      { text: 'First squat today.' },
+    ]);
   });
 
   it('holds her messages', async ({ server, member }) => {
-    await sendMessage(server, member, 'Can we move Saturday?');
+    await sendTestMessages(server, member, ['Can we move Saturday?']);
 
     expect(JSON.parse((await downloadExport(member))['json/messages.json'])).toMatchObject([
       { sender: 'member', text: 'Can we move Saturday?' },
@@ -78,7 +89,7 @@ describe('GET /account/export', () => {
   it("holds nobody else's private data", async ({ server, member, coach }) => {
     const otherMember = await createTestMember(server, { coachId: coach.id });
     await pushMutations(otherMember, [createMutation('mealEntries', { name: 'Private meal' })]);
-    await sendMessage(server, otherMember, 'Private message');
+    await sendTestMessages(server, otherMember, ['Private message']);
     const otherPhotoPath = await uploadTestImage(otherMember, 'progress');
 
     const exportText = JSON.stringify(await downloadExport(member));

@@ -3,11 +3,12 @@ import { readdir } from 'node:fs/promises';
 import { describe, expect } from 'vitest';
 
 import { DAY_MS } from '@core/common/dates';
+import { createMutation } from '@dev/testing/fixtures';
 import { it } from '@dev/testing/serverFixture';
 import { uploadTestImage } from '@dev/testing/testImages';
 import { createTestPhoto, updateTestPhoto } from '@dev/testing/testPhotos';
 import type { TestServer } from '@dev/testing/testServer';
-import type { TestUser } from '@dev/testing/testUsers';
+import { pushMutations, type TestUser } from '@dev/testing/testUsers';
 
 import { getUserMediaDirectory } from '../mediaPaths';
 import { purgeUnreferencedMedia } from '../purgeUnreferencedMedia';
@@ -37,6 +38,17 @@ describe('purgeUnreferencedMedia', () => {
     await purgeOnDays(server, [0, 7]);
 
     expect(await countFiles(server, member)).toBe(0);
+  });
+
+  it('makes a late record of a purged upload a missing_reference', async ({ server, member }) => {
+    const storagePath = await uploadTestImage(member, 'progress');
+    await purgeOnDays(server, [0, 7]);
+
+    const [result] = await pushMutations(member, [
+      createMutation('progressPhotos', { storagePath }),
+    ]);
+
+    expect(result.error?.code).toBe('missing_reference');
   });
 
   it.for([
