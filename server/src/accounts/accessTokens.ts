@@ -1,22 +1,27 @@
-import { createSecretKey, type KeyObject } from 'node:crypto';
+import { createSecretKey } from 'node:crypto';
 
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { FifoMap } from 'toad-cache';
 
 import type { Configuration } from '../configuration';
 
 const AUDIENCE = 'api';
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 
-/** Given the secret as bytes, jose would import it on every call. */
-const keysBySecret = new Map<string, KeyObject>();
-
-function getKey(secret: string): KeyObject {
-  const key = keysBySecret.get(secret) ?? createSecretKey(secret, 'utf8');
-  keysBySecret.set(secret, key);
-  return key;
+interface VerifiedToken {
+  tokenSecret: string;
+  sessionId: string | undefined;
+  expiresAtMs: number;
 }
 
+/** A client sends the same token until it expires, so its signature is verified once. */
+const verifiedTokens = new FifoMap<VerifiedToken>(MAX_CACHED_TOKEN_COUNT);
+
 export function signAccessToken(
-  { tokenSecret, accessTokenLifetimeSec }: Configuration,
+  {
+    tokenSecret,
+    accessTokenLifetimeSec,
+  }: Pick<Configuration, 'tokenSecret' | 'accessTokenLifetimeSec'>,
   sessionId: string,
 ): Promise<string> {
   return new SignJWT()
@@ -24,20 +29,26 @@ export function signAccessToken(
     .setSubject(sessionId)
     .setAudience(AUDIENCE)
     .setExpirationTime(`${accessTokenLifetimeSec}s`)
-    .sign(getKey(tokenSecret));
+    .sign(createSecretKey(tokenSecret, 'utf8'));
 }
 
 /** Returns the session id, or undefined for an invalid or expired token. */
 export async function verifyAccessToken(
-  { tokenSecret }: Configuration,
+  { tokenSecret }: Pick<Configuration, 'tokenSecret'>,
   accessToken: string,
 ): Promise<string | undefined> {
+  const cachedToken = verifiedTokens.get(accessToken);
+  if (cachedToken?.tokenSecret === tokenSecret && Date.now() < cachedToken.expiresAtMs)
+    return cachedToken.sessionId;
+
   try {
-    const { payload } = await jwtVerify(accessToken, getKey(tokenSecret), {
+    const { payload } = await jwtVerify(accessToken, createSecretKey(tokenSecret, 'utf8'), {
       algorithms: ['HS256'],
       audience: AUDIENCE,
     });
-    return payload.sub;
+    const { sub: sessionId, exp: expiresAtSec = 0 } = payload;
+    verifiedTokens.set(accessToken, { tokenSecret, sessionId, expiresAtMs: expiresAtSec * 1000 });
+    return sessionId;
   } catch (error) {
     if (error instanceof errors.JOSEError) return undefined;
     throw error;

@@ -14,7 +14,7 @@ import { compileSerializer } from './compileSerializer';
 import { handleError } from './errorHandler';
 import { createNotFoundError } from './RequestError';
 import { RequestLogController } from './RequestLogController';
-import { setResponseHeaders } from './responseHeaders';
+import { setDefaultHeaders, setSecurityHeaders } from './responseHeaders';
 
 export type App = FastifyInstance<
   Server,
@@ -43,11 +43,18 @@ export async function createApp({ configuration, logger }: ServerDependencies): 
   app.setNotFoundHandler((request) => {
     throw createNotFoundError('route', `${request.method} ${request.url}`);
   });
-  app.addHook('onRequest', setResponseHeaders);
+  app.addHook('onRequest', setDefaultHeaders);
+  app.addHook('onSend', setSecurityHeaders);
 
   await app.register(rateLimit, {
     max: configuration.rateLimits.requestsPerMinute,
     timeWindow: '1 minute',
+    // Only a refused request receives these headers.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
   });
   await app.register(swagger, {
     transform: jsonSchemaTransform,
