@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import logins from '@dev/accounts.json';
 
@@ -38,8 +38,20 @@ export async function saveScreenshot(page: Page, fileName: string, colorScheme: 
   });
 }
 
-async function captureLayout(page: Page, fileName: string, phone: typeof STANDARD_PHONE) {
+interface CaptureOptions {
+  includesSmallPhone?: boolean;
+  /** Is scrolled into view in each layout. */
+  scrollTarget?: Locator;
+}
+
+async function captureLayout(
+  page: Page,
+  fileName: string,
+  phone: typeof STANDARD_PHONE,
+  scrollTarget?: Locator,
+) {
   await emulatePhone(page, phone);
+  await scrollTarget?.scrollIntoViewIfNeeded();
   await saveScreenshot(page, fileName, 'light');
   expect.soft(await listOverflowingTexts(page), `overflowing texts on ${fileName}`).toEqual([]);
   expect.soft(await listSplitWords(page), `split words on ${fileName}`).toEqual([]);
@@ -49,10 +61,12 @@ async function captureLayout(page: Page, fileName: string, phone: typeof STANDAR
  * Saves `screenshots/<name>.light.png`, `.dark.png` and `.large.png`, which has 200% text, and
  * audits the screen's layout and accessibility.
  */
-export async function captureScreen(page: Page, name: string, { includesSmallPhone = false } = {}) {
-  await emulatePhone(page, STANDARD_PHONE);
-  await saveScreenshot(page, `${name}.dark`, 'dark');
-  await captureLayout(page, `${name}.light`, STANDARD_PHONE);
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { includesSmallPhone, scrollTarget }: CaptureOptions = {},
+) {
+  await captureLayout(page, `${name}.light`, STANDARD_PHONE, scrollTarget);
 
   // A phone scrolls by touch or by screen reader, so a scroll view needs no keyboard focus.
   const violations = (await listSeriousViolations(page)).filter(
@@ -63,8 +77,9 @@ export async function captureScreen(page: Page, name: string, { includesSmallPho
     .soft(await listSmallTargets(page), `targets under ${MIN_TARGET_SIZE} pt on ${name}`)
     .toEqual([]);
 
-  if (includesSmallPhone) await captureLayout(page, `${name}.small`, SMALL_PHONE);
-  await captureLayout(page, `${name}.large`, LARGE_TEXT_PHONE);
+  await saveScreenshot(page, `${name}.dark`, 'dark');
+  if (includesSmallPhone) await captureLayout(page, `${name}.small`, SMALL_PHONE, scrollTarget);
+  await captureLayout(page, `${name}.large`, LARGE_TEXT_PHONE, scrollTarget);
   await emulatePhone(page, STANDARD_PHONE);
   await waitForLayout(page);
 }

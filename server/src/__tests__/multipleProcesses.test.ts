@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, onTestFinished, vi } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '@dev/database';
 import { createMutation } from '@dev/testing/fixtures';
@@ -51,7 +51,7 @@ describe('two server processes on one database', () => {
     coach,
   }) => {
     const { account } = await connectDevice(processes[1], coach);
-    await vi.waitUntil(() => account.chat.threads.listThreads().length === 1);
+    await expect.poll(() => account.chat.threads.listThreads()).toHaveLength(1);
 
     await admin.api.put(`${processes[0].url}/admin/members/${member.id}/coach`, { coachId: null });
 
