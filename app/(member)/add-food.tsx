@@ -24,8 +24,12 @@ export default function AddFoodScreen(): ReactNode {
   const [slot, setSlot] = useState(initialSlot);
   const addedEntries = useAddedMeals(date);
   const [searchText, setSearchText] = useSearchText(addedEntries.length);
-  const { allFoods, slotFoods } = useFrequentFoods(slot, addedEntries);
   const query = searchText.trim();
+  const { allFoods, slotFoods } = useFrequentFoods(
+    slot,
+    addedEntries,
+    query === '' ? 'suggestions' : 'search',
+  );
   const destination = { date, slot };
   const listProps = {
     destination,

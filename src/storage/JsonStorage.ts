@@ -25,9 +25,10 @@ export class JsonStorage {
   }
 
   async listKeys(keyPrefix: string): Promise<string[]> {
+    const storedPrefix = this.prefix + keyPrefix;
     const keys = await this.store.getAllKeys();
     return keys
-      .filter((key) => key.startsWith(this.prefix + keyPrefix))
+      .filter((key) => key.startsWith(storedPrefix))
       .map((key) => key.slice(this.prefix.length));
   }
 

@@ -1,4 +1,5 @@
-import { getMonth } from '@core/common/dates';
+import { addDays, getMonth, type IsoDate } from '@core/common/dates';
+import { QUANTITIES } from '@core/common/quantities';
 import { type Change, COLLECTION_NAMES, type CollectionName } from '@core/sync/collections';
 import { getPartitionKey, RecordSet } from '@core/sync/RecordSet';
 import { getCollectionRules } from '@core/sync/registry';
@@ -8,13 +9,20 @@ import type { JsonStorage } from './JsonStorage';
 const KEY_PREFIX = 'records:';
 const CURSOR_KEY = 'cursor';
 
-/** Undated records that accumulate with workouts, and that launch does not read, also get a month. */
+/** The days before today that Today needs. Older records load after the first render. */
+export const RECENT_DAY_COUNT = 35;
+/** Today reads no more than a week of these large collections. */
+const WEEK_COLLECTIONS: readonly CollectionName[] = ['mealEntries', 'dailyMetrics'];
+const MAX_PLAN_DAY_COUNT = 7 * QUANTITIES.planWeeks.max;
+
+/** Undated records that accumulate with workouts get the last month in which Today can need them. */
 function getStoredPartitionKey({ collection, record }: Change): string {
   if (collection === 'badges' && record.kind === 'pb') return getMonth(record.earnedAt);
-  if (collection === 'workoutOverrides' && record.movedToDate === null && !record.isSkipped) {
-    return getMonth(record.updatedAt);
-  }
-  return getPartitionKey(record);
+  if (collection !== 'workoutOverrides') return getPartitionKey(record);
+  const changesSchedule = record.isSkipped || record.movedToDate !== null;
+  return getMonth(
+    changesSchedule ? addDays(record.updatedAt, MAX_PLAN_DAY_COUNT) : record.updatedAt,
+  );
 }
 
 function getStorageKey(change: Change): string {
@@ -33,17 +41,20 @@ export class RecordCache {
 
   constructor(private readonly storage: JsonStorage) {}
 
-  /** Reads the cursor, and splits the stored keys into those from `firstRecentMonth` on and the rest. */
-  async open(firstRecentMonth: string): Promise<{ recentKeys: string[]; historyKeys: string[] }> {
+  /** Reads the cursor, and splits the stored keys into those that Today needs and the rest. */
+  async open(today: IsoDate): Promise<{ recentKeys: string[]; historyKeys: string[] }> {
     this.cursor = await this.storage.readValue<string>(CURSOR_KEY);
-    const keys = await this.storage.listKeys(KEY_PREFIX);
-    // `UNDATED_PARTITION` sorts after every month.
-    const isHistoryKey = (key: string): boolean =>
-      key.slice(key.lastIndexOf(':') + 1) < firstRecentMonth;
-    return {
-      recentKeys: keys.filter((key) => !isHistoryKey(key)),
-      historyKeys: keys.filter(isHistoryKey),
-    };
+    const firstWeekMonth = getMonth(addDays(today, -7));
+    const firstRecentMonth = getMonth(addDays(today, -RECENT_DAY_COUNT));
+    const recentKeys: string[] = [];
+    const historyKeys: string[] = [];
+    for (const key of await this.storage.listKeys(KEY_PREFIX)) {
+      const [collection, partitionKey] = parseStorageKey(key);
+      const firstMonth = WEEK_COLLECTIONS.includes(collection) ? firstWeekMonth : firstRecentMonth;
+      // `UNDATED_PARTITION` sorts after every month.
+      (partitionKey < firstMonth ? historyKeys : recentKeys).push(key);
+    }
+    return { recentKeys, historyKeys };
   }
 
   /** Returns the loaded records. A corrupt value resets the cursor, so that it is pulled again. */

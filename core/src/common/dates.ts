@@ -7,6 +7,8 @@ export interface DateRange {
   to: IsoDate;
 }
 
+export const ALL_DATES: DateRange = { from: '1900-01-01', to: '2999-12-31' };
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;

@@ -1,4 +1,4 @@
-import { addDays, type IsoDate, listDates } from '../common/dates';
+import { addDays, countDaysBetween, type IsoDate } from '../common/dates';
 import { awardBadge } from '../progress/badges';
 import type { Change } from '../sync/collections';
 import type { RecordReader } from '../sync/RecordSet';
@@ -58,20 +58,34 @@ export function calculateCurrentStreak(
   return pastCount + Number(extendsStreak(records, habit, today));
 }
 
+function hasScheduledDayBetween(
+  records: RecordReader,
+  habit: Habit,
+  from: IsoDate,
+  to: IsoDate,
+): boolean {
+  const dayCount = countDaysBetween(from, to);
+  for (let offset = 1; offset < dayCount; offset += 1) {
+    if (isHabitScheduled(habit, addDays(from, offset), records.list('pauses'))) return true;
+  }
+  return false;
+}
+
 /** Returns the longest streak up to `today`. */
 export function calculateBestStreak(records: RecordReader, habit: Habit, today: IsoDate): number {
-  const pauses = records.list('pauses');
-  const firstCheckDate = records
+  const checkDates = records
     .list('habitChecks')
-    .filter((check) => check.habitId === habit.id)
-    .reduce((earliest, { date }) => (date < earliest ? date : earliest), today);
+    .filter((check) => check.habitId === habit.id && check.done)
+    .map(({ date }) => date)
+    .filter((date) => date <= today && wasHabitScheduled(habit, date))
+    .sort();
   let streak = 0;
   let bestStreak = 0;
-  for (const date of listDates({ from: firstCheckDate, to: today })) {
-    if (extendsStreak(records, habit, date)) streak += 1;
-    else if (isHabitScheduled(habit, date, pauses)) streak = 0;
+  checkDates.forEach((date, index) => {
+    const previousDate = checkDates[index - 1] ?? date;
+    streak = hasScheduledDayBetween(records, habit, previousDate, date) ? 1 : streak + 1;
     bestStreak = Math.max(bestStreak, streak);
-  }
+  });
   return bestStreak;
 }
 

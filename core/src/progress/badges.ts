@@ -29,7 +29,8 @@ export function awardBadge(
  */
 export function selectFeaturedBadges(badges: readonly Badge[], maxCount: number): Badge[] {
   const kinds = [...new Set(badges.map(({ kind }) => kind))];
-  const newestOfKinds = kinds.map((kind) => badges.find((badge) => badge.kind === kind));
-  const featuredBadges = [...new Set([...newestOfKinds, ...badges])].slice(0, maxCount);
-  return badges.filter((badge) => featuredBadges.includes(badge));
+  const newestOfKinds = kinds.flatMap((kind) => badges.find((badge) => badge.kind === kind) ?? []);
+  return [...new Set([...newestOfKinds, ...badges.slice(0, maxCount)])]
+    .slice(0, maxCount)
+    .sort((left, right) => badges.indexOf(left) - badges.indexOf(right));
 }

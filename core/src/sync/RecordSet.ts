@@ -77,14 +77,17 @@ export class RecordSet {
     );
   }
 
-  /** Returns the match with the latest date. Stops at the first month that has a match. */
+  /** Returns the match at `offset` from the latest one. Reads only the months down to that match. */
   findLatest<Name extends DatedCollectionName>(
     collection: Name,
     isMatch: (record: RecordOf<Name>) => boolean,
+    offset = 0,
   ): RecordOf<Name> | undefined {
+    let remainingOffset = offset;
     for (const month of [...this.getIndex(collection).partitions.keys()].sort().reverse()) {
       const matches = this.listPartition(collection, month).filter(isLive).filter(isMatch);
-      if (matches.length > 0) return sortByDate(matches).at(-1);
+      if (matches.length > remainingOffset) return sortByDate(matches).at(-1 - remainingOffset);
+      remainingOffset -= matches.length;
     }
     return undefined;
   }

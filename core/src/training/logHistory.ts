@@ -1,11 +1,9 @@
-import { addDays, type DateRange, type IsoDate } from '../common/dates';
+import { addDays, ALL_DATES, type IsoDate } from '../common/dates';
 import { listDistinctWorkouts } from '../devices/distinctWorkouts';
 import type { RecordReader } from '../sync/RecordSet';
 import type { WorkoutLog } from './schemas';
 
 const PAGE_DAY_COUNT = 120;
-
-export const ALL_DATES: DateRange = { from: '1900-01-01', to: '2999-12-31' };
 
 export interface LogHistory {
   /** Newest first. */

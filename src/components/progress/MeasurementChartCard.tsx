@@ -1,20 +1,21 @@
 import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import { type ReactNode, useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { isDateInRange } from '@core/common/dates';
 import { getUnitSymbol, toDisplayValue } from '@core/common/quantities';
 import { findActiveGoal } from '@core/progress/goalSummaries';
-import { getMeasurementSeries, MEASUREMENT_QUANTITIES } from '@core/progress/measurements';
+import { findLatestPoint, MEASUREMENT_QUANTITIES } from '@core/progress/measurements';
 import type { MeasurementField } from '@core/progress/schemas';
 import type { RecordReader } from '@core/sync/RecordSet';
 
+import { useMeasurementSeries } from '@/hooks/progress/useMeasurementSeries';
 import { useUser } from '@/hooks/useAccount';
 import { useToday } from '@/hooks/useClock';
 import { t } from '@/i18n';
-import { type ChartPeriod, getDefaultPeriod, getPeriodRange } from '@/lib/charts/chartPeriods';
+import { getPeriodRange } from '@/lib/charts/chartPeriods';
 import { appendUnit, formatNumber } from '@/lib/formatNumber';
 import {
   describeChange,
@@ -62,22 +63,11 @@ interface MeasurementChartCardProps {
 export function MeasurementChartCard({ records, field }: MeasurementChartCardProps): ReactNode {
   const today = useToday();
   const { role, units, isCycleLogEnabled } = useUser();
-  const [selectedPeriod, setSelectedPeriod] = useState<ChartPeriod>();
+  const { points, period, setPeriod } = useMeasurementSeries(records, field);
   const quantity = MEASUREMENT_QUANTITIES[field];
-  const measurements = records.list('measurements');
-  const points = useMemo(
-    () =>
-      getMeasurementSeries(measurements, field).map(({ date, value }) => ({
-        date,
-        value: toDisplayValue(value, quantity, units),
-      })),
-    [measurements, field, quantity, units],
-  );
-
-  const period = selectedPeriod ?? getDefaultPeriod(points, today);
   const range = getPeriodRange(period, points, today);
   const symbol = getUnitSymbol(quantity, units);
-  const latestPoint = points.at(-1);
+  const latestPoint = findLatestPoint(records, field);
   const change = describeChange(
     points.filter(({ date }) => isDateInRange(date, range)),
     symbol,
@@ -93,7 +83,10 @@ export function MeasurementChartCard({ records, field }: MeasurementChartCardPro
       <Row justify="space-between" gap="xs" wrap>
         {latestPoint && (
           <LatestValue
-            numberText={formatMeasurementNumber(latestPoint.value, units)}
+            numberText={formatMeasurementNumber(
+              toDisplayValue(latestPoint.value, quantity, units),
+              units,
+            )}
             symbol={symbol}
           />
         )}
@@ -113,7 +106,7 @@ export function MeasurementChartCard({ records, field }: MeasurementChartCardPro
           dates: cycleEntries.filter((entry) => entry.isPeriodDay).map(({ date }) => date),
         }}
       />
-      <ChartPeriodPicker value={period} onChange={setSelectedPeriod} />
+      <ChartPeriodPicker value={period} onChange={setPeriod} />
     </Card>
   );
 }

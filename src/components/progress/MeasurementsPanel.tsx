@@ -1,9 +1,8 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { listMeasurementHistory } from '@core/progress/measurements';
 import {
   type Measurement,
   MEASUREMENT_FIELDS,
@@ -12,6 +11,7 @@ import {
 import type { RecordReader } from '@core/sync/RecordSet';
 
 import { useIsWeightHidden } from '@/hooks/progress/useIsWeightHidden';
+import { useMeasurementHistory } from '@/hooks/progress/useMeasurementHistory';
 import { useAccount, useUser } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useClock';
@@ -72,8 +72,7 @@ export function MeasurementsPanel({
   const [refreshAccount, isRefreshing] = useAction(useAccount().refresh);
   const [field, setField] = useState(initialField);
   const isHidden = useIsWeightHidden() && field === 'weightKg';
-  const measurements = records.list('measurements');
-  const history = useMemo(() => listMeasurementHistory(measurements, field), [measurements, field]);
+  const { history, loadNextPage } = useMeasurementHistory(records, field);
 
   function selectField(newField: MeasurementField): void {
     setField(newField);
@@ -86,6 +85,7 @@ export function MeasurementsPanel({
       keyExtractor={({ measurement }) => measurement.id}
       refreshing={isRefreshing}
       onRefresh={refreshAccount}
+      onEndReached={loadNextPage}
       ListHeaderComponent={
         <Column gap="sm" style={styles.header}>
           <SingleChoiceChips

@@ -1,14 +1,15 @@
 import { useCallback, useMemo } from 'react';
 
-import { getTrailingRange } from '@core/common/dates';
 import { rankFrequentFoods } from '@core/food/frequentFoods';
 import { listMeals } from '@core/food/meals';
 import type { MealEntry, MealSlot } from '@core/food/schemas';
+import { getLatestRange } from '@core/sync/latestRange';
 
 import { useToday } from '../useClock';
 import { useRecordComputation } from '../useRecords';
 
-const HISTORY_DAY_COUNT = 180;
+/** About one month and six months of full logging. */
+const ENTRY_COUNTS = { suggestions: 150, search: 1000 };
 
 export interface FrequentFoods {
   allFoods: MealEntry[];
@@ -19,12 +20,18 @@ export interface FrequentFoods {
 export function useFrequentFoods(
   slot: MealSlot,
   excludedEntries: readonly MealEntry[],
+  purpose: keyof typeof ENTRY_COUNTS,
 ): FrequentFoods {
   const today = useToday();
+  const entryCount = ENTRY_COUNTS[purpose] + excludedEntries.length;
   const recentEntries = useRecordComputation(
     useCallback(
-      (records) => listMeals(records, getTrailingRange(today, HISTORY_DAY_COUNT)),
-      [today],
+      (records) =>
+        listMeals(
+          records,
+          getLatestRange(records, 'mealEntries', entryCount, (entry) => !entry.isHidden),
+        ),
+      [entryCount],
     ),
     ['mealEntries'],
   );

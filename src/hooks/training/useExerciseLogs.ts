@@ -1,13 +1,12 @@
 import { useCallback, useState } from 'react';
 
-import type { IsoDate } from '@core/common/dates';
+import { ALL_DATES, type IsoDate } from '@core/common/dates';
 import type { RecordReader } from '@core/sync/RecordSet';
 import { includesExercise } from '@core/training/exerciseHistory';
-import { ALL_DATES } from '@core/training/logHistory';
 import { compareLogs } from '@core/training/personalBests';
 import type { WorkoutLog } from '@core/training/schemas';
 
-import { type ChartPeriod, getPeriodRange } from '@/lib/charts/chartPeriods';
+import { type ChartPeriod, getPeriodStart } from '@/lib/charts/chartPeriods';
 
 import { useToday } from '../useClock';
 import { useRecordComputation } from '../useRecords';
@@ -25,9 +24,8 @@ function readLogs(
   period: ChartPeriod,
   today: IsoDate,
 ): WorkoutLog[] {
-  const { from } = period === 'all' ? ALL_DATES : getPeriodRange(period, [], today);
   return records
-    .listInRange('workoutLogs', { ...ALL_DATES, from })
+    .listInRange('workoutLogs', { ...ALL_DATES, from: getPeriodStart(period, today) })
     .filter((log) => includesExercise(log, exerciseId))
     .sort(compareLogs);
 }

@@ -1,4 +1,10 @@
-import { addDays, type DateRange, getTrailingRange, type IsoDate } from '@core/common/dates';
+import {
+  addDays,
+  ALL_DATES,
+  type DateRange,
+  getTrailingRange,
+  type IsoDate,
+} from '@core/common/dates';
 import type { SeriesPoint } from '@core/progress/trend';
 
 export const CHART_PERIODS = ['month', 'quarter', 'halfYear', 'year', 'all'] as const;
@@ -7,7 +13,7 @@ export type ChartPeriod = (typeof CHART_PERIODS)[number];
 const DAY_COUNTS = { month: 31, quarter: 92, halfYear: 183, year: 366 };
 const MIN_DAY_COUNT = 7;
 
-/** `points` is the whole series, oldest first. */
+/** `points` is the series since `getPeriodStart`, oldest first. */
 export function getPeriodRange(
   period: ChartPeriod,
   points: readonly SeriesPoint[],
@@ -21,6 +27,10 @@ export function getPeriodRange(
   const firstDate = points[0]?.date ?? to;
   const latestFrom = addDays(to, 1 - MIN_DAY_COUNT);
   return { from: firstDate < latestFrom ? firstDate : latestFrom, to };
+}
+
+export function getPeriodStart(period: ChartPeriod, today: IsoDate): IsoDate {
+  return (period === 'all' ? ALL_DATES : getTrailingRange(today, DAY_COUNTS[period])).from;
 }
 
 /** Returns three months, or all of a series that is shorter than one or has under two recent points. */

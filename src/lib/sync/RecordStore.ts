@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { addDays, getMonth } from '@core/common/dates';
 import type { Change, Edit } from '@core/sync/collections';
 import { deriveChanges } from '@core/sync/deriveChanges';
 import { mergeRecord } from '@core/sync/mergeRecord';
@@ -18,8 +17,6 @@ import { listLostChanges } from './lostChanges';
 import { isEntryOf, listEntryChanges, restampFutureEntries } from './outboxEntries';
 import { advanceRevisions, type Revisions } from './revisions';
 
-/** The days before today that Today needs. Older records load after the first render. */
-export const RECENT_DAY_COUNT = 35;
 const HISTORY_KEYS_PER_READ = 6;
 
 interface RecordStoreState {
@@ -61,9 +58,7 @@ export class RecordStore {
   }
 
   async loadRecentRecords(): Promise<void> {
-    const { recentKeys, historyKeys } = await this.cache.open(
-      getMonth(addDays(getToday(), -RECENT_DAY_COUNT)),
-    );
+    const { recentKeys, historyKeys } = await this.cache.open(getToday());
     this.historyKeys = historyKeys;
     await this.outbox.load();
     this.publishChanges(await this.cache.loadPartitions(recentKeys));

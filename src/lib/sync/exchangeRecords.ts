@@ -6,10 +6,11 @@ import type { Change } from '@core/sync/collections';
 import type { PullResponse, PushResponse } from '@core/sync/protocol';
 
 import type { OutboxEntry } from '@/storage/Outbox';
+import { RECENT_DAY_COUNT } from '@/storage/RecordCache';
 
 import { getToday } from '../clock';
 import { listSendableEntries, toMutation } from './outboxEntries';
-import { RECENT_DAY_COUNT, type RecordStore } from './RecordStore';
+import type { RecordStore } from './RecordStore';
 
 const PUSH_BATCH_SIZE = 100;
 

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { addDays } from '@core/common/dates';
 import type { Change } from '@core/sync/collections';
@@ -26,12 +26,13 @@ function listIds(store: RecordStore): string[] {
   return records.map(({ id }) => id).sort();
 }
 
+const updatedAt = `${addDays(getToday(), -300)}T12:00:00.000Z`;
 const OLD_CHANGES = [
   createChange('badges', { id: 'best', kind: 'pb' }),
   createChange('badges', { id: 'streak', kind: 'streak7' }),
-  createChange('workoutOverrides', { id: 'started', startedAt: '2025-01-06T12:00:00.000Z' }),
-  createChange('workoutOverrides', { id: 'moved', movedToDate: getToday() }),
-  createChange('workoutOverrides', { id: 'skipped', isSkipped: true }),
+  createChange('workoutOverrides', { id: 'started', startedAt: updatedAt, updatedAt }),
+  createChange('workoutOverrides', { id: 'moved', movedToDate: getToday(), updatedAt }),
+  createChange('workoutOverrides', { id: 'skipped', isSkipped: true, updatedAt }),
 ];
 
 describe('RecordStore at launch', () => {
@@ -39,6 +40,32 @@ describe('RecordStore at launch', () => {
     const store = await launchAfterPull(OLD_CHANGES);
 
     expect(listIds(store)).toEqual(['moved', 'skipped', 'streak']);
+  });
+
+  it('defers a skip that is older than the longest plan', async () => {
+    const fields = { isSkipped: true, updatedAt: `${addDays(getToday(), -500)}T12:00:00.000Z` };
+
+    const store = await launchAfterPull([createChange('workoutOverrides', fields)]);
+
+    expect(listIds(store)).toEqual([]);
+  });
+
+  it('reads the months of one week of meals and of five weeks of habit checks', async () => {
+    vi.setSystemTime(new Date(2026, 1, 4, 12));
+    onTestFinished(() => void vi.useRealTimers());
+
+    const { visible } = await launchAfterPull(
+      ['2025-11-30', '2025-12-31', '2026-01-28'].flatMap((date) => [
+        createChange('mealEntries', { date }),
+        createChange('habitChecks', { date }),
+      ]),
+    );
+
+    expect(visible.list('mealEntries')).toMatchObject([{ date: '2026-01-28' }]);
+    expect(visible.list('habitChecks')).toMatchObject([
+      { date: '2025-12-31' },
+      { date: '2026-01-28' },
+    ]);
   });
 
   it('loads the deferred records with the history', async () => {
@@ -51,7 +78,7 @@ describe('RecordStore at launch', () => {
 
   it('does not read a skip that was undone', async () => {
     const store = await launchAfterPull(OLD_CHANGES, [
-      createChange('workoutOverrides', { id: 'skipped', isSkipped: false }),
+      createChange('workoutOverrides', { id: 'skipped', isSkipped: false, updatedAt }),
     ]);
 
     expect(listIds(store)).toEqual(['moved', 'streak']);
