@@ -89,7 +89,7 @@ export function calculateBestStreak(records: RecordReader, habit: Habit, today: 
   return bestStreak;
 }
 
-function getStreakBadgeId(habitId: string, level: number): string {
+export function getStreakBadgeId(habitId: string, level: number): string {
   return `streak${level}:${habitId}`;
 }
 

@@ -9,6 +9,8 @@ export interface MergeContext {
   today: IsoDate;
   /** The latest date that a log may have. */
   maxDate: IsoDate;
+  /** Compiled equivalents of `COLLECTION_SCHEMAS`, on a runtime where those are faster. */
+  schemas?: typeof COLLECTION_SCHEMAS;
 }
 
 export type MergeResult =
@@ -19,10 +21,10 @@ export function mergeRecord(
   collection: CollectionName,
   stored: RecordOf<CollectionName> | undefined,
   patch: object,
-  { memberId, today, maxDate }: MergeContext,
+  { memberId, today, maxDate, schemas = COLLECTION_SCHEMAS }: MergeContext,
 ): MergeResult {
   const rules = getCollectionRules(collection);
-  const parsed = COLLECTION_SCHEMAS[collection].safeParse({
+  const parsed = schemas[collection].safeParse({
     memberId,
     ...rules.createDefaults?.(today),
     ...stored,

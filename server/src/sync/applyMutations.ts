@@ -1,17 +1,17 @@
+import * as z from 'zod';
+
 import { createFieldError } from '@core/common/api';
 import { getLatestCurrentDate } from '@core/common/dates';
-import type { Change, Edit } from '@core/sync/collections';
+import { type Change, COLLECTION_SCHEMAS, type Edit } from '@core/sync/collections';
 import { deriveChanges } from '@core/sync/deriveChanges';
 import type { Mutation, MutationResult } from '@core/sync/protocol';
 import { RecordSet } from '@core/sync/RecordSet';
 import type { Writer } from '@core/sync/registry';
 
 import { RequestError } from '../http/RequestError';
-import { selectDerivationHistory } from './derivationInputs';
 import { evaluateMutation, type EvaluationContext, getMutationId } from './evaluateMutation';
 import type { MemberScope, MemberTransaction } from './memberTransaction';
-import { readChanges } from './recordQueries';
-import { readStoredRecords } from './storedRecords';
+import { readDerivationHistory, readStoredRecords } from './storedRecords';
 import { writeVersionedRecords } from './writeRecords';
 
 interface Replay {
@@ -20,6 +20,10 @@ interface Replay {
   /** The applied records, and the records derived from them. */
   changedRecords: RecordSet;
 }
+
+const COMPILED_SCHEMAS = Object.fromEntries(
+  Object.entries(COLLECTION_SCHEMAS).map(([collection, schema]) => [collection, z.compile(schema)]),
+) as typeof COLLECTION_SCHEMAS;
 
 /** Describing every invalid field of a full batch would block the event loop for seconds. */
 const MAX_INVALID_FIELD_COUNT = 20_000;
@@ -69,7 +73,7 @@ export async function applyMutations(
   writer: Writer,
   mutations: readonly Mutation[],
 ): Promise<MutationResult[]> {
-  const { database, member, today } = scope;
+  const { member, today } = scope;
   const nowMs = Date.now();
   const context = {
     writer,
@@ -77,23 +81,20 @@ export async function applyMutations(
     memberId: member.id,
     today,
     maxDate: getLatestCurrentDate(nowMs),
+    schemas: COMPILED_SCHEMAS,
   };
   const storedChanges = await readStoredRecords(scope, mutations);
+  const stored = new RecordSet(storedChanges);
 
   // A first replay yields the valid changes, which determine the history that derivation needs.
   const firstReplay = replayMutations(storedChanges, mutations, context);
-  const selections = selectDerivationHistory(
-    new RecordSet(storedChanges),
-    firstReplay.appliedChanges,
-    today,
-  );
-  const history = await readChanges(database, member.id, selections);
+  const history = await readDerivationHistory(scope, stored, firstReplay.appliedChanges);
   const { results, changedRecords } =
     history.length === 0
       ? firstReplay
       : replayMutations([...storedChanges, ...history], mutations, context);
 
-  await writeVersionedRecords(scope, changedRecords);
+  await writeVersionedRecords(scope, stored, changedRecords);
   return results;
 }
 

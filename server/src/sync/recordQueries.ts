@@ -14,7 +14,7 @@ import type { Queryable } from '../db/database';
 import { COLLECTION_SQL } from './recordTables';
 
 /** A connection keeps every prepared statement, and larger combinations rarely repeat. */
-const MAX_PREPARED_SUBQUERY_COUNT = 5;
+const MAX_PREPARED_SUBQUERY_COUNT = 7;
 
 /** Hides the array's length. PostgreSQL would otherwise plan the statement again on every call. */
 export const TEXT_ARRAY_PARAMETER = '(select ?::text[])::text[]';

@@ -43,7 +43,6 @@ export interface CollectionSql {
   tableName: string;
   /** Selects `collection`, `version` and the `record` in its wire format for the member `$1`. */
   selectStatement: string;
-  /** Upserts the versioned records in the JSON array `?`, if the CTE `counter` has a row. */
   upsertStatement: string;
 }
 
@@ -57,13 +56,23 @@ function getWireExpression(field: string, column: Column): string {
     : getColumnName(field);
 }
 
+/** Upserts the rows in the JSON array `?`, if the CTE `counter` has a row. */
+export function buildUpsertStatement(table: Table, keyFields: readonly string[]): string {
+  const columns = Object.entries(getTableColumns(table));
+  const fields = columns.map(([field]) => field);
+  const columnDefinitions = columns.map(([field, column]) => `"${field}" ${column.getSQLType()}`);
+  const valueNames = fields.filter((field) => !keyFields.includes(field)).map(getColumnName);
+  return `
+    insert into ${getTableName(table)} (${fields.map(getColumnName).join()})
+    select records.* from counter, json_to_recordset(?) as records (${columnDefinitions.join()})
+    on conflict (${keyFields.map(getColumnName).join()}) do update
+    set ${valueNames.map((name) => `${name} = excluded.${name}`).join()}`;
+}
+
 function buildCollectionSql(collection: CollectionName): CollectionSql {
   const table: Table = RECORD_TABLES[collection];
   const tableName = getTableName(table);
-  const columns = Object.entries(getTableColumns(table));
-  const columnNames = columns.map(([field]) => getColumnName(field));
-  const columnDefinitions = columns.map(([field, column]) => `"${field}" ${column.getSQLType()}`);
-  const wireFields = columns
+  const wireFields = Object.entries(getTableColumns(table))
     .filter(([field]) => field !== 'version')
     .map(([field, column]) => `'${field}', ${getWireExpression(field, column)}`);
   return {
@@ -71,11 +80,7 @@ function buildCollectionSql(collection: CollectionName): CollectionSql {
     selectStatement: `
       select '${collection}' as collection, version, json_build_object(${wireFields.join()}) as record
       from ${tableName} where member_id = $1`,
-    upsertStatement: `
-      insert into ${tableName} (${columnNames.join()})
-      select records.* from counter, json_to_recordset(?) as records (${columnDefinitions.join()})
-      on conflict (member_id, id) do update
-      set ${columnNames.map((name) => `${name} = excluded.${name}`).join()}`,
+    upsertStatement: buildUpsertStatement(table, ['memberId', 'id']),
   };
 }
 

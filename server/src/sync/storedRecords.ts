@@ -6,55 +6,86 @@ import {
   type RecordKey,
 } from '@core/sync/collections';
 import type { Mutation } from '@core/sync/protocol';
+import type { RecordReader } from '@core/sync/RecordSet';
 import { getParentKey } from '@core/sync/registry';
 
-import { selectDerivationState } from './derivationInputs';
 import { getMutationId } from './evaluateMutation';
+import { selectGoalHistory, selectStoredGoals } from './goalInputs';
 import type { MemberScope } from './memberTransaction';
-import { readChanges, type RecordSelection, selectIds } from './recordQueries';
-import { selectStreakBadges } from './streakInputs';
+import { listLogDerivedKeys, selectPersonalBestHistory } from './personalBestInputs';
+import { readChanges, type RecordSelection, selectIds, selectLiveRecords } from './recordQueries';
+import { listStreakBadgeKeys, selectStreakHistory } from './streakInputs';
 
-function listMutationKeys(mutation: Mutation): RecordKey[] {
+// `deriveChanges` reads from memory. These reads cover what it can need for a batch, and their
+// size does not depend on the length of the member's history.
+
+/** Returns the keys of a mutation's record, of its parent and of the records derived from it. */
+function listRelatedKeys(mutation: Mutation): RecordKey[] {
   const { collection, record } = mutation;
-  if (!isCollectionName(collection)) return [];
-  const keys = [{ collection, id: getMutationId(mutation) }, getParentKey(collection, record)];
-  return keys
-    .filter((key) => key !== null)
-    .filter(({ id }) => recordIdSchema.safeParse(id).success);
+  const id = getMutationId(mutation);
+  if (!isCollectionName(collection) || !recordIdSchema.validate(id)) return [];
+  const parentKey = getParentKey(collection, record);
+  const parentKeys = parentKey && recordIdSchema.validate(parentKey.id) ? [parentKey] : [];
+  return [
+    { collection, id },
+    ...parentKeys,
+    ...(collection === 'habitChecks' ? parentKeys.flatMap(listStreakBadgeKeys) : []),
+    ...(collection === 'workoutLogs' ? listLogDerivedKeys(id, record.sets) : []),
+  ];
 }
 
-/** A habit comes with its badges, which determine whether a check needs the habit's history. */
+function formatKey(collection: string, id: string): string {
+  return `${collection}/${id}`;
+}
+
+/** Returns the keys that only a stored record names, because its mutation omits or alters a field. */
+function listUnreadKeys(
+  mutations: readonly Mutation[],
+  readKeys: readonly RecordKey[],
+  storedChanges: readonly Change[],
+): RecordKey[] {
+  const mutatedKeys = new Set(
+    mutations.map((mutation) => formatKey(mutation.collection, getMutationId(mutation))),
+  );
+  const knownKeys = new Set(readKeys.map(({ collection, id }) => formatKey(collection, id)));
+  return storedChanges
+    .filter(({ collection, record }) => mutatedKeys.has(formatKey(collection, record.id)))
+    .flatMap(listRelatedKeys)
+    .filter(({ collection, id }) => !knownKeys.has(formatKey(collection, id)));
+}
+
 function selectKeys(keys: readonly RecordKey[]): RecordSelection[] {
   return COLLECTION_NAMES.flatMap((collection) => {
     const ids = keys.filter((key) => key.collection === collection).map(({ id }) => id);
-    if (ids.length === 0) return [];
-    return [
-      selectIds(collection, ids),
-      ...(collection === 'habits' ? [selectStreakBadges(ids)] : []),
-    ];
+    return ids.length === 0 ? [] : selectIds(collection, [...new Set(ids)]);
   });
 }
 
-/** Reads the records that `mutations` replace, their parents, and the state that they can affect. */
+/** Reads the records that `mutations` replace, their parents, and the records they can affect. */
 export async function readStoredRecords(
-  { database, member }: MemberScope,
+  { database, member, today }: MemberScope,
   mutations: readonly Mutation[],
 ): Promise<Change[]> {
-  const keys = mutations.flatMap(listMutationKeys);
-  const collections = keys.map(({ collection }) => collection);
+  const keys = mutations.flatMap(listRelatedKeys);
+  const collections = new Set(keys.map(({ collection }) => collection));
   const changes = await readChanges(database, member.id, [
     ...selectKeys(keys),
-    ...selectDerivationState(collections),
+    ...selectStoredGoals(collections, today),
+    ...(collections.has('habitChecks') ? [selectLiveRecords('pauses')] : []),
   ]);
+  const unreadKeys = listUnreadKeys(mutations, keys, changes);
+  return [...changes, ...(await readChanges(database, member.id, selectKeys(unreadKeys)))];
+}
 
-  // A mutation that omits its parent's id keeps the parent of the stored record.
-  const unreadParentKeys = changes
-    .flatMap(({ collection, record }) => getParentKey(collection, record) ?? [])
-    .filter(
-      (parentKey) =>
-        !keys.some(
-          ({ collection, id }) => collection === parentKey.collection && id === parentKey.id,
-        ),
-    );
-  return [...changes, ...(await readChanges(database, member.id, selectKeys(unreadParentKeys)))];
+/** Reads the earlier entries that deriving from `changes` needs. */
+export function readDerivationHistory(
+  { database, member, today }: MemberScope,
+  stored: RecordReader,
+  changes: readonly Change[],
+): Promise<Change[]> {
+  return readChanges(database, member.id, [
+    ...selectPersonalBestHistory(stored, changes),
+    ...selectStreakHistory(stored, changes),
+    ...selectGoalHistory(stored, changes, today),
+  ]);
 }

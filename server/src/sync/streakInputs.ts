@@ -1,22 +1,22 @@
 import { addDays, type IsoDate, sortByDate } from '@core/common/dates';
 import { isHabitScheduled } from '@core/habits/schedule';
 import type { Habit } from '@core/habits/schemas';
-import { findNextBadgeLevel, STREAK_BADGE_LEVELS } from '@core/habits/streaks';
-import { type Change, selectRecords } from '@core/sync/collections';
+import { findNextBadgeLevel, getStreakBadgeId, STREAK_BADGE_LEVELS } from '@core/habits/streaks';
+import { type Change, type RecordKey, selectRecords } from '@core/sync/collections';
 import type { RecordReader } from '@core/sync/RecordSet';
 
-import { type RecordSelection, selectIds } from './recordQueries';
+import type { RecordSelection } from './recordQueries';
 
 const MAX_SEARCHED_DAY_COUNT = 1000;
 const EARLIEST_DATE = '-infinity';
 
 const DONE_CHECKS_CONDITION = 'habit_id = ? and done and deleted_at is null';
 
-export function selectStreakBadges(habitIds: readonly string[]): RecordSelection {
-  const badgeIds = habitIds.flatMap((habitId) =>
-    STREAK_BADGE_LEVELS.map((level) => `streak${level}:${habitId}`),
-  );
-  return selectIds('badges', badgeIds);
+export function listStreakBadgeKeys(habitKey: RecordKey): RecordKey[] {
+  return STREAK_BADGE_LEVELS.map((level) => ({
+    collection: 'badges',
+    id: getStreakBadgeId(habitKey.id, level),
+  }));
 }
 
 /** Returns the earliest date on which a streak of `streakLength` through `date` can start. */
@@ -48,7 +48,7 @@ function selectChecks(habitId: string, minCheckCount: number, fromDate: IsoDate)
 }
 
 /** Selects a habit's checks only when there are enough recent ones to reach its next badge. */
-export function selectStreakInputs(
+export function selectStreakHistory(
   stored: RecordReader,
   changes: readonly Change[],
 ): RecordSelection[] {

@@ -7,6 +7,7 @@ import {
   integer,
   jsonb,
   pgTable,
+  primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -107,6 +108,31 @@ export const workoutLogs = pgTable(
       scheduledWorkouts,
     ),
     checkRange('workout_logs_rpe_range', table.rpe, QUANTITIES.rpe),
+  ],
+);
+
+/**
+ * The highest estimated one-rep max of each exercise in each log, or 0 once its sets are gone.
+ * It finds the next best set after a correction without reading the member's other logs.
+ */
+export const logEstimates = pgTable(
+  'log_estimates',
+  {
+    memberId: uuid().notNull(),
+    logId: text().notNull(),
+    exerciseId: text().notNull(),
+    estimateKg: doublePrecision().notNull(),
+    date: date().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.memberId, table.logId, table.exerciseId] }),
+    index('log_estimates_rank_index').on(
+      table.memberId,
+      table.exerciseId,
+      table.estimateKg.desc().nullsFirst(),
+      table.date,
+    ),
+    referenceRecord('log_estimates_log_fk', [table.memberId, table.logId], workoutLogs),
   ],
 );
 

@@ -63,6 +63,12 @@ describe('POST /sync/push', () => {
       createMutation('goals', { start: 70, target: 70 }),
       'target',
     ],
+    ['a set that is null', createMutation('workoutLogs', { sets: [null] }), 'sets.0'],
+    [
+      'an exercise id with NUL',
+      createMutation('workoutLogs', { sets: [{ exerciseId: 'a\0', reps: 5, loadKg: 20 }] }),
+      'sets.0.exerciseId',
+    ],
     ['a check of an unknown habit', createMutation('habitChecks'), 'habitId'],
     ['a photo that was never uploaded', createMutation('progressPhotos'), 'storagePath'],
     ['a badge', createMutation('badges'), 'collection'],
@@ -120,6 +126,26 @@ describe('POST /sync/push', () => {
     const mutations = Array.from({ length: 501 }, () => createMutation('measurements'));
 
     expect((await member.api.post('/sync/push', { mutations })).status).toBe(400);
+  });
+
+  it('achieves a goal by the weigh-in before a hidden import and its duplicate', async ({
+    member,
+  }) => {
+    const importFields = { source: 'import', externalId: '1', date: '2025-01-07', weightKg: 80 };
+    await pushMutations(member, [
+      createWeighIn(60, EARLIER),
+      createMutation('measurements', {
+        ...importFields,
+        id: 'scaleC:1',
+        provider: 'scaleC',
+        isHidden: true,
+      }),
+      createMutation('measurements', { ...importFields, id: 'healthHub:1', provider: 'healthHub' }),
+    ]);
+
+    await pushMutations(member, [createMutation('goals', { start: 70, target: 60 })]);
+
+    expect(await fetchRecords(member, 'goals')).toMatchObject([{ achievedOn: '2025-01-06' }]);
   });
 
   it("achieves a goal without changing the goal's updatedAt", async ({ member }) => {
