@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createTestCoach, createTestMember } from '@dev/testing/testUsers';
+import { createTestAdmin, createTestCoach, createTestMember } from '@dev/testing/testUsers';
 import { coachReports } from '@server/community/tables';
 
 import { getSeededLogin, saveScreenshot } from '../support/captureScreen';
@@ -47,6 +47,12 @@ test('sign-in and account', async ({ openConsole }) => {
   await signIn(page, ADMIN_LOGIN);
   await openSection(page, 'Account');
   await captureConsole(page, 'account');
+  await clickButton(page, 'Change password');
+  await clickButton(page, 'Save');
+  await captureConsole(page, 'password-invalid');
+
+  await page.goto('/console/unknown');
+  await captureConsole(page, 'not-found');
 
   await page.goto('/console/forgot-password');
   await captureConsole(page, 'forgot-password');
@@ -57,6 +63,15 @@ test('sign-in and account', async ({ openConsole }) => {
   await clickButton(page, 'Save and sign in');
   await expect(page.getByRole('alert')).toContainText('This link has expired');
   await captureConsole(page, 'reset-password-expired');
+});
+
+test('an empty server', async ({ emptyServer, openConsole }) => {
+  const page = await openConsole(await createTestAdmin(emptyServer), emptyServer);
+  for (const section of ['Members', 'Coaches', 'Groups', 'Reports']) {
+    await openSection(page, section);
+    await page.getByRole('heading', { name: /^No / }).waitFor();
+    await captureConsole(page, `${section.toLowerCase()}-empty`);
+  }
 });
 
 test('members and coaches', async ({ server, openConsole }) => {
@@ -94,7 +109,7 @@ test('loading, error and empty states', async ({ openConsole }) => {
   const page = await openConsole(ADMIN_LOGIN);
   await page.getByRole('searchbox').fill('Zzyzx');
   await expect(getButton(page, 'Show all')).toBeVisible();
-  await captureConsole(page, 'members-empty');
+  await captureConsole(page, 'members-no-match');
 
   await page.route('**/admin/groups', () => undefined);
   await openSection(page, 'Groups');

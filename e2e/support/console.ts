@@ -1,18 +1,21 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { Credentials } from '@core/accounts/schemas';
+import { startTestServer, type TestServer } from '@dev/testing/testServer';
 import { createTestAdmin, type TestUser } from '@dev/testing/testUsers';
 import { getTestVideoPath } from '@dev/testing/testVideos';
 
 import { expect, test as base } from './fixtures';
-import { signIn } from './phone';
+import { getField, signIn } from './phone';
 
 export const LAPTOP_VIEWPORT = { width: 1366, height: 820 };
 
 interface ConsoleFixtures {
   admin: TestUser;
+  /** A server without accounts, for one test. */
+  emptyServer: TestServer;
   /** Opens the console in a new browser, and signs in when given credentials. */
-  openConsole: (credentials?: Credentials) => Promise<Page>;
+  openConsole: (credentials?: Credentials, server?: TestServer) => Promise<Page>;
 }
 
 export const test = base.extend<ConsoleFixtures, { hasOwnServer: boolean }>({
@@ -20,11 +23,16 @@ export const test = base.extend<ConsoleFixtures, { hasOwnServer: boolean }>({
   // makes Playwright run its tests in a separate worker, and thus against a separate server.
   hasOwnServer: [true, { scope: 'worker' }],
   admin: async ({ server }, provide) => provide(await createTestAdmin(server)),
+  async emptyServer({}, provide) {
+    const server = await startTestServer();
+    await provide(server);
+    await server.close();
+  },
   // Builds on `openPhone`, which fails a test on a logged error such as a policy violation.
   openConsole: ({ server, openPhone }, provide) =>
-    provide(async (credentials) => {
+    provide(async (credentials, { url } = server) => {
       const page = await openPhone(null, {
-        baseURL: server.url,
+        baseURL: url,
         viewport: LAPTOP_VIEWPORT,
         hasTouch: false,
       });
@@ -59,4 +67,11 @@ export async function chooseVideo(
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /(Choose|Replace) video/ }).click();
   await (await fileChooser).setFiles(typeof file === 'string' ? getTestVideoPath(file) : file);
+}
+
+export async function inviteCoach(page: Page, name: string, email: string) {
+  await clickButton(page, 'Add coach');
+  await getField(page, 'Name').fill(name);
+  await getField(page, 'Email').fill(email);
+  await submitDialog(page, 'Send invitation');
 }

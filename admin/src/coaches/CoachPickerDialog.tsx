@@ -1,6 +1,5 @@
 import { Hourglass } from 'lucide-react';
 import { type ReactNode, useId } from 'react';
-import { Link } from 'react-router';
 import * as z from 'zod';
 
 import { FormDialog } from '../components/dialogs/FormDialog';
@@ -10,7 +9,7 @@ import { Person } from '../components/Person';
 import { QueryView } from '../components/QueryView';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { CoachLoad } from './CoachLoad';
-import { useAssignableCoaches } from './requests';
+import { useAssignableCoaches, useSoleCoachId } from './requests';
 
 const NO_COACH_VALUE = 'none';
 
@@ -38,7 +37,8 @@ export function CoachPickerDialog({
   ...dialogProps
 }: CoachPickerDialogProps): ReactNode {
   const coachesQuery = useAssignableCoaches();
-  const form = useSchemaForm(selectionSchema, { coachId: '' });
+  const soleCoachId = useSoleCoachId() ?? '';
+  const form = useSchemaForm(selectionSchema, { coachId: currentCoachId ? '' : soleCoachId });
   const messageId = useId();
   return (
     <FormDialog
@@ -55,11 +55,6 @@ export function CoachPickerDialog({
             aria-label="Coach"
             aria-describedby={messageId}
           >
-            {coaches.length === 0 && (
-              <p>
-                There are no coaches yet. <Link to="/coaches">Add a coach</Link> first.
-              </p>
-            )}
             {coaches
               .filter(({ id }) => id !== currentCoachId)
               .map((coach) => (

@@ -30,6 +30,12 @@ export function useHasNoCoaches(): boolean {
   return useAssignableCoaches().data?.length === 0;
 }
 
+/** Returns the id of the only assignable coach, or undefined if there are none or several. */
+export function useSoleCoachId(): string | undefined {
+  const { data: coaches } = useAssignableCoaches();
+  return coaches?.length === 1 ? coaches[0]?.id : undefined;
+}
+
 export async function createCoach(fields: NewCoach): Promise<string> {
   await api.post('/admin/coaches', fields);
   return `An invitation is on its way to ${fields.email}.`;

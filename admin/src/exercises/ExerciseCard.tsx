@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Exercise } from '@core/exercises/schemas';
 
 import { ActionButton } from '../components/ActionButton';
-import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
+import { ConfirmButton } from '../components/dialogs/ConfirmDialog';
 import { DialogButton } from '../components/dialogs/DialogButton';
 import { ExerciseDialog } from './ExerciseDialog';
 import { formatCategory } from './labels';
@@ -38,19 +38,11 @@ function ArchiveButton({ exercise }: { exercise: Exercise }): ReactNode {
       </ActionButton>
     );
   return (
-    <DialogButton
-      size="small"
-      variant="ghost"
-      dialog={
-        <ConfirmDialog
-          title={`Archive ${exercise.name}?`}
-          description="Nobody can add it to a plan or workout. Plans and logs that already have it keep its name and video."
-          submitLabel="Archive"
-          onSubmit={() => setExerciseArchived(exercise, true)}
-        />
-      }
-    >
-      Archive
-    </DialogButton>
+    <ConfirmButton
+      label="Archive"
+      title={`Archive ${exercise.name}?`}
+      description="Nobody can add it to a plan or workout. Plans and logs that already have it keep its name and video."
+      onSubmit={() => setExerciseArchived(exercise, true)}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 
-import { newExerciseSchema } from '@core/admin/exercises';
+import { type NewExercise, newExerciseSchema } from '@core/admin/exercises';
 import {
   EQUIPMENT_TYPES,
   type Exercise,
@@ -39,8 +39,13 @@ const NEW_EXERCISE_VALUES = {
   thumbUrl: '',
 } as const;
 
-/** Adds an exercise when `exercise` is undefined. */
-export function ExerciseDialog({ exercise }: { exercise?: Exercise }): ReactNode {
+interface ExerciseDialogProps {
+  /** Undefined adds an exercise. */
+  exercise?: Exercise;
+  onSaved?: (fields: NewExercise) => void;
+}
+
+export function ExerciseDialog({ exercise, onSaved }: ExerciseDialogProps): ReactNode {
   const form = useSchemaForm(exerciseFormSchema, {
     ...(exercise ?? NEW_EXERCISE_VALUES),
     cues: CUE_INDEXES.map((index) => exercise?.cues[index] ?? ''),
@@ -52,6 +57,12 @@ export function ExerciseDialog({ exercise }: { exercise?: Exercise }): ReactNode
     form.setValue('thumbUrl', url, SET_VALUE_OPTIONS),
   );
 
+  async function submitExercise(fields: NewExercise): Promise<string> {
+    const message = await saveExercise(exercise?.id, fields);
+    onSaved?.(fields);
+    return message;
+  }
+
   return (
     <FormDialog
       title={exercise ? `Edit ${exercise.name}` : 'Add an exercise'}
@@ -59,7 +70,7 @@ export function ExerciseDialog({ exercise }: { exercise?: Exercise }): ReactNode
       isWide
       isUploading={videoUpload.progress !== null || thumbnailUpload.progress !== null}
       form={form}
-      onSubmit={(fields) => saveExercise(exercise?.id, fields)}
+      onSubmit={submitExercise}
     >
       <div className="exercise-form">
         <div className="stack">

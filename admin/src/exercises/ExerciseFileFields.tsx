@@ -1,6 +1,7 @@
 import { type ReactNode, useRef, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 
-import { MAX_VIDEO_SIZE } from '@core/admin/exercises';
+import { MAX_VIDEO_SIZE, type NewExercise } from '@core/admin/exercises';
 
 import { Alert } from '../components/Alert';
 import { Button } from '../components/Button';
@@ -22,11 +23,18 @@ export function ExerciseFileFields({
   videoUpload,
   thumbnailUpload,
 }: ExerciseFileFieldsProps): ReactNode {
+  const { getValues } = useFormContext<NewExercise>();
   const videoRef = useRef<HTMLVideoElement>(null);
   const [previewStatus, setPreviewStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
 
   async function uploadCurrentFrame(): Promise<void> {
     if (videoRef.current) await thumbnailUpload.startUpload(await captureFrame(videoRef.current));
+  }
+
+  function handleFirstFrame(): void {
+    setPreviewStatus('ready');
+    const hasThumbnail = getValues('thumbUrl') !== '' || thumbnailUpload.progress !== null;
+    if (!hasThumbnail) void uploadCurrentFrame();
   }
 
   return (
@@ -47,7 +55,7 @@ export function ExerciseFileFields({
             loop
             playsInline
             onLoadStart={() => setPreviewStatus('loading')}
-            onLoadedData={() => setPreviewStatus('ready')}
+            onLoadedData={handleFirstFrame}
             onError={() => setPreviewStatus('failed')}
           />
         )}

@@ -26,6 +26,10 @@ export function ExercisesPage(): ReactNode {
   const [filter, setFilter] = useState(EMPTY_EXERCISE_FILTER);
   const { isArchived } = filter;
 
+  function filterByName({ name }: Pick<Exercise, 'name'>): void {
+    setFilter({ ...EMPTY_EXERCISE_FILTER, searchText: name });
+  }
+
   function renderLibrary(library: Exercise[]): ReactNode {
     if (isArchived && !library.some((exercise) => exercise.isArchived))
       return (
@@ -61,7 +65,11 @@ export function ExercisesPage(): ReactNode {
         title="Exercises"
         description="The library that coaches build plans from. Changes reach the app straight away."
       >
-        <DialogButton variant="primary" icon={Plus} dialog={<ExerciseDialog />}>
+        <DialogButton
+          variant="primary"
+          icon={Plus}
+          dialog={<ExerciseDialog onSaved={filterByName} />}
+        >
           Add exercise
         </DialogButton>
       </PageHeader>

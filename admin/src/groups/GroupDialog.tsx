@@ -1,25 +1,26 @@
 import type { ReactNode } from 'react';
 
 import { type AdminGroup, newGroupSchema } from '@core/admin/community';
-import { DEFAULT_GROUP_ILLUSTRATION, GROUP_ILLUSTRATIONS } from '@core/community/schemas';
+import { DEFAULT_GROUP_ILLUSTRATION } from '@core/community/schemas';
 
-import { useAssignableCoaches } from '../coaches/requests';
+import { useAssignableCoaches, useSoleCoachId } from '../coaches/requests';
 import { FormDialog } from '../components/dialogs/FormDialog';
 import { CheckboxField, SelectField, TextAreaField, TextField } from '../components/Fields';
 import { QueryView } from '../components/QueryView';
 import { useSchemaForm } from '../hooks/useSchemaForm';
-import { capitalizeWord } from '../lib/format';
+import { IllustrationField } from './IllustrationField';
 import { saveGroup } from './requests';
 
 /** Adds a group when `group` is undefined. */
 export function GroupDialog({ group }: { group?: AdminGroup }): ReactNode {
   const coachesQuery = useAssignableCoaches();
+  const soleCoachId = useSoleCoachId();
   const form = useSchemaForm(newGroupSchema, {
     name: group?.name ?? '',
     description: group?.description ?? '',
     open: group?.open ?? true,
     illustration: group?.illustration ?? DEFAULT_GROUP_ILLUSTRATION,
-    coachId: group?.coachId ?? '',
+    coachId: group?.coachId ?? soleCoachId ?? '',
   });
   return (
     <FormDialog
@@ -29,14 +30,8 @@ export function GroupDialog({ group }: { group?: AdminGroup }): ReactNode {
       onSubmit={(fields) => saveGroup(group?.id, fields)}
     >
       <TextField name="name" label="Name" />
-      <TextAreaField name="description" label="Description" />
-      <SelectField name="illustration" label="Picture in the app">
-        {GROUP_ILLUSTRATIONS.map((illustration) => (
-          <option key={illustration} value={illustration}>
-            {capitalizeWord(illustration)}
-          </option>
-        ))}
-      </SelectField>
+      <TextAreaField name="description" label="Description (optional)" />
+      <IllustrationField />
       <QueryView query={coachesQuery} skeletonRowCount={1}>
         {(coaches) => (
           <SelectField

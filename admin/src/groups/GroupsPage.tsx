@@ -6,7 +6,7 @@ import type { AdminGroup } from '@core/admin/community';
 import { AddCoachButton } from '../coaches/AddCoachButton';
 import { useHasNoCoaches } from '../coaches/requests';
 import { type Column, DataTable } from '../components/DataTable';
-import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
+import { ConfirmButton } from '../components/dialogs/ConfirmDialog';
 import { DialogButton } from '../components/dialogs/DialogButton';
 import { EmptyState } from '../components/EmptyState';
 import { Identity } from '../components/Identity';
@@ -15,13 +15,19 @@ import { QueryView } from '../components/QueryView';
 import { Tag } from '../components/Tag';
 import { formatCount } from '../lib/format';
 import { GroupDialog } from './GroupDialog';
+import { GroupIllustration } from './GroupIllustration';
 import { deleteGroup, useGroups } from './requests';
 
 const COLUMNS: Column<AdminGroup>[] = [
   {
     header: 'Group',
-    renderCell: ({ name, description }) => (
-      <Identity avatar={<MessagesSquare />} tone="training" title={name} caption={description} />
+    renderCell: ({ name, description, illustration }) => (
+      <Identity
+        avatar={<GroupIllustration name={illustration} />}
+        tone="training"
+        title={name}
+        caption={description}
+      />
     ),
   },
   {
@@ -88,26 +94,24 @@ export function GroupsPage(): ReactNode {
   );
 }
 
+function describeDeletion({ postCount }: AdminGroup): string {
+  return postCount === 0
+    ? "It has no posts. This can't be undone."
+    : `This deletes the group, its ${formatCount(postCount, 'post')} and every comment. It can't be undone.`;
+}
+
 function GroupActions({ group }: { group: AdminGroup }): ReactNode {
   return (
     <>
       <DialogButton size="small" dialog={<GroupDialog group={group} />}>
         Edit
       </DialogButton>
-      <DialogButton
-        size="small"
-        variant="ghost"
-        dialog={
-          <ConfirmDialog
-            title={`Delete ${group.name}?`}
-            description={`This deletes the group, its ${formatCount(group.postCount, 'post')} and every comment. It can't be undone.`}
-            submitLabel="Delete group"
-            onSubmit={() => deleteGroup(group)}
-          />
-        }
-      >
-        Delete
-      </DialogButton>
+      <ConfirmButton
+        label="Delete"
+        title={`Delete ${group.name}?`}
+        description={describeDeletion(group)}
+        onSubmit={() => deleteGroup(group)}
+      />
     </>
   );
 }

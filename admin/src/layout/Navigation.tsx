@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import {
   ClipboardList,
   Dumbbell,
@@ -8,7 +8,7 @@ import {
   UsersRound,
 } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { NavLink } from 'react-router';
+import { NavLink, useLocation } from 'react-router';
 
 import type { AdminSummary } from '@core/admin/accounts';
 
@@ -37,8 +37,12 @@ function NavigationLink({ to, icon: Icon, label, badgeCount = 0 }: NavigationLin
 }
 
 export function Navigation(): ReactNode {
+  const { pathname } = useLocation();
   const { data: summary } = useQuery({
-    queryKey: ['summary'],
+    // `pathname` refetches the counts together with the list of each page.
+    queryKey: ['summary', pathname],
+    placeholderData: keepPreviousData,
+    gcTime: 0,
     queryFn: () => fetchJson<AdminSummary>('/admin/summary'),
   });
   return (

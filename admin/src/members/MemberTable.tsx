@@ -5,8 +5,7 @@ import type { AdminMember, MemberStatus } from '@core/admin/accounts';
 
 import { ActionButton } from '../components/ActionButton';
 import { type Column, DataTable } from '../components/DataTable';
-import { ConfirmDialog } from '../components/dialogs/ConfirmDialog';
-import { DialogButton } from '../components/dialogs/DialogButton';
+import { ConfirmButton } from '../components/dialogs/ConfirmDialog';
 import { Person } from '../components/Person';
 import { Tag, type TagProps } from '../components/Tag';
 import { formatDate, getDisplayName } from '../lib/format';
@@ -60,19 +59,11 @@ function SuspensionButton({ member }: { member: AdminMember }): ReactNode {
       </ActionButton>
     );
   return (
-    <DialogButton
-      size="small"
-      variant="ghost"
-      dialog={
-        <ConfirmDialog
-          title={`Suspend ${getDisplayName(member)}?`}
-          description="She'll be signed out on every device and can't sign in until you restore her. Nothing of hers is deleted."
-          submitLabel="Suspend"
-          onSubmit={() => setMemberSuspended(member, true)}
-        />
-      }
-    >
-      Suspend
-    </DialogButton>
+    <ConfirmButton
+      label="Suspend"
+      title={`Suspend ${getDisplayName(member)}?`}
+      description="She'll be signed out on every device and can't sign in until you restore her. Nothing of hers is deleted."
+      onSubmit={() => setMemberSuspended(member, true)}
+    />
   );
 }

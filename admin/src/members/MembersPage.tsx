@@ -2,9 +2,8 @@ import { type ReactNode, useState } from 'react';
 
 import { type MemberFilter, memberFilterSchema } from '@core/admin/accounts';
 
+import { PagedQueryView } from '../components/PagedQueryView';
 import { PageHeader } from '../components/PageHeader';
-import { Pagination } from '../components/Pagination';
-import { QueryView } from '../components/QueryView';
 import { SearchField } from '../components/SearchField';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
@@ -62,22 +61,14 @@ export function MembersPage(): ReactNode {
           onChange={(status) => updateFilter({ status, coachId: undefined })}
         />
       </div>
-      <QueryView query={membersQuery}>
-        {({ items, totalCount }) =>
-          totalCount === 0 ? (
-            <EmptyMemberList filter={filter} onClearFilter={clearFilter} />
-          ) : (
-            <>
-              <MemberTable members={items} />
-              <Pagination
-                offset={filter.cursor}
-                totalCount={totalCount}
-                onChange={(cursor) => updateFilter({ cursor })}
-              />
-            </>
-          )
-        }
-      </QueryView>
+      <PagedQueryView
+        query={membersQuery}
+        offset={filter.cursor}
+        onOffsetChange={(cursor) => updateFilter({ cursor })}
+        emptyState={<EmptyMemberList filter={filter} onClearFilter={clearFilter} />}
+      >
+        {(members) => <MemberTable members={members} />}
+      </PagedQueryView>
     </>
   );
 }

@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { reportFilterSchema } from '@core/admin/community';
 
 import { EmptyState } from '../components/EmptyState';
+import { PagedQueryView } from '../components/PagedQueryView';
 import { PageHeader } from '../components/PageHeader';
-import { Pagination } from '../components/Pagination';
-import { QueryView } from '../components/QueryView';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useUrlFilter } from '../hooks/useUrlFilter';
 import { ReportCard } from './ReportCard';
@@ -41,23 +40,14 @@ export function ReportsPage(): ReactNode {
           onChange={(status) => updateFilter({ status })}
         />
       </PageHeader>
-      <QueryView query={reportsQuery}>
-        {({ items, totalCount }) => (
-          <>
-            {totalCount === 0 && (
-              <EmptyState icon={Flag} tone="nutrition" {...EMPTY_STATES[filter.status]} />
-            )}
-            {items.map((report) => (
-              <ReportCard key={report.id} report={report} />
-            ))}
-            <Pagination
-              offset={filter.cursor}
-              totalCount={totalCount}
-              onChange={(cursor) => updateFilter({ cursor })}
-            />
-          </>
-        )}
-      </QueryView>
+      <PagedQueryView
+        query={reportsQuery}
+        offset={filter.cursor}
+        onOffsetChange={(cursor) => updateFilter({ cursor })}
+        emptyState={<EmptyState icon={Flag} tone="nutrition" {...EMPTY_STATES[filter.status]} />}
+      >
+        {(reports) => reports.map((report) => <ReportCard key={report.id} report={report} />)}
+      </PagedQueryView>
     </>
   );
 }

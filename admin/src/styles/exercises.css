@@ -33,14 +33,6 @@
 .upload-field {
   display: grid;
   gap: 8px 12px;
-  min-width: 0;
-  padding: 0;
-  border: 0;
-
-  legend {
-    margin-bottom: 6px;
-    padding: 0;
-  }
 
   .actions {
     justify-content: flex-start;

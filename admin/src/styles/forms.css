@@ -1,3 +1,14 @@
+fieldset {
+  min-width: 0;
+  padding: 0;
+  border: 0;
+}
+
+legend {
+  margin-bottom: 6px;
+  padding: 0;
+}
+
 .field {
   display: grid;
   grid-template-columns: minmax(0, 1fr);

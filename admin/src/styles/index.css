@@ -13,3 +13,4 @@
 @import './layout.css';
 @import './people.css';
 @import './exercises.css';
+@import './groups.css';
