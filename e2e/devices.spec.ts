@@ -12,6 +12,16 @@ import {
 import { expect, test } from './support/fixtures';
 import { acceptNextConfirmation, getButton, getText, openTab } from './support/phone';
 
+test('reports a declined consent page', async ({ openPhone, member }) => {
+  const page = await openPhone(member);
+  await openConnectedDevices(page);
+  await startConnection(page, 'Polar');
+
+  await answerConsentPage(page, 'Deny');
+
+  await expect(getText(page, "Polar wasn't connected.")).toBeVisible();
+});
+
 test('connects Polar through its consent page, and keeps its steps after disconnecting', async ({
   openPhone,
   member,
@@ -19,10 +29,7 @@ test('connects Polar through its consent page, and keeps its steps after disconn
   const page = await openPhone(member);
   await openConnectedDevices(page);
   await startConnection(page, 'Polar');
-  await answerConsentPage(page, 'Deny');
-  await expect(getText(page, "Polar wasn't connected.")).toBeVisible();
 
-  await getButton(page, 'Connect Polar').click();
   await answerConsentPage(page, 'Allow');
   await expect(getText(page, /^Synced today/)).toBeVisible();
 

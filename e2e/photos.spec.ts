@@ -2,22 +2,23 @@ import { createTestPhoto } from '@dev/testing/testPhotos';
 import { fetchRecords } from '@dev/testing/testUsers';
 
 import { expect, test } from './support/fixtures';
-import { addProgressPhoto, expectImageLoaded, openProgressPhotos } from './support/media';
+import { addProgressPhoto, expectImageLoaded } from './support/media';
 import { getButton, getText, goOffline, goOnline, restartApp } from './support/phone';
+import { openProgress } from './support/progress';
 
 test('a photo added offline survives a restart and uploads on reconnection', async ({
   openPhone,
   member,
 }) => {
   const page = await openPhone(member);
-  await openProgressPhotos(page);
+  await openProgress(page, 'Photos');
   await getText(page, 'No photos yet').waitFor();
   await goOffline(page);
   await addProgressPhoto(page, 'Side');
   await expect(getText(page, 'Pending')).toBeVisible();
 
   await restartApp(page);
-  await openProgressPhotos(page);
+  await openProgress(page, 'Photos');
   await expectImageLoaded(page, /^Side photo/);
   await goOnline(page);
 
@@ -30,7 +31,7 @@ test('a photo added offline survives a restart and uploads on reconnection', asy
 test('Undo restores a deleted shared photo as private', async ({ openPhone, member, coach }) => {
   await createTestPhoto(member, { sharedWithCoach: true });
   const page = await openPhone(member);
-  await openProgressPhotos(page);
+  await openProgress(page, 'Photos');
   await getButton(page, /^Front photo/).click();
 
   await getButton(page, 'Delete photo').click();

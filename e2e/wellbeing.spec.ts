@@ -47,7 +47,7 @@ test('one tap asks for a lighter day without disclosing the cycle', async ({
   await expect(getText(page, 'Could we make today a lighter day?')).toBeVisible();
 });
 
-test('a check-in needs the coach until she reads it', async ({ openPhone, coach, member }) => {
+test('a check-in is flagged until the coach reads it', async ({ openPhone, coach, member }) => {
   const coachPhone = await openPhone(coach);
   const page = await openPhone(member);
   await getButton(page, /^Weekly check-in/).click();

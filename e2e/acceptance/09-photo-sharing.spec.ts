@@ -1,6 +1,7 @@
 import { expect, test } from '../support/fixtures';
-import { addProgressPhoto, expectImageLoaded, openProgressPhotos } from '../support/media';
+import { addProgressPhoto, expectImageLoaded } from '../support/media';
 import { getButton, getText, openTab } from '../support/phone';
+import { openProgress } from '../support/progress';
 
 test('a coach sees a progress photo only while the member shares it', async ({
   openPhone,
@@ -8,7 +9,7 @@ test('a coach sees a progress photo only while the member shares it', async ({
   coach,
 }) => {
   const memberPage = await openPhone(member);
-  await openProgressPhotos(memberPage);
+  await openProgress(memberPage, 'Photos');
   await addProgressPhoto(memberPage, 'Front');
   await expect(getText(memberPage, 'Private')).toBeVisible();
 

@@ -8,6 +8,7 @@ import { captureScreen, getSeededLogin } from '../support/captureScreen';
 import { openClient } from '../support/coaching';
 import { changeHub, goBack, openConnectedDevices, startConnection } from '../support/devices';
 import { test } from '../support/fixtures';
+import { holdRequests } from '../support/holdRequests';
 import { getButton, getText, goOffline } from '../support/phone';
 
 test('connecting', async ({ openPhone, server, member }) => {
@@ -35,7 +36,10 @@ test('connecting', async ({ openPhone, server, member }) => {
   polar.account.fault = 'outage';
   await polar.syncLink();
   await getButton(page, /^Polar.*Retrying/).click();
-  await captureScreen(page, 'devices/outage');
+  await captureScreen(page, 'devices/outage', { includesSmallPhone: true });
+  await goBack(page);
+  await getButton(page, 'Reconnect Withings').click();
+  await captureScreen(page, 'devices/expired');
   await goBack(page);
   await goOffline(page);
   await getText(page, 'Sorrel on your watch').scrollIntoViewIfNeeded();
@@ -43,6 +47,21 @@ test('connecting', async ({ openPhone, server, member }) => {
   await goBack(page);
   await getButton(page, 'Reconnect').scrollIntoViewIfNeeded();
   await captureScreen(page, 'devices/today-expired');
+});
+
+test('loading and error', async ({ openPhone, server, member }) => {
+  const page = await openPhone(member);
+  const failRequests = await holdRequests(page, `${server.url}/{devices/providers,watches}`);
+  await openConnectedDevices(page);
+  await captureScreen(page, 'devices/loading');
+
+  await failRequests();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'devices/error');
+
+  await getButton(page, /^Sorrel on your watch/).click();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'watch/error');
 });
 
 test('activity', async ({ openPhone }) => {

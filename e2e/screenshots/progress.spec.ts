@@ -143,6 +143,12 @@ test('pounds, period days, imports and celebrations', async ({ openPhone, server
   await getButton(page, 'Done').click();
 
   await goOffline(page);
+  await openTab(page, 'Body');
+  await getButton(page, /^Yesterday/).click();
+  await getButton(page, 'Delete measurement').click();
+  await getButton(page, 'Undo').waitFor();
+  await captureScreen(page, 'progress/measurement-deleted');
+
   await openTab(page, 'Goals');
   await captureScreen(page, 'progress/goals-long-offline', WITH_SMALL_PHONE);
   await getButton(page, /^Run the whole/).click();

@@ -1,4 +1,8 @@
-import { createTestMember } from '@dev/testing/testUsers';
+import { addDays } from '@core/common/dates';
+import { createMutation } from '@dev/testing/fixtures';
+import { createTestMember, pushMutations } from '@dev/testing/testUsers';
+
+import { getToday } from '@/lib/clock';
 
 import { captureScreen, getSeededLogin } from '../support/captureScreen';
 import { openClient } from '../support/coaching';
@@ -8,6 +12,9 @@ import { getButton, getText, goOffline } from '../support/phone';
 test('intake', async ({ openPhone, server }) => {
   const page = await openPhone(await createTestMember(server));
   await getButton(page, 'Tell your coach about you').click();
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'wellbeing/intake-invalid');
+
   await page.getByRole('radio', { name: 'Some experience' }).click();
   for (const name of ['Dumbbell', 'Mon', 'Thu']) await page.getByRole('checkbox', { name }).click();
   await captureScreen(page, 'wellbeing/intake', { includesSmallPhone: true });
@@ -20,6 +27,9 @@ test('intake', async ({ openPhone, server }) => {
 });
 
 test('check-in and pause', async ({ openPhone, member }) => {
+  await pushMutations(member, [
+    createMutation('pauses', { startDate: '2024-12-23', endDate: '2025-01-02', reason: 'other' }),
+  ]);
   const page = await openPhone(member);
   await getButton(page, /^Weekly check-in/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'wellbeing/today');
@@ -72,4 +82,23 @@ test('check-in trend', async ({ openPhone }) => {
   await getButton(page, 'Trend').click();
   await page.getByRole('img', { name: 'Energy, oldest first' }).waitFor();
   await captureScreen(page, 'wellbeing/check-in-trend', { includesSmallPhone: true });
+});
+
+test("a client's intake and shared cycle log", async ({ openPhone, coach, member }) => {
+  await member.api.patch('/me', { isCycleLogEnabled: true, isCycleSharedWithCoach: true });
+  await pushMutations(member, [
+    createMutation('intakes', { lifeStage: 'perimenopause', injuries: 'Left knee, on stairs' }),
+    createMutation('cycleEntries', {
+      date: addDays(getToday(), -1),
+      symptoms: ['cramps', 'breastTenderness'],
+    }),
+  ]);
+  const page = await openPhone(coach);
+  await openClient(page, member.name);
+  await getText(page, 'Period day').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'wellbeing/client', { includesSmallPhone: true });
+
+  await page.goto(`/clients/${member.id}/check-ins`);
+  await getText(page, 'No check-ins yet').waitFor();
+  await captureScreen(page, 'wellbeing/check-ins-empty');
 });

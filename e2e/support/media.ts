@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { createTestImage } from '@dev/testing/testImages';
 
-import { getButton, openTab } from './phone';
+import { getButton } from './phone';
 
 /** Picks an image from the library. The image source sheet must be open. */
 export async function choosePhoto(page: Page, image?: Buffer) {
@@ -18,11 +18,6 @@ export async function expectImageLoaded(page: Page, name: RegExp) {
   await expect
     .poll(() => image.evaluate((element: HTMLImageElement) => element.naturalWidth))
     .toBeGreaterThan(0);
-}
-
-export async function openProgressPhotos(page: Page) {
-  await openTab(page, 'Progress');
-  await openTab(page, 'Photos');
 }
 
 export async function addProgressPhoto(page: Page, poseLabel: string) {

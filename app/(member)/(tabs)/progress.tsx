@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import type { MeasurementField } from '@core/progress/schemas';
 
 import { Button } from '@/components/Button';
-import { AddPhotosButton, PhotosPanel } from '@/components/photos/PhotosPanel';
+import { PhotosPanel } from '@/components/photos/PhotosPanel';
 import { BadgesPanel } from '@/components/progress/BadgesPanel';
 import { MemberGoals } from '@/components/progress/MemberGoals';
 import { MemberMeasurements } from '@/components/progress/MemberMeasurements';
@@ -37,7 +37,7 @@ export default function ProgressScreen(): ReactNode {
         href={{ pathname: '/log-weight', params: { field } }}
       />
     ),
-    photos: <AddPhotosButton />,
+    photos: <AddButton label={t('media.photos.add')} href="/add-photos" />,
     badges: null,
   };
 

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { ProgressPhoto } from '@core/progress/schemas';
 
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { ExpandableImage } from '@/components/media/ExpandableImage';
 import { MissingRecordScreen } from '@/components/MissingRecordScreen';
 import { NavigationHeader } from '@/components/NavigationHeader';
+import { PHOTO_FRAME_STYLE } from '@/components/photos/PhotoFrame';
 import { PhotoSharingSwitch } from '@/components/photos/PhotoSharingSwitch';
 import { Screen } from '@/components/Screen';
 import { SyncTag } from '@/components/sync/SyncTag';
@@ -19,7 +19,6 @@ import { useRecordSnapshot } from '@/hooks/useRecordSnapshot';
 import { t } from '@/i18n';
 import { closeScreen } from '@/lib/navigation';
 import { formatPhotoLabel } from '@/lib/photos/formatPhoto';
-import { RADII } from '@/theme';
 
 function DeletePhotoButton({ photo }: { photo: ProgressPhoto }): ReactNode {
   const { deletePhoto } = usePhotoActions();
@@ -44,13 +43,14 @@ export default function PhotoScreen(): ReactNode {
         />
       }
     >
-      <ExpandableImage path={photo.storagePath} label={label} variant="full" style={styles.photo} />
+      <ExpandableImage
+        path={photo.storagePath}
+        label={label}
+        variant="full"
+        style={PHOTO_FRAME_STYLE}
+      />
       <SyncTag collection="progressPhotos" id={photo.id} />
       <PhotoSharingSwitch photo={photo} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { flexGrow: 1, minHeight: 280, borderRadius: RADII.card },
-});

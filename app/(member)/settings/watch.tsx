@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { QueryView } from '@/components/QueryView';
 import { Section } from '@/components/Section';
 import { SettingsPage } from '@/components/settings/SettingsPage';
-import { SkeletonList } from '@/components/Skeleton';
 import { PairedWatchList } from '@/components/watch/PairedWatchList';
 import { PairingForm } from '@/components/watch/PairingForm';
 import { usePairedWatches } from '@/hooks/watch/useWatches';
@@ -17,14 +16,14 @@ export default function WatchScreen(): ReactNode {
       message={t('watch.message')}
       onRefresh={watchesQuery.refetch}
     >
+      <QueryView query={watchesQuery} skeleton={null}>
+        {(watches) => <PairedWatchList watches={watches} />}
+      </QueryView>
       <Section
         title={t(watchesQuery.data?.length ? 'watch.pair.anotherTitle' : 'watch.pair.title')}
       >
         <PairingForm />
       </Section>
-      <QueryView query={watchesQuery} skeleton={<SkeletonList rowCount={1} />}>
-        {(watches) => <PairedWatchList watches={watches} />}
-      </QueryView>
     </SettingsPage>
   );
 }

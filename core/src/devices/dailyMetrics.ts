@@ -48,14 +48,20 @@ export function getDailyMetricSeries(
   return sortByDate([...pointsByDate.values()]);
 }
 
-/** Returns the mean of the days with data, or null. Today's steps are incomplete and do not count. */
+/** Steps accumulate until midnight, whereas sleep is complete on waking. */
+export function getIncompleteDate(field: DailyMetricField, today: IsoDate): IsoDate | undefined {
+  return field === 'steps' ? today : undefined;
+}
+
+/** Returns the mean of the complete days with data, or null. */
 export function calculateDailyAverage(
   points: readonly DailyMetricPoint[],
   field: DailyMetricField,
   today: IsoDate,
 ): number | null {
+  const incompleteDate = getIncompleteDate(field, today);
   const values = points
-    .filter(({ date }) => field !== 'steps' || date < today)
+    .filter(({ date }) => !incompleteDate || date < incompleteDate)
     .map(({ value }) => value);
   return values.length > 0 ? Math.round(sumValues(values) / values.length) : null;
 }

@@ -36,7 +36,7 @@ function isSameFood(left: MealEntry, right: MealEntry): boolean {
   );
 }
 
-/** An original matches one copy only, so a second helping that one provider alone has still counts. */
+/** An original matches one copy only, so a repeated entry that one provider alone has still counts. */
 function matchFoods({ originals, copies }: MealMatch): MealMatch[] {
   const unmatchedCopies = [...copies];
   return originals.flatMap((original) => {

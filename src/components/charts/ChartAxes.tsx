@@ -4,14 +4,11 @@ import { Line, Text as SvgText, type TextProps } from 'react-native-svg';
 import { CHART_HEIGHT, type ChartLayout } from '@/lib/charts/chartLayout';
 import { FONTS, usePalette } from '@/theme';
 
-/** Keeps half of a centred date label inside the chart. */
-const DATE_LABEL_INSET = 12;
-
 function AxisLabel(textProps: TextProps): ReactNode {
   return (
     <SvgText
       fontFamily={FONTS.title}
-      fontSize={11}
+
       fill={usePalette().text.tertiary}
       {...textProps}
     />
@@ -20,7 +17,7 @@ function AxisLabel(textProps: TextProps): ReactNode {
 
 export function ChartAxes({ layout }: { layout: ChartLayout }): ReactNode {
   const palette = usePalette();
-  const { plot, valueTicks, dateTicks } = layout;
+  const { plot, valueTicks, dateTicks, labelFontSize } = layout;
   return (
     <>
       {valueTicks.map(({ position, label }) => (
@@ -32,7 +29,7 @@ export function ChartAxes({ layout }: { layout: ChartLayout }): ReactNode {
             y2={position}
             stroke={palette.border}
           />
-          <AxisLabel x={0} y={position + 4}>
+          <AxisLabel fontSize={labelFontSize} x={0} y={position + 4}>
             {label}
           </AxisLabel>
         </Fragment>
@@ -40,7 +37,8 @@ export function ChartAxes({ layout }: { layout: ChartLayout }): ReactNode {
       {dateTicks.map(({ position, label }) => (
         <AxisLabel
           key={position}
-          x={Math.min(position, plot.right - DATE_LABEL_INSET)}
+          fontSize={labelFontSize}
+          x={position}
           y={CHART_HEIGHT - 6}
           textAnchor="middle"
         >
@@ -59,7 +57,7 @@ interface GoalLineProps {
 }
 
 export function GoalLine({
-  layout: { plot, getY },
+  layout: { plot, getY, labelFontSize },
   value,
   label,
   labelAnchor,
@@ -70,6 +68,7 @@ export function GoalLine({
     <>
       <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={color} strokeDasharray={[4, 4]} />
       <AxisLabel
+        fontSize={labelFontSize}
         x={labelAnchor === 'end' ? plot.right : plot.left}
         y={y - 6}
         textAnchor={labelAnchor}

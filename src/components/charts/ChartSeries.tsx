@@ -1,6 +1,7 @@
 import { memo, type ReactNode, useId } from 'react';
 import { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
+import type { IsoDate } from '@core/common/dates';
 import { calculateTrend, type SeriesPoint } from '@core/progress/trend';
 
 import type { ChartLayout } from '@/lib/charts/chartLayout';
@@ -16,6 +17,7 @@ interface ChartSeriesProps {
   points: readonly SeriesPoint[];
   tone: Tone;
   hasTrend: boolean;
+  incompleteDate?: IsoDate;
 }
 
 /** Memoized, so that moving the selection does not rebuild the paths. */
@@ -24,15 +26,18 @@ export const ChartSeries = memo(function ChartSeries({
   points,
   tone,
   hasTrend,
+  incompleteDate,
 }: ChartSeriesProps): ReactNode {
   const colors = usePalette()[tone];
   const gradientId = useId();
-  const [firstPoint] = points;
+  const completePoints = points.filter(({ date }) => date !== incompleteDate);
+  const linePoints = hasTrend ? calculateTrend(completePoints) : completePoints;
+  const [firstPoint] = linePoints;
   if (!firstPoint) return null;
 
   const formatPosition = ({ date, value }: SeriesPoint): string =>
     `${layout.getX(date).toFixed(1)} ${layout.getY(value).toFixed(1)}`;
-  const linePath = `M${(hasTrend ? calculateTrend(points) : points).map(formatPosition).join('L')}`;
+  const linePath = `M${linePoints.map(formatPosition).join('L')}`;
   const areaPath = `${linePath}V${layout.plot.bottom}H${layout.getX(firstPoint.date)}Z`;
   // Round caps draw each short segment as a dot, so any number of points is one native view.
   const dotsPath = points.map((point) => `M${formatPosition(point)}h0.01`).join('');

@@ -28,7 +28,11 @@ export function ChartTooltip({ layout, point, valueText }: ChartTooltipProps): R
       onLayout={(event) => setSize(event.nativeEvent.layout)}
       style={[
         styles.tooltip,
-        { opacity: width === 0 ? 0 : 1, transform: [{ translateX: left }, { translateY: top }] },
+        {
+          maxWidth: layout.plot.right,
+          opacity: width === 0 ? 0 : 1,
+          transform: [{ translateX: left }, { translateY: top }],
+        },
       ]}
     >
       <Text variant="numberSmall" color="inverse" isTabular>
@@ -45,8 +49,9 @@ const useStyles = createStyles((palette) => ({
   tooltip: {
     position: 'absolute',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.control,

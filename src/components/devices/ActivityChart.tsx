@@ -1,6 +1,10 @@
 import { type ReactNode, useMemo } from 'react';
 
-import { calculateDailyAverage, type DailyMetricField } from '@core/devices/dailyMetrics';
+import {
+  calculateDailyAverage,
+  type DailyMetricField,
+  getIncompleteDate,
+} from '@core/devices/dailyMetrics';
 
 import type { ActivitySeries } from '@/hooks/devices/useActivitySeries';
 import { useToday } from '@/hooks/useClock';
@@ -19,7 +23,8 @@ export function ActivityChart({
   points,
   range,
 }: ActivitySeries & { field: DailyMetricField }): ReactNode {
-  const average = calculateDailyAverage(points, field, useToday());
+  const today = useToday();
+  const average = calculateDailyAverage(points, field, today);
   const factor = AXIS_FACTORS[field];
   const axisPoints = useMemo(
     () => points.map(({ date, value }) => ({ date, value: value / factor })),
@@ -39,6 +44,7 @@ export function ActivityChart({
         range={range}
         tone="body"
         hasTrend
+        incompleteDate={getIncompleteDate(field, today)}
         formatValue={(value) => formatDailyMetric(field, Math.round(value * factor))}
       />
     </>

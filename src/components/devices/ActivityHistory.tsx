@@ -1,10 +1,13 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { DailyMetricField, DailyMetricPoint } from '@core/devices/dailyMetrics';
 
 import { useActivitySeries } from '@/hooks/devices/useActivitySeries';
+import { useAccount } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useClock';
 import { t } from '@/i18n';
 import type { ChartPeriod } from '@/lib/charts/chartPeriods';
@@ -13,6 +16,7 @@ import { formatRelativeDate } from '@/lib/formatDate';
 import { formatSourceName } from '@/lib/formatSource';
 import { SPACING } from '@/theme';
 
+import { Button } from '../Button';
 import { Card, ListCardItem } from '../Card';
 import { ChartPeriodPicker } from '../charts/ChartPeriodPicker';
 import { Column } from '../Layout';
@@ -24,6 +28,7 @@ import { ActivityChart } from './ActivityChart';
 
 export function ActivityHistory({ field }: { field: DailyMetricField }): ReactNode {
   const today = useToday();
+  const [refreshAccount, isRefreshing] = useAction(useAccount().refresh);
   const [period, setPeriod] = useState<ChartPeriod>('month');
   const { points, range } = useActivitySeries(field, period);
   const rows = useMemo(() => [...points].reverse(), [points]);
@@ -54,7 +59,15 @@ export function ActivityHistory({ field }: { field: DailyMetricField }): ReactNo
       <Text variant="caption" color="tertiary">
         {t(rows.length > 0 ? 'devices.activity.oneSource' : 'devices.activity.noHistory')}
       </Text>
-      {rows.length > 0 && <Section title={t('devices.activity.byDay')} />}
+      {rows.length > 0 ? (
+        <Section title={t('devices.activity.byDay')} />
+      ) : (
+        <Button
+          variant="secondary"
+          label={t('devices.activity.checkDevices')}
+          onPress={() => router.push('/settings/devices')}
+        />
+      )}
     </Column>
   );
 
@@ -64,6 +77,8 @@ export function ActivityHistory({ field }: { field: DailyMetricField }): ReactNo
       keyExtractor={({ date }) => date}
       renderItem={renderRow}
       ListHeaderComponent={header}
+      refreshing={isRefreshing}
+      onRefresh={refreshAccount}
     />
   );
 }

@@ -11,8 +11,8 @@ import type { RecordReader } from '@core/sync/RecordSet';
 import { t } from '@/i18n';
 import { getToday } from '@/lib/clock';
 
-import { Row } from '../Layout';
 import { Section } from '../Section';
+import { StackingRow } from '../StackingRow';
 import { ActivityTile } from './ActivityTile';
 
 const DAY_COUNT = 7;
@@ -33,7 +33,7 @@ export function ActivitySummary({ records, today = getToday() }: ActivitySummary
       title={t('devices.activity.title')}
       detail={t('devices.activity.recentDays', { count: DAY_COUNT })}
     >
-      <Row align="stretch">
+      <StackingRow>
         {DAILY_METRIC_FIELDS.map((field) => {
           const average = calculateDailyAverage(getDailyMetricSeries(metrics, field), field, today);
           const caption = t(
@@ -41,7 +41,7 @@ export function ActivitySummary({ records, today = getToday() }: ActivitySummary
           );
           return <ActivityTile key={field} field={field} value={average} caption={caption} />;
         })}
-      </Row>
+      </StackingRow>
     </Section>
   );
 }

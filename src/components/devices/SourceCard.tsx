@@ -24,8 +24,8 @@ function SkippedTypesRow({ provider, skippedTypes }: LinkState): ReactNode {
   const isHub = provider === 'healthHub';
   const types = formatDataTypes(skippedTypes).toLowerCase();
   return (
-    <Row justify="space-between" style={styles.skippedTypes}>
-      <Text variant="caption" color="secondary">
+    <Row wrap justify="flex-end" style={styles.skippedTypes}>
+      <Text variant="caption" color="secondary" style={styles.message}>
         {t(isHub && !reportsPermissions ? 'devices.link.emptyTypes' : 'devices.link.deniedTypes', {
           types,
         })}
@@ -68,5 +68,7 @@ export function SourceCard({
 
 const styles = StyleSheet.create({
   readTypes: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  skippedTypes: { padding: SPACING.sm, paddingLeft: SPACING.lg },
+  skippedTypes: { rowGap: 0, padding: SPACING.sm, paddingLeft: SPACING.lg },
+  // With large text, the minimum width moves the button to its own line.
+  message: { flex: 1, minWidth: '60%' },
 });

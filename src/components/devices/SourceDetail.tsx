@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import type { Provider } from '@core/sync/recordFields';
 
-import { type LinkState, useDeviceLink } from '@/hooks/devices/useDeviceLink';
+import { useDeviceLink } from '@/hooks/devices/useDeviceLink';
 import {
   useConnectSource,
   useDisconnectSource,
@@ -19,6 +19,7 @@ import { Button } from '../Button';
 import { NavigationHeader } from '../NavigationHeader';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
+import { ConnectButton } from './ConnectButton';
 import { HubCard } from './HubCard';
 import { SourceCard } from './SourceCard';
 import { SourceDisclosure } from './SourceDisclosure';
@@ -34,58 +35,50 @@ function HubDeniedNotice(): ReactNode {
   );
 }
 
-interface SourceActionsProps {
-  link: LinkState;
-  isConnecting: boolean;
-  onConnect: () => void;
+function SyncButton({ provider }: { provider: Provider }): ReactNode {
+  const [syncSource, isSyncing] = useSyncSource(provider);
+  return (
+    <Button
+      icon={RefreshCw}
+      label={t('devices.link.syncNow')}
+      isLoading={isSyncing}
+      onPress={syncSource}
+    />
+  );
 }
 
-function SourceActions({
-  link: { provider, status },
-  isConnecting,
-  onConnect,
-}: SourceActionsProps): ReactNode {
-  const { availability } = useHealthHub();
-  const [syncSource, isSyncing] = useSyncSource(provider);
+function DisconnectButton({ provider }: { provider: Provider }): ReactNode {
   const [disconnectSource, isDisconnecting] = useDisconnectSource(provider);
-  const action = status === 'expired' ? 'reconnect' : 'connect';
   return (
-    <>
-      {status === 'connected' ? (
-        <Button
-          icon={RefreshCw}
-          label={t('devices.link.syncNow')}
-          isLoading={isSyncing}
-          onPress={syncSource}
-        />
-      ) : (
-        <Button
-          label={t(`devices.link.${action}Source`, { source: formatSourceName(provider) })}
-          disabled={provider === 'healthHub' && availability !== 'available'}
-          isLoading={isConnecting}
-          onPress={onConnect}
-        />
-      )}
-      {status !== 'disconnected' && (
-        <Button
-          variant="destructive"
-          label={t('devices.link.disconnect')}
-          isLoading={isDisconnecting}
-          onPress={disconnectSource}
-        />
-      )}
-    </>
+    <Button
+      variant="destructive"
+      label={t('devices.link.disconnect')}
+      isLoading={isDisconnecting}
+      onPress={disconnectSource}
+    />
   );
 }
 
 export function SourceDetail({ provider }: { provider: Provider }): ReactNode {
   const link = useDeviceLink(provider);
   const [connectSource, isConnecting, isHubDenied] = useConnectSource(provider);
+  const { availability } = useHealthHub();
   const isConnected = link.status === 'connected';
   return (
     <Screen
       header={<NavigationHeader title={t('settings.devices')} />}
-      footer={<SourceActions link={link} isConnecting={isConnecting} onConnect={connectSource} />}
+      footer={
+        isConnected ? (
+          <SyncButton provider={provider} />
+        ) : (
+          <ConnectButton
+            link={link}
+            disabled={provider === 'healthHub' && availability !== 'available'}
+            isLoading={isConnecting}
+            onPress={connectSource}
+          />
+        )
+      }
     >
       {provider === 'healthHub' ? <HubCard /> : <SourceCard provider={provider} />}
       {isHubDenied && !isConnected && <HubDeniedNotice />}
@@ -96,6 +89,7 @@ export function SourceDetail({ provider }: { provider: Provider }): ReactNode {
         />
       )}
       <SourceDisclosure link={link} />
+      {link.status !== 'disconnected' && <DisconnectButton provider={provider} />}
     </Screen>
   );
 }

@@ -15,10 +15,10 @@ import { formatDataTypes, formatSyncTime } from '@/lib/devices/formatDevices';
 import { formatSourceName } from '@/lib/formatSource';
 import { SPACING } from '@/theme';
 
-import { Button } from '../Button';
 import { Row } from '../Layout';
 import { ListRow } from '../ListRow';
 import { Tag } from '../Tag';
+import { ConnectButton } from './ConnectButton';
 import { SourceAvatar } from './SourceAvatar';
 
 function describeLink({ status, lastSyncAt, hasSyncFailed }: LinkState, today: IsoDate): string {
@@ -31,10 +31,8 @@ function describeLink({ status, lastSyncAt, hasSyncFailed }: LinkState, today: I
   );
 }
 
-function renderAccessory(
-  { provider, status, hasSyncFailed }: LinkState,
-  onOpen?: () => void,
-): ReactNode {
+function renderAccessory(link: LinkState, onOpen?: () => void): ReactNode {
+  const { status, hasSyncFailed } = link;
   if (status === 'connected') {
     return hasSyncFailed ? (
       <Tag tone="habit" label={t('devices.link.retrying')} />
@@ -43,16 +41,8 @@ function renderAccessory(
     );
   }
   if (!onOpen) return null;
-  const action = status === 'expired' ? 'reconnect' : 'connect';
-  return (
-    <Button
-      isCompact
-      variant={status === 'expired' ? 'primary' : 'secondary'}
-      label={t(`devices.link.${action}`)}
-      aria-label={t(`devices.link.${action}Source`, { source: formatSourceName(provider) })}
-      onPress={onOpen}
-    />
-  );
+  const variant = status === 'expired' ? 'primary' : 'secondary';
+  return <ConnectButton isCompact link={link} variant={variant} onPress={onOpen} />;
 }
 
 /** A source with its status. `onOpen` makes a connected row pressable, and gives any other a button. */

@@ -20,9 +20,9 @@ import { formatSourceName } from '@/lib/formatSource';
 
 import { IconAvatar } from '../Avatar';
 import { ListCard } from '../Card';
-import { Row } from '../Layout';
 import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
+import { StackingRow } from '../StackingRow';
 import { ActivityTile } from './ActivityTile';
 
 const RECENT_DAY_COUNT = 7;
@@ -80,11 +80,11 @@ export function TodayActivity(): ReactNode {
   return (
     <>
       {hasSource ? (
-        <Row align="stretch">
+        <StackingRow>
           {DAILY_METRIC_FIELDS.map((field) => (
             <TodayTile key={field} field={field} metrics={metrics} />
           ))}
-        </Row>
+        </StackingRow>
       ) : (
         <NoActivityRow />
       )}

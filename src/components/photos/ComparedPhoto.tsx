@@ -48,7 +48,7 @@ export function ComparedPhoto({
   }
 
   return (
-    <Column gap="sm" fill>
+    <Column gap="sm" fill justify="space-between">
       <Touchable
         aria-label={`${label}, ${formatShortDate(date)}`}
         onPress={() => setIsSheetVisible(true)}
@@ -57,7 +57,9 @@ export function ComparedPhoto({
           {label}
         </Text>
         <Row gap="xs" justify="center">
-          <Text variant="rowTitle">{formatShortDate(date)}</Text>
+          <Text variant="rowTitle" align="center">
+            {formatShortDate(date)}
+          </Text>
           <Icon icon={ChevronDown} size={16} />
         </Row>
       </Touchable>

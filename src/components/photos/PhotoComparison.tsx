@@ -47,7 +47,7 @@ export function PhotoComparison({ photos, onOpenPhoto }: PhotoCollectionProps): 
   const sharedProps = { photos, pose, onOpenPhoto };
   return (
     <Card style={styles.card}>
-      <Row gap="sm" align="flex-end">
+      <Row gap="sm" align="stretch">
         <ComparedPhoto
           {...sharedProps}
           label={t('media.photos.before')}

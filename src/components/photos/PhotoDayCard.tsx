@@ -9,6 +9,7 @@ import { PHOTO_POSES, type ProgressPhoto } from '@core/progress/schemas';
 import { t } from '@/i18n';
 import { formatFullDate } from '@/lib/formatDate';
 import { formatPhotoLabel, formatPose } from '@/lib/photos/formatPhoto';
+import { MaxFontScaleContext } from '@/theme';
 
 import { Card } from '../Card';
 import { Column, Row } from '../Layout';
@@ -16,6 +17,9 @@ import { MediaImage } from '../media/MediaImage';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { EmptyPhotoFrame, PHOTO_FRAME_STYLE } from './PhotoFrame';
+
+/** A status must fit below a photo, which is a third of the card wide. */
+const MAX_STATUS_FONT_SCALE = 1.2;
 
 export interface PhotoCollectionProps {
   photos: readonly ProgressPhoto[];
@@ -46,7 +50,9 @@ function PosePhotos({
             label={formatPhotoLabel(photo)}
             style={PHOTO_FRAME_STYLE}
           />
-          {renderStatus?.(photo)}
+          <MaxFontScaleContext value={MAX_STATUS_FONT_SCALE}>
+            {renderStatus?.(photo)}
+          </MaxFontScaleContext>
         </Column>
       </Touchable>
     ));

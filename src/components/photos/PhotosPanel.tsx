@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
 import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import type { ProgressPhoto } from '@core/progress/schemas';
@@ -11,7 +10,6 @@ import { useRecords } from '@/hooks/useRecords';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { t } from '@/i18n';
 
-import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { SyncTag } from '../sync/SyncTag';
 import { Tag } from '../Tag';
@@ -24,12 +22,6 @@ function PhotoStatusTag({ photo }: { photo: ProgressPhoto }): ReactNode {
     <Tag icon={Eye} tone="body" label={t('media.photos.shared')} />
   ) : (
     <Tag icon={Lock} label={t('media.photos.private')} />
-  );
-}
-
-export function AddPhotosButton(): ReactNode {
-  return (
-    <Button icon={Plus} label={t('media.photos.add')} onPress={() => router.push('/add-photos')} />
   );
 }
 

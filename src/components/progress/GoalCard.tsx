@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { IsoDate } from '@core/common/dates';
 import { calculateDisplayedPercent, type GoalSummary } from '@core/progress/goalSummaries';
@@ -14,8 +13,7 @@ import { useUnits } from '@/hooks/useAccount';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { t } from '@/i18n';
 import { formatDate } from '@/lib/formatDate';
-import { formatGoalSubtitle, formatGoalValue } from '@/lib/progress/formatGoal';
-import { FONTS } from '@/theme';
+import { formatGoalSubtitle } from '@/lib/progress/formatGoal';
 
 import { IconAvatar } from '../Avatar';
 import { Card } from '../Card';
@@ -26,6 +24,7 @@ import { SyncTag } from '../sync/SyncTag';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { GOAL_ICONS } from './goalIcons';
+import { GoalValues } from './GoalValues';
 
 const STATE_TAGS = {
   achieved: { tone: 'nutrition', icon: Check },
@@ -37,27 +36,6 @@ const STATE_TAGS = {
 interface GoalCardProps extends GoalSummary {
   today: IsoDate;
   onPress: () => void;
-}
-
-type GoalValuesProps = Pick<GoalSummary, 'goal' | 'currentValue'>;
-
-function GoalValues({ goal, currentValue }: GoalValuesProps): ReactNode {
-  const units = useUnits();
-  return (
-    <Row justify="space-between" gap="sm">
-      <Text variant="caption" color="tertiary">
-        {t('progress.goals.startValue', { value: formatGoalValue(goal, goal.start, units) })}
-      </Text>
-      <Text variant="captionMedium" align="center" style={styles.currentValue}>
-        {currentValue === null
-          ? t('progress.goals.noReading')
-          : t('progress.goals.currentValue', { value: formatGoalValue(goal, currentValue, units) })}
-      </Text>
-      <Text variant="caption" color="tertiary" align="right">
-        {formatGoalValue(goal, goal.target, units)}
-      </Text>
-    </Row>
-  );
 }
 
 function GoalProgressCard({ goal, currentValue, today, onPress }: GoalCardProps): ReactNode {
@@ -120,5 +98,3 @@ export function GoalCard(props: GoalCardProps): ReactNode {
   if (isHidden) return <GoalStateCard goal={goal} state="hidden" onPress={onPress} />;
   return <GoalProgressCard {...props} />;
 }
-
-const styles = StyleSheet.create({ currentValue: { fontFamily: FONTS.number } });

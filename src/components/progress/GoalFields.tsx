@@ -18,7 +18,7 @@ import { t } from '@/i18n';
 import { SingleChoiceChips } from '../Chips';
 import { FieldFrame } from '../forms/FieldFrame';
 import { createNextKeyProps, TextField } from '../forms/TextField';
-import { Row } from '../Layout';
+import { StackingRow } from '../StackingRow';
 import { ConcealableQuantityField } from './ConcealableQuantityField';
 
 interface GoalFieldsProps {
@@ -32,10 +32,8 @@ export function GoalSubjectFields({
   onChange: (type: GoalType, measurementField?: Goal['measurementField']) => void;
 }): ReactNode {
   const [type, measurementField] = useWatch({ control, name: ['type', 'measurementField'] });
-  const [typeLabel, fieldLabel] = [
-    t('progress.goals.form.type'),
-    t('progress.goals.form.measurementField'),
-  ];
+  const typeLabel = t('progress.goals.form.type');
+  const fieldLabel = t('progress.goals.form.measurementField');
   return (
     <>
       <FieldFrame label={typeLabel} hint={t(`progress.goals.typeHints.${type}`)}>
@@ -95,7 +93,7 @@ export function GoalRangeFields({
   const isHidden = useIsWeightHidden() && type === 'weight';
   const field = getGoalMeasurementField({ type, measurementField });
   return (
-    <Row key={`${type}:${measurementField}`}>
+    <StackingRow key={`${type}:${measurementField}`}>
       {(['start', 'target'] as const).map((name) => (
         <ConcealableQuantityField
           key={name}
@@ -109,6 +107,6 @@ export function GoalRangeFields({
           {...(name === 'start' && createNextKeyProps(() => setFocus('target')))}
         />
       ))}
-    </Row>
+    </StackingRow>
   );
 }

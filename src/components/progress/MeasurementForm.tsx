@@ -26,7 +26,7 @@ import { DateTimeField } from '../forms/DateTimeField';
 import { FormScreen } from '../forms/FormScreen';
 import { createNextKeyProps } from '../forms/TextField';
 import type { InputProps } from '../Input';
-import { Row } from '../Layout';
+import { StackingRow } from '../StackingRow';
 import { Text } from '../Text';
 import { ConcealableQuantityField } from './ConcealableQuantityField';
 
@@ -133,8 +133,8 @@ export function MeasurementForm({
       <Text role="heading" variant="rowTitle" style={styles.heading}>
         {t('progress.measurements.otherFields')}
       </Text>
-      <Row>{otherFields.slice(0, 2).map(renderOtherField)}</Row>
-      <Row>{otherFields.slice(2).map(renderOtherField)}</Row>
+      <StackingRow>{otherFields.slice(0, 2).map(renderOtherField)}</StackingRow>
+      <StackingRow>{otherFields.slice(2).map(renderOtherField)}</StackingRow>
     </FormScreen>
   );
 }

@@ -16,6 +16,9 @@ import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { WatchIllustration } from './WatchIllustration';
 
+/** Keeps all nine characters of a code visible. */
+const MAX_CODE_FONT_SCALE = 1.4;
+
 export function PairingForm(): ReactNode {
   const approveWatch = useApproveWatch();
   const form = useSchemaForm(deviceApprovalSchema, { userCode: '' });
@@ -49,6 +52,7 @@ export function PairingForm(): ReactNode {
           maxLength={MAX_USER_CODE_INPUT_LENGTH}
           returnKeyType="done"
           onSubmitEditing={submitForm}
+          maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
           style={styles.code}
         />
         <FormError control={form.control} />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { CHECK_IN_METRICS, type CheckIn, RATINGS } from '@core/wellbeing/schemas';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 
 import { Card } from '../Card';
@@ -16,6 +17,7 @@ export function CheckInCard({
   checkIn: CheckIn;
   dateLabel: string;
 }): ReactNode {
+  const metricStyle = useIsLargeText() ? styles.halfWidthMetric : styles.metric;
   return (
     <Card>
       <Text variant="label" color="body">
@@ -23,7 +25,7 @@ export function CheckInCard({
       </Text>
       <Row wrap gap="sm">
         {CHECK_IN_METRICS.map((metric) => (
-          <Column key={metric} accessible gap="none" style={styles.metric}>
+          <Column key={metric} accessible gap="none" style={metricStyle}>
             <Text variant="caption" color="tertiary">
               {t(`wellbeing.checkIn.metrics.${metric}`)}
             </Text>
@@ -39,4 +41,7 @@ export function CheckInCard({
   );
 }
 
-const styles = StyleSheet.create({ metric: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  metric: { flexGrow: 1 },
+  halfWidthMetric: { flexGrow: 1, flexBasis: '40%' },
+});

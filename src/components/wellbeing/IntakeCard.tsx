@@ -3,25 +3,28 @@ import { StyleSheet } from 'react-native';
 
 import type { Intake } from '@core/wellbeing/schemas';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { formatEquipment } from '@/lib/exercises/formatExercise';
 import { formatAvailableWeekdays } from '@/lib/wellbeing/formatWellbeing';
+import { SPACING } from '@/theme';
 
 import { Card } from '../Card';
-import { Row } from '../Layout';
+import { Column } from '../Layout';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 
 function IntakeAnswer({ label, answer }: { label: string; answer: string }): ReactNode {
+  const isStacked = useIsLargeText();
   return (
-    <Row align="baseline">
+    <Column gap="none" style={!isStacked && styles.row}>
       <Text variant="caption" color="tertiary" style={styles.label}>
         {label}
       </Text>
-      <Text color={answer ? 'primary' : 'tertiary'} style={styles.answer}>
+      <Text color={answer ? 'primary' : 'tertiary'} style={!isStacked && styles.answer}>
         {answer || t('wellbeing.intake.noAnswer')}
       </Text>
-    </Row>
+    </Column>
   );
 }
 
@@ -56,4 +59,8 @@ export function IntakeCard({ intake }: { intake: Intake | undefined }): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ label: { minWidth: 76 }, answer: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
+  label: { minWidth: 76 },
+  answer: { flex: 1 },
+});

@@ -19,9 +19,8 @@ export function useConnectSource(provider: Provider): [...Action, isHubDenied: b
     const source = formatSourceName(provider);
     const isConnected = await devices.connectSource(provider);
     setIsHubDenied(provider === 'healthHub' && !isConnected);
-    showToast(
-      t(isConnected ? 'devices.link.connectedMessage' : 'devices.link.declined', { source }),
-    );
+    if (isConnected) showToast(t('devices.link.connectedMessage', { source }));
+    else if (provider !== 'healthHub') showToast(t('devices.link.declined', { source }));
   });
   return [...action, isHubDenied];
 }

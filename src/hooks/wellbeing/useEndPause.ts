@@ -14,8 +14,9 @@ export function useEndPause(): (pause: Pause) => Promise<void> {
   const { saveRecord } = useRecordActions();
   const showError = useShowError();
   const [endPause] = useAction(async (pause: Pause) => {
-    await saveRecord('pauses', createResumePatch(pause, getToday(), Date.now()));
-    showToast(t('wellbeing.pause.ended'), {
+    const today = getToday();
+    await saveRecord('pauses', createResumePatch(pause, today, Date.now()));
+    showToast(t(pause.startDate > today ? 'wellbeing.pause.cancelled' : 'wellbeing.pause.ended'), {
       label: t('common.undo'),
       onPress: () => void saveRecord('pauses', pause).catch(showError),
     });

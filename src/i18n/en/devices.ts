@@ -69,7 +69,8 @@ export const devices = {
     dailyAverage: 'Daily average',
     recentDays: 'Last %{count} days',
     noData: 'No data',
-    noHistory: 'Nothing has arrived for these days. Tap the watch above to check your devices.',
+    noHistory: 'Nothing has arrived for these days.',
+    checkDevices: 'Check your devices',
     byDay: 'By day',
     oneSource:
       'Each day comes from one source, a wearable before your phone, so nothing counts twice.',

@@ -107,6 +107,7 @@ export const progress = {
     wasDueOn: 'Was planned for %{date}',
     startValue: 'Start %{value}',
     currentValue: 'Now %{value}',
+    targetValue: 'Target %{value}',
     noReading: 'No data yet',
     percent: '%{percent}%',
     states: {

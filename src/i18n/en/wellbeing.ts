@@ -101,6 +101,7 @@ export const wellbeing = {
     resumeToday: 'Resume today',
     cancel: 'Cancel pause',
     ended: 'Pause ended',
+    cancelled: 'Pause cancelled',
     reason: 'Reason',
     reasons: { illness: 'Illness', holiday: 'Holiday', other: 'Something else' },
     startDate: 'First day',

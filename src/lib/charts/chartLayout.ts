@@ -2,15 +2,18 @@ import { scaleLinear, scaleUtc } from 'd3-scale';
 import dayjs from 'dayjs';
 
 import { countDaysBetween, type DateRange, getUtcDate, type IsoDate } from '@core/common/dates';
+import { clampValue } from '@core/common/numbers';
 import type { SeriesPoint } from '@core/progress/trend';
 
 import { formatNumber } from '../formatNumber';
 
 export const CHART_HEIGHT = 190;
 const MARGINS = { top: 18, right: 8, bottom: 28 };
+const LABEL_FONT_SIZE = 11;
+const MAX_LABEL_SCALE = 1.4;
 const AXIS_CHARACTER_WIDTH = 7;
 const AXIS_GAP = 12;
-const MIN_DATE_TICK_SPACING = 44;
+const MIN_DATE_TICK_SPACING = 48;
 /** Keeps a change of a few tenths from filling the whole height. */
 const MIN_VALUE_SPAN = 2;
 
@@ -22,6 +25,7 @@ interface AxisTick {
 export interface ChartLayout {
   plot: { left: number; right: number; top: number; bottom: number };
   dayWidth: number;
+  labelFontSize: number;
   getX: (date: IsoDate) => number;
   getY: (value: number) => number;
   dateTicks: AxisTick[];
@@ -55,8 +59,12 @@ export function createChartLayout(
   values: readonly number[],
   range: DateRange,
   width: number,
+  fontScale = 1,
 ): ChartLayout {
-  const { top } = MARGINS;
+  // SVG text ignores the system's font size.
+  const labelScale = clampValue(fontScale, 1, MAX_LABEL_SCALE);
+  const getLabelWidth = (label: string): number => label.length * AXIS_CHARACTER_WIDTH * labelScale;
+  const top = MARGINS.top * labelScale;
   const bottom = CHART_HEIGHT - MARGINS.bottom;
   const valueScale = scaleLinear(getValueDomain(values), [bottom, top]).nice();
   const tickValues = valueScale.ticks(valueScale.ticks(3).length < 3 ? 4 : 3);
@@ -65,8 +73,7 @@ export function createChartLayout(
     label: values.length === 0 ? '' : formatNumber(value),
   }));
 
-  const left =
-    Math.max(...valueTicks.map(({ label }) => label.length)) * AXIS_CHARACTER_WIDTH + AXIS_GAP;
+  const left = Math.max(...valueTicks.map(({ label }) => getLabelWidth(label))) + AXIS_GAP;
   const right = width - MARGINS.right;
   const dayCount = countDaysBetween(range.from, range.to);
   const dateScale = scaleUtc([Date.parse(range.from), Date.parse(range.to)], [left, right]);
@@ -74,15 +81,16 @@ export function createChartLayout(
   const tickDates = [...new Set(dateScale.ticks(4).map((tick) => getUtcDate(tick.getTime())))];
   const dateTicks = limitTickDates(
     tickDates,
-    Math.floor((right - left) / MIN_DATE_TICK_SPACING),
-  ).map((date) => ({
-    position: getX(date),
-    label: formatDateTick(date, tickDates, dayCount),
-  }));
+    Math.floor((right - left) / (MIN_DATE_TICK_SPACING * labelScale)),
+  ).map((date) => {
+    const label = formatDateTick(date, tickDates, dayCount);
+    return { label, position: Math.min(getX(date), width - getLabelWidth(label) / 2) };
+  });
 
   return {
     plot: { left, right, top, bottom },
     dayWidth: (right - left) / Math.max(1, dayCount),
+    labelFontSize: LABEL_FONT_SIZE * labelScale,
     getX,
     getY: valueScale,
     dateTicks,

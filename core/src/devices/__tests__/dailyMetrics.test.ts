@@ -53,7 +53,7 @@ describe('calculateDailyAverage', () => {
     { date: '2025-01-06', value: 300, source: 'healthHub' },
   ];
 
-  it("leaves out today's incomplete steps", () => {
+  it("omits today's incomplete steps", () => {
     expect(calculateDailyAverage(points, 'steps', '2025-01-06')).toBe(450);
   });
 

@@ -30,7 +30,7 @@ describe('listDistinctMeals', () => {
     expect(listDistinctMeals([createMeal('healthHub', fields), ...diary])).toHaveLength(3);
   });
 
-  it('keeps a second helping that only the hub has', () => {
+  it('keeps a repeated entry that only the hub has', () => {
     const meals = [...diary, createMeal('healthHub'), createMeal('healthHub')];
 
     expect(listDistinctMeals(meals)).toHaveLength(3);

@@ -25,10 +25,10 @@ async function renderMealForm(photoUrl: string | null, pickResult: PickResult = 
   return () => session.getAccount().records.visible.get('mealEntries', 'meal').photoUrl;
 }
 
-async function takePhoto(buttonName: string) {
+async function pickPhoto(buttonName: string, sourceName = 'Take a photo') {
   await pressControl(buttonName);
   const sheet = screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
-  await pressControl('Take a photo');
+  await pressControl(sourceName);
   await act(async () => fireEvent(sheet, 'dismiss'));
 }
 
@@ -36,7 +36,7 @@ describe('PhotoField', () => {
   it('saves the local path of a picked photo', async () => {
     const getPhotoUrl = await renderMealForm(null);
 
-    await takePhoto('Add a photo');
+    await pickPhoto('Add a photo');
     await pressControl('Save');
 
     expect(getPhotoUrl()).toBe('local:new.jpg');
@@ -45,7 +45,7 @@ describe('PhotoField', () => {
   it('keeps the photo when the picker is cancelled', async () => {
     const getPhotoUrl = await renderMealForm('old.jpg', 'cancelled');
 
-    await takePhoto('Change photo');
+    await pickPhoto('Change photo');
     await pressControl('Save');
 
     expect(getPhotoUrl()).toBe('old.jpg');
@@ -60,11 +60,15 @@ describe('PhotoField', () => {
     expect(getPhotoUrl()).toBeNull();
   });
 
-  it('offers the system settings when camera access is denied', async () => {
+  it.each([
+    ['Take a photo', 'Camera access is off'],
+    ['Choose from library', 'Photo access is off'],
+  ])('offers the system settings when "%s" is denied', async (sourceName, expectedTitle) => {
     await renderMealForm(null, 'denied');
 
-    await takePhoto('Add a photo');
+    await pickPhoto('Add a photo', sourceName);
 
+    expect(screen.getByText(expectedTitle)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
   });
 });

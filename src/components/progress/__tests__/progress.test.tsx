@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createChange } from '@dev/testing/fixtures';
 import { renderApp } from '@dev/testing/renderApp';
 import { pressControl, submitFields } from '@dev/testing/screenActions';
+import { createImport } from '@dev/testing/testImports';
 
 import { getToday } from '@/lib/clock';
 
@@ -113,6 +114,14 @@ describe('Measurements', () => {
     },
   );
 
+  it.each(['1.2.3', '1e3'])('refuses the weight %s beside the field', async (weightText) => {
+    await renderApp({ url: '/log-weight' });
+
+    await submitFields({ Weight: weightText });
+
+    expect(screen.getByText('Use digits only, like 12 or 12.5.')).toBeVisible();
+  });
+
   it('clears the error of an empty form when the waist is typed', async () => {
     await renderApp({ url: '/log-weight?field=waistCm' });
     await pressControl('Save');
@@ -124,14 +133,7 @@ describe('Measurements', () => {
   });
 
   it('hides an imported entry', async () => {
-    const changes = [
-      createChange('measurements', {
-        id: 'scaleC:1',
-        source: 'import',
-        provider: 'scaleC',
-        externalId: '1',
-      }),
-    ];
+    const changes = [createChange('measurements', createImport('measurements', 'scaleC'))];
     await renderApp({ url: BODY_URL, changes });
 
     await pressControl(/Mon 6 Jan/);

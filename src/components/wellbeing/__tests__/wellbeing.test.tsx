@@ -41,6 +41,21 @@ describe('Intake', () => {
 });
 
 describe('Pause', () => {
+  it('is reported as cancelled before its first day', async () => {
+    const changes = [createChange('pauses', { startDate: addDays(getToday(), 7) })];
+    await openScreen('/pause', { changes });
+
+    await pressControl('Cancel pause');
+
+    expect(await screen.findByText('Pause cancelled')).toBeOnTheScreen();
+  });
+
+  it('has no form for an unknown pauseId', async () => {
+    await openScreen('/edit-pause?pauseId=unknown');
+
+    expect(screen.getByText("We can't find that page")).toBeVisible();
+  });
+
   it('ends yesterday when she resumes', async () => {
     const { records } = await openScreen('/pause', { changes: [createChange('pauses')] });
 

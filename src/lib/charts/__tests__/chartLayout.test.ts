@@ -31,6 +31,17 @@ describe('createChartLayout', () => {
     expect(getLabels(dateTicks)).toEqual(expectedLabels);
   });
 
+  it('omits every second date label with 200% text', () => {
+    const { dateTicks } = createChartLayout(
+      [65],
+      { from: '2024-07-08', to: '2025-01-07' },
+      WIDTH,
+      2,
+    );
+
+    expect(getLabels(dateTicks)).toEqual(['Sep', 'Nov', 'Jan']);
+  });
+
   it('omits every second date label on a narrow chart', () => {
     const { dateTicks } = createChartLayout([65], { from: '2024-07-08', to: '2025-01-07' }, 240);
 

@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import { sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, vi } from 'vitest';
 
@@ -74,6 +75,22 @@ describe('an image in the outbox', () => {
     ]);
   });
 
+  it("uploads later when the server's storage is full", async ({ device, member }) => {
+    const { interceptors } = device.account.api;
+    const interceptorId = interceptors.request.use((request) => {
+      if (request.url !== '/media') return request;
+      throw Object.assign(new AxiosError('Insufficient Storage'), { status: 507 });
+    });
+    await savePhoto(device, { storagePath: await importTestImage(device) });
+    await device.account.refresh();
+    expect(await fetchRecords(member, 'progressPhotos')).toEqual([]);
+
+    interceptors.request.eject(interceptorId);
+    await device.account.refresh();
+
+    expect(await fetchRecords(member, 'progressPhotos')).toHaveLength(1);
+  });
+
   it('marks its entry rejected when the file is missing', async ({ device }) => {
     await saveMeal(device, { photoUrl: 'local:missing.jpg' });
 
@@ -108,7 +125,7 @@ describe('an image in the outbox', () => {
     expect(await fetchRecords(member, 'progressPhotos')).toHaveLength(1);
   });
 
-  it('does not hold back the deletion of a synced meal', async ({ device, member }) => {
+  it('does not block the deletion of a synced meal', async ({ device, member }) => {
     await saveMeal(device, {});
     await device.account.refresh();
     device.network = 'offline';
