@@ -12,6 +12,7 @@ import { recordIdSchema } from '@core/common/fields';
 
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { sendHtml } from '../http/htmlPage';
 import { registerJob } from '../jobs/jobQueue';
 import { registerChatEvents } from './socketEvents';
 import { getWorkoutSummary, listMessages, listThreads } from './threadQueries';
@@ -35,7 +36,7 @@ function registerThreadRoutes(app: App, { database }: ServerContext): void {
   app.get(
     '/threads/:threadId/messages',
     {
-      config,
+      config: { ...config, isSessionCheckDeferred: true },
       schema: {
         summary: "List a thread's messages, newest first",
         params: threadReferenceSchema,
@@ -43,8 +44,7 @@ function registerThreadRoutes(app: App, { database }: ServerContext): void {
         response: { 200: createListSchema(messageSchema) },
       },
     },
-    ({ principal, params, query }) =>
-      listMessages(database, principal.userId, params.threadId, query.cursor),
+    ({ session, params, query }) => listMessages(database, session, params.threadId, query.cursor),
   );
 
   app.get(
@@ -76,8 +76,7 @@ export async function registerChat(app: App, context: ServerContext): Promise<vo
         params: z.object({ role: z.enum(['member', 'coach']) }),
       },
     },
-    ({ params }, reply) =>
-      reply.type('text/html; charset=utf-8').send(renderOpenChatPage(params.role)),
+    ({ params }, reply) => sendHtml(reply, renderOpenChatPage(params.role)),
   );
 
   await registerJob(context, {

@@ -1,13 +1,20 @@
+import { buildIsoTimestampSql } from '../db/isoTimestampSql';
+
 /**
- * A `from` and `where` clause for the threads that the user `$1` may read. Each statement embeds
- * it, so a former coach loses access as soon as the reassignment commits.
+ * Builds a `from` and `where` clause for the threads that the user `userIdSql` may read. Each
+ * statement embeds it, so a former coach loses access as soon as the reassignment commits.
  */
-export const ACCESSIBLE_THREADS_SQL = `
-  chat_threads threads
-  join users members on members.id = threads.member_id
-  join users coaches on coaches.id = threads.coach_id
-  where members.deleted_at is null and coaches.deleted_at is null
-    and (threads.member_id = $1 or (threads.coach_id = $1 and members.coach_id = $1))`;
+export function buildAccessibleThreadsSql(userIdSql: string): string {
+  return `
+    chat_threads threads
+    join users members on members.id = threads.member_id
+    join users coaches on coaches.id = threads.coach_id
+    where members.deleted_at is null and coaches.deleted_at is null
+      and (threads.member_id = ${userIdSql}
+        or (threads.coach_id = ${userIdSql} and members.coach_id = ${userIdSql}))`;
+}
+
+export const ACCESSIBLE_THREADS_SQL = buildAccessibleThreadsSql('$1');
 
 /** Requires `ACCESSIBLE_THREADS_SQL`. */
 export const IS_READ_ONLY_SQL = '(members.coach_id is distinct from threads.coach_id)';
@@ -37,9 +44,9 @@ export function buildWorkoutSql(memberIdSql: string, workoutLogIdSql: string): s
 /** Builds the fields of a `MessageRow`, from a relation named `messages`. */
 export function buildMessageSql(memberIdSql: string): string {
   return `
-    messages.id, thread_id as "threadId", sequence, sender_id as "senderId",
+    messages.id, sequence, sender_id as "senderId",
     client_id as "clientId", text, image_path as "imagePath", workout_log_id as "workoutLogId",
-    to_char(sent_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "sentAt",
+    ${buildIsoTimestampSql('sent_at')} as "sentAt",
     case when workout_log_id is not null
       then ${buildWorkoutSql(memberIdSql, 'messages.workout_log_id')} end as workout`;
 }

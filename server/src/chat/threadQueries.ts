@@ -8,11 +8,14 @@ import {
 import { summarizeWorkout } from '@core/chat/summarizeWorkout';
 import type { ListResponse } from '@core/common/api';
 
-import type { Queryable } from '../db/database';
+import { authorizeSession, type UncheckedSession } from '../accounts/principal';
+import { createSessionQuery } from '../accounts/sessionQuery';
+import type { Database, Queryable } from '../db/database';
 import { createNotFoundError } from '../http/RequestError';
 import { convertMessageRow, type MessageRow } from './messageRows';
 import {
   ACCESSIBLE_THREADS_SQL,
+  buildAccessibleThreadsSql,
   buildMessageSql,
   buildWorkoutSql,
   IS_READ_ONLY_SQL,
@@ -20,6 +23,9 @@ import {
 } from './sqlFragments';
 
 type ThreadRow = Omit<Thread, 'lastMessage'> & { lastMessage: MessageRow | null };
+
+/** Only the first row of a page has `thread`. */
+type PageRow = MessageRow & { thread: ThreadStatus | null };
 
 const MAX_SEQUENCE = 2 ** 31 - 1;
 
@@ -41,19 +47,20 @@ const THREAD_LIST_QUERY = {
 
 const THREAD_QUERY = { name: 'select_chat_thread', text: `${THREADS_SQL} and threads.id = $2` };
 
-/** Sequences have no gaps, so a page is a range. With `limit`, a plan could sort the whole thread. */
-const MESSAGE_PAGE_QUERY = {
-  name: 'list_chat_messages',
-  text: `
-    select ${THREAD_STATUS_SQL}, (
-      select coalesce(json_agg(message), '[]') from (
-        ${THREAD_MESSAGES_SQL}
-          and sequence < $3 and sequence >= least($3, last_sequence + 1) - ${MESSAGE_PAGE_SIZE}
-        order by sequence desc
-      ) message
-    ) as messages
-    from ${ACCESSIBLE_THREADS_SQL} and threads.id = $2`,
-};
+/** Sequences have no gaps, so a page is a range, and no plan sorts the whole thread. */
+const selectMessagePage = createSessionQuery<PageRow>(
+  'list_chat_messages',
+  `select page.*, case when sequence = newest_sequence then to_json(threads) end as thread
+  from (
+    select ${THREAD_STATUS_SQL}, least($4 - 1, last_sequence) as newest_sequence
+    from ${buildAccessibleThreadsSql('principal."userId"')} and threads.id = $3 limit 1
+  ) threads, lateral (
+    select ${buildMessageSql('threads."memberId"')} from chat_messages messages
+    where thread_id = threads.id
+      and sequence <= newest_sequence and sequence > newest_sequence - ${MESSAGE_PAGE_SIZE}
+    order by sequence desc
+  ) page`,
+);
 
 const SENT_MESSAGE_QUERY = {
   name: 'select_sent_chat_message',
@@ -99,20 +106,25 @@ export async function getThread(
   return convertThreadRow(rows[0]);
 }
 
+async function authorizeThreadAccess(
+  database: Database,
+  session: UncheckedSession,
+  threadId: string,
+): Promise<Thread> {
+  const { userId } = await authorizeSession(database, session);
+  return getThread(database, userId, threadId);
+}
+
 /** Returns one page of the messages before `beforeSequence`, newest first. */
 export async function listMessages(
-  database: Queryable,
-  userId: string,
+  database: Database,
+  session: UncheckedSession,
   threadId: string,
   beforeSequence = MAX_SEQUENCE,
 ): Promise<ListResponse<Message>> {
-  const { rows } = await database.$client.query<ThreadStatus & { messages: MessageRow[] }>({
-    ...MESSAGE_PAGE_QUERY,
-    values: [userId, threadId, beforeSequence],
-  });
-  const [thread] = rows;
-  if (!thread) throw createNotFoundError('threadId', threadId);
-  const items = thread.messages.map((row) => convertMessageRow(row, thread));
+  const rows = await selectMessagePage(database, session, [threadId, beforeSequence]);
+  const thread = rows[0]?.thread ?? (await authorizeThreadAccess(database, session, threadId));
+  const items = rows.map((row) => convertMessageRow(row, thread));
   const oldestSequence = items.at(-1)?.sequence ?? 1;
   return { items, nextCursor: oldestSequence > 1 ? String(oldestSequence) : undefined };
 }

@@ -17,10 +17,12 @@ function createSquatLog(id, date, loadKg) {
   return createMutation('workoutLogs', { id, date, title: 'Legs', sets });
 }
 
-async function countChatStatements({ context }, operation) {
+async function countStatements({ context }, operation) {
   const query = vi.spyOn(context.database.$client, 'query');
   await operation();
-  const statements = query.mock.calls.filter(([config]) => config.text?.includes('chat_threads'));
+  const statements = query.mock.calls.filter(([config]) =>
+    /chat_threads|sessions/.test(config.text),
+  );
   query.mockRestore();
   return statements.length;
 }
@@ -83,7 +85,7 @@ describe('message:send', () => {
     const sendMessage = () =>
       socket.emitWithAck('message:send', { threadId, clientId: 'a', text: 'Hi' });
 
-    expect(await countChatStatements(server, sendMessage)).toBe(1);
+    expect(await countStatements(server, sendMessage)).toBe(1);
   });
 
   it.for([
@@ -141,10 +143,11 @@ describe('GET /threads/:threadId/messages', () => {
     expect(data.nextCursor).toBeUndefined();
   });
 
-  it('runs one statement', async ({ server, member, threadId }) => {
+  it('reads the session and the page in one statement', async ({ server, member, threadId }) => {
+    await sendTestMessages(server, member, ['Hi']);
     const fetchPage = () => member.api.get(`/threads/${threadId}/messages`);
 
-    expect(await countChatStatements(server, fetchPage)).toBe(1);
+    expect(await countStatements(server, fetchPage)).toBe(1);
   });
 
   it.for(['x', '0', '1.5', '99999999999'])(
