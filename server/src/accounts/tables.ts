@@ -59,6 +59,9 @@ export const users = pgTable(
   },
   (table) => [
     index().on(table.coachId),
+    index('users_deleted_index')
+      .on(table.id)
+      .where(sql`${table.deletedAt} is not null`),
     checkRange('users_height_range', table.heightCm, QUANTITIES.height),
     check('users_coach_of_member', sql`${table.coachId} is null or ${table.role} = 'member'`),
   ],

@@ -1,61 +1,58 @@
 import type { ListResponse } from '@core/common/api';
 import type { Comment, Content, Post } from '@core/community/schemas';
 
-import type { Queryable } from '../db/database';
+import { authorizeSession, type UncheckedSession } from '../accounts/principal';
+import { createSessionQuery } from '../accounts/sessionQuery';
+import type { Database, Queryable } from '../db/database';
 import { createNotFoundError } from '../http/RequestError';
+import { getGroup } from './groupQueries';
 import {
   applyDisplayName,
   buildContentFieldsSql,
+  buildIsVisibleSql,
   buildVisibleContentSql,
   CAN_READ_GROUP_SQL,
   READABLE_POSTS_SQL,
   runViewerQuery,
   type Viewer,
+  WITH_EXCLUDED_AUTHORS_SQL,
 } from './sqlFragments';
 
 const FEED_PAGE_SIZE = 20;
 const COMMENT_PAGE_SIZE = 50;
 const MAX_SEQUENCE = 2 ** 31 - 1;
 
-/** `items` holds one row more than the page size when a next page exists. */
-interface PageRow<Item> {
-  items: (Item & { sequence: number })[];
-}
+type PageRow<Item> = Item & { sequence: number };
 
+/** The stored count includes the comments of excluded authors, so it applies only without any. */
 const COMMENT_COUNT_SQL = `
-  select count(*)::int from ${buildVisibleContentSql('comments')} and post_id = posts.id`;
+  case when exists (select from excluded_authors) then (
+    select count(*)::int from comments where post_id = posts.id and ${buildIsVisibleSql('comments')}
+  ) else comment_count end`;
 
 const POST_FIELDS_SQL = `
   ${buildContentFieldsSql('posts')}, group_id as "groupId", image_path as "imagePath",
-  (${COMMENT_COUNT_SQL}) as "commentCount"`;
+  ${COMMENT_COUNT_SQL} as "commentCount"`;
 
 const COMMENTS_SQL = `
   select ${buildContentFieldsSql('comments')}, post_id as "postId", comments.sequence
   from ${buildVisibleContentSql('comments')}`;
 
-const FEED_PAGE_QUERY = {
-  name: 'list_posts',
-  text: `
-    select (
-      select coalesce(json_agg(page), '[]') from (
-        select ${POST_FIELDS_SQL}, sequence
-        from ${buildVisibleContentSql('posts')} and group_id = $3 and sequence < $4
-        order by sequence desc limit ${FEED_PAGE_SIZE + 1}
-      ) page
-    ) as items
-    from groups where id = $3 and ${CAN_READ_GROUP_SQL}`,
-};
+const selectFeedPage = createSessionQuery<PageRow<Post>>(
+  'list_posts',
+  `${WITH_EXCLUDED_AUTHORS_SQL}
+  select ${POST_FIELDS_SQL}, sequence
+  from ${buildVisibleContentSql('posts')} and group_id = $3 and sequence < $4
+    and exists (select from groups where id = $3 and ${CAN_READ_GROUP_SQL})
+  order by sequence desc limit ${FEED_PAGE_SIZE + 1}`,
+);
 
 const COMMENT_PAGE_QUERY = {
   name: 'list_comments',
   text: `
-    select (
-      select coalesce(json_agg(page), '[]') from (
-        ${COMMENTS_SQL} and post_id = $3 and comments.sequence > $4
-        order by comments.sequence limit ${COMMENT_PAGE_SIZE + 1}
-      ) page
-    ) as items
-    from ${READABLE_POSTS_SQL} and posts.id = $3`,
+    ${COMMENTS_SQL} and post_id = $3 and comments.sequence > $4
+      and exists (select from ${READABLE_POSTS_SQL} and posts.id = $3)
+    order by comments.sequence limit ${COMMENT_PAGE_SIZE + 1}`,
 };
 
 const POST_QUERY = {
@@ -70,26 +67,28 @@ const COMMENT_QUERY = {
       and exists (select from ${READABLE_POSTS_SQL} and posts.id = post_id)`,
 };
 
-function convertPageRow<Item extends Content>(
-  row: PageRow<Item>,
+/** `rows` holds one row more than `pageSize` when a next page exists. */
+function convertPageRows<Item extends Content>(
+  rows: PageRow<Item>[],
   pageSize: number,
 ): ListResponse<Item> {
-  const items = row.items.slice(0, pageSize).map(applyDisplayName);
-  const hasNextPage = row.items.length > pageSize;
+  const items = rows.slice(0, pageSize).map(applyDisplayName);
+  const hasNextPage = rows.length > pageSize;
   return { items, nextCursor: hasNextPage ? String(items.at(-1)?.sequence) : undefined };
 }
 
 /** Returns one page of the posts before `beforeSequence`, newest first. */
 export async function listPosts(
-  database: Queryable,
-  viewer: Viewer,
+  database: Database,
+  session: UncheckedSession,
   groupId: string,
   beforeSequence = MAX_SEQUENCE,
 ): Promise<ListResponse<Post>> {
-  const values = [groupId, beforeSequence];
-  const [row] = await runViewerQuery<PageRow<Post>>(database, viewer, FEED_PAGE_QUERY, values);
-  if (!row) throw createNotFoundError('groupId', groupId);
-  return convertPageRow(row, FEED_PAGE_SIZE);
+  const rows = await selectFeedPage(database, session, [groupId, beforeSequence]);
+  // Rejects unless the page is empty because the group has no further posts.
+  if (rows.length === 0)
+    await getGroup(database, await authorizeSession(database, session), groupId);
+  return convertPageRows(rows, FEED_PAGE_SIZE);
 }
 
 /** Returns one page of the comments after `afterSequence`, oldest first. */
@@ -100,14 +99,10 @@ export async function listComments(
   afterSequence = 0,
 ): Promise<ListResponse<Comment>> {
   const values = [postId, afterSequence];
-  const [row] = await runViewerQuery<PageRow<Comment>>(
-    database,
-    viewer,
-    COMMENT_PAGE_QUERY,
-    values,
-  );
-  if (!row) throw createNotFoundError('postId', postId);
-  return convertPageRow(row, COMMENT_PAGE_SIZE);
+  const rows = await runViewerQuery<PageRow<Comment>>(database, viewer, COMMENT_PAGE_QUERY, values);
+  // Rejects unless the page is empty because the post has no further comments.
+  if (rows.length === 0) await getPost(database, viewer, postId);
+  return convertPageRows(rows, COMMENT_PAGE_SIZE);
 }
 
 export async function getPost(database: Queryable, viewer: Viewer, postId: string): Promise<Post> {

@@ -35,11 +35,16 @@ const LOCK_STATEMENTS = {
     from comments where id = $1 for no key update`,
 };
 
+const LOCK_PARENT_POST_SQL = `
+  select from posts where id = (select post_id from comments where id = $1) for no key update`;
+
 /** Locks the row, so that its concurrent reports, reviews and deletion run one at a time. */
 export async function lockContent(
   transaction: Transaction,
   { type, id }: ContentReference,
 ): Promise<ContentRow> {
+  // A change to a comment updates its post. Deleting that post locks both in this order too.
+  if (type === 'comment') await transaction.$client.query(LOCK_PARENT_POST_SQL, [id]);
   const { rows } = await transaction.$client.query<ContentRow>(LOCK_STATEMENTS[type], [id]);
   if (!rows[0]) throw createNotFoundError(`${type}Id`, id);
   return rows[0];

@@ -7,7 +7,8 @@ import { CAN_READ_GROUP_SQL, IS_MODERATOR_SQL, runViewerQuery, type Viewer } fro
 const GROUPS_SQL = `
   select id, name, description, open, illustration, ${IS_MODERATOR_SQL} as "isModerator",
     exists (
-      select from memberships where group_id = groups.id and user_id = $1 and joined_at is not null
+      select from memberships
+      where group_id = groups.id and user_id = principal."userId" and joined_at is not null
     ) as "isJoined",
     (
       select count(*)::int from memberships join users on users.id = user_id

@@ -21,7 +21,7 @@ export function registerPostRoutes(app: App, { database }: ServerContext): void 
   app.get(
     '/groups/:groupId/posts',
     {
-      config: MEMBER_OR_COACH,
+      config: { ...MEMBER_OR_COACH, isSessionCheckDeferred: true },
       schema: {
         summary: "List a group's posts, newest first",
         params: groupParamsSchema,
@@ -29,7 +29,7 @@ export function registerPostRoutes(app: App, { database }: ServerContext): void 
         response: { 200: createListSchema(postSchema) },
       },
     },
-    ({ principal, params, query }) => listPosts(database, principal, params.groupId, query.cursor),
+    ({ session, params, query }) => listPosts(database, session, params.groupId, query.cursor),
   );
 
   app.post(

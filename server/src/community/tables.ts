@@ -70,6 +70,8 @@ export const posts = pgTable(
       .notNull()
       .references(() => groups.id, { onDelete: 'cascade' }),
     imagePath: text(),
+    /** The comments that are not hidden. The trigger `update_comment_count` maintains it. */
+    commentCount: integer().notNull().default(0),
   },
   (table) => [
     index().on(table.groupId, table.sequence),
@@ -94,6 +96,10 @@ export const comments = pgTable(
   },
   (table) => [
     index().on(table.postId, table.sequence),
+    // Covers the comment counts of a viewer with a block.
+    index('comments_visible_index')
+      .on(table.postId, table.authorId)
+      .where(sql`${table.status} <> 'hidden'`),
     index('comments_awaiting_review_index')
       .on(table.sequence)
       .where(sql`${table.isAwaitingReview}`),

@@ -5,23 +5,24 @@ import { foodSchema, MAX_FOOD_QUERY_LENGTH } from '@core/food/catalog';
 
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
-import { getFood, searchFoods } from './foodQueries';
+import { createCatalogSearch, getFood } from './foodQueries';
 import { storeEverydayFoods } from './storeFoods';
 
 export async function registerFood(app: App, { database }: ServerContext): Promise<void> {
   await storeEverydayFoods(database);
+  const searchFoods = createCatalogSearch(database);
 
   app.get(
     '/foods',
     {
-      config: { access: ['member', 'coach'] },
+      config: { access: ['member', 'coach'], isSessionCheckDeferred: true },
       schema: {
         summary: 'Search the food catalog, best match first',
         querystring: z.object({ query: z.string().max(MAX_FOOD_QUERY_LENGTH) }),
         response: { 200: createListSchema(foodSchema) },
       },
     },
-    async ({ query }) => ({ items: await searchFoods(database, query.query) }),
+    async ({ session, query }) => ({ items: await searchFoods(session, query.query) }),
   );
 
   app.get(

@@ -1,14 +1,14 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
-  customType,
   date,
   doublePrecision,
   index,
   integer,
   jsonb,
   pgTable,
-  primaryKey,
   text,
+  uuid,
 } from 'drizzle-orm/pg-core';
 
 import { QUANTITIES } from '@core/common/quantities';
@@ -42,6 +42,9 @@ export const mealEntries = pgTable(
   },
   (table) => [
     ...createRecordIndexes(table),
+    index()
+      .on(table.memberId, table.photoUrl)
+      .where(sql`${table.photoUrl} is not null`),
     referenceOwnUpload('meal_entries_photo_fk', [table.memberId, table.photoUrl]),
     checkRange('meal_entries_kcal_range', table.kcal, QUANTITIES.mealEnergy),
   ],
@@ -53,45 +56,19 @@ export const nutritionTargets = pgTable(
   createRecordIndexes,
 );
 
-const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
+export const foods = pgTable('foods', {
+  id: integer().primaryKey(),
+  name: text().notNull(),
+  /** Further words that find the food. */
+  aliases: text().notNull(),
+  per100g: jsonb('per_100_g').$type<Food['per100g']>().notNull(),
+  portions: jsonb().$type<Food['portions']>().notNull(),
+  /** True for the foods that ship with the server, false for imported ones. */
+  isEveryday: boolean().notNull(),
+  sortOrder: integer().notNull(),
+});
 
-/** Every search would scan a GIN index's pending list until the next vacuum. */
-const GIN_OPTIONS = { fastupdate: 'off' };
-
-export const foods = pgTable(
-  'foods',
-  {
-    id: integer().primaryKey(),
-    name: text().notNull(),
-    per100g: jsonb('per_100_g').$type<Food['per100g']>().notNull(),
-    portions: jsonb().$type<Food['portions']>().notNull(),
-    /** True for the foods that ship with the server, false for imported ones. */
-    isEveryday: boolean().notNull(),
-    sortOrder: integer().notNull(),
-    /** The terms that a query must contain to name exactly this food. */
-    nameTerms: text().array().notNull(),
-    /** The noun that the name modifies: "rice" for "Brown rice, cooked", "cake" for "Rice cake". */
-    headTerm: text().notNull(),
-    /** The terms of the name and the aliases. */
-    searchVector: tsvector().notNull(),
-  },
-  (table) => [
-    index('foods_search_vector_index').using('gin', table.searchVector).with(GIN_OPTIONS),
-  ],
-);
-
-/** The vocabulary of `foods`, against which a misspelled query term is corrected. */
-export const foodTerms = pgTable(
-  'food_terms',
-  {
-    term: text().notNull(),
-    isEveryday: boolean().notNull(),
-    deletionVariants: text().array().notNull(),
-  },
-  (table) => [
-    primaryKey({ name: 'food_terms_pk', columns: [table.isEveryday, table.term] }),
-    index('food_terms_prefix_index').on(table.term.op('text_pattern_ops')),
-    index('food_terms_trigram_index').using('gin', table.term.op('gin_trgm_ops')).with(GIN_OPTIONS),
-    index('food_terms_variant_index').using('gin', table.deletionVariants).with(GIN_OPTIONS),
-  ],
-);
+/** Holds one row, which each change to `foods` replaces. */
+export const foodCatalog = pgTable('food_catalog', {
+  version: uuid().primaryKey().defaultRandom(),
+});

@@ -6,9 +6,9 @@ import { afterEach, beforeEach, describe, expect } from 'vitest';
 
 import { it } from '@dev/testing/serverFixture';
 import type { TestServer } from '@dev/testing/testServer';
+import type { TestUser } from '@dev/testing/testUsers';
 import { type SheetRows, writeWorkbook } from '@dev/testing/writeWorkbook';
 
-import { searchFoods } from '../foodQueries';
 import { storeEverydayFoods } from '../storeFoods';
 import { importFoods } from '../usda/importFoods';
 
@@ -49,6 +49,10 @@ async function runImport({ context }: TestServer) {
   return messages;
 }
 
+async function searchFoods({ api }: TestUser, query: string) {
+  return (await api.get('/foods', { params: { query } })).data.items;
+}
+
 beforeEach(async () => {
   directory = await mkdtemp(path.join(tmpdir(), 'sorrel-foods-'));
   await writeDescriptions([
@@ -71,13 +75,13 @@ beforeEach(async () => {
 afterEach(() => rm(directory, { recursive: true }));
 
 describe('importFoods', () => {
-  it('makes a food searchable by a misspelled alias', async ({ server }) => {
+  it('makes a food searchable by a misspelled alias', async ({ server, member }) => {
     await runImport(server);
 
-    expect(await searchFoods(server.context.database, 'membrilo')).toEqual([EXPECTED_FOOD]);
+    expect(await searchFoods(member, 'membrilo')).toEqual([EXPECTED_FOOD]);
   });
 
-  it('corrects a typo that is also an alias of another food', async ({ server }) => {
+  it('corrects a typo that is also an alias of another food', async ({ server, member }) => {
     await writeDescriptions([
       [CODE, 'Persimmon', null],
       [90000002, 'Fruit leather', 'persimon'],
@@ -86,7 +90,7 @@ describe('importFoods', () => {
 
     await runImport(server);
 
-    expect((await searchFoods(server.context.database, 'persimon'))[0]?.name).toBe('Persimmon');
+    expect((await searchFoods(member, 'persimon'))[0]?.name).toBe('Persimmon');
   });
 
   it('reports each workbook and the result', async ({ server }) => {
@@ -103,11 +107,21 @@ describe('importFoods', () => {
     ]);
   });
 
-  it('stores a food once when it runs twice', async ({ server }) => {
+  it('stores a food once when it runs twice', async ({ server, member }) => {
     await runImport(server);
     await runImport(server);
 
-    expect(await searchFoods(server.context.database, 'quince')).toHaveLength(1);
+    expect(await searchFoods(member, 'quince')).toHaveLength(1);
+  });
+
+  it('replaces the foods that an earlier search indexed', async ({ server, member }) => {
+    await runImport(server);
+    await searchFoods(member, 'quince');
+    await writeNutrients([NUTRIENT_HEADERS, [CODE, 99, 1, 1, 1]]);
+
+    await runImport(server);
+
+    expect(await searchFoods(member, 'quince')).toMatchObject([{ per100g: { kcal: 99 } }]);
   });
 
   it('keeps the name of an everyday food', async ({ server, member }) => {
@@ -116,15 +130,18 @@ describe('importFoods', () => {
     expect((await member.api.get(`/foods/${EVERYDAY_CODE}`)).data.name).toBe('Milk, whole');
   });
 
-  it('is not undone by the next server start', async ({ server }) => {
+  it('is not undone by the next server start', async ({ server, member }) => {
     await runImport(server);
 
     await storeEverydayFoods(server.context.database);
 
-    expect(await searchFoods(server.context.database, 'quince')).toHaveLength(1);
+    expect(await searchFoods(member, 'quince')).toHaveLength(1);
   });
 
-  it('accepts reordered columns, empty rows and numbers stored as text', async ({ server }) => {
+  it('accepts reordered columns, empty rows and numbers stored as text', async ({
+    server,
+    member,
+  }) => {
     await writeNutrients([
       [],
       [...NUTRIENT_HEADERS].reverse(),
@@ -134,7 +151,7 @@ describe('importFoods', () => {
 
     await runImport(server);
 
-    expect(await searchFoods(server.context.database, 'quince')).toEqual([EXPECTED_FOOD]);
+    expect(await searchFoods(member, 'quince')).toEqual([EXPECTED_FOOD]);
   });
 
   it.for([
@@ -180,12 +197,12 @@ describe('importFoods', () => {
     );
   });
 
-  it('keeps the previous import after invalid input', async ({ server }) => {
+  it('keeps the previous import after invalid input', async ({ server, member }) => {
     await runImport(server);
     await writeNutrients([NUTRIENT_HEADERS, [CODE, 99, 1, 1, 1], ['invalid']]);
 
     await expect(runImport(server)).rejects.toThrow('row 3');
 
-    expect(await searchFoods(server.context.database, 'quince')).toEqual([EXPECTED_FOOD]);
+    expect(await searchFoods(member, 'quince')).toEqual([EXPECTED_FOOD]);
   });
 });

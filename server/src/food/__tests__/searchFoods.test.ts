@@ -14,6 +14,7 @@ describe('GET /foods', () => {
     ['chiken breast', 'Chicken breast, cooked'],
     ['breast chicken', 'Chicken breast, cooked'],
     ['mlik', 'Milk, whole'],
+    ['mozarela', 'Mozzarella cheese'],
     ['strawberry', 'Strawberries'],
     ['TOMATOES', 'Tomato'],
     ['caffè latte', 'Latte'],
