@@ -7,6 +7,8 @@ import type { Configuration } from '../configuration';
 
 const AUDIENCE = 'api';
 const MAX_CACHED_TOKEN_COUNT = 10_000;
+/** Bounds the cache's memory. An issued token has about 170 characters. */
+const MAX_TOKEN_LENGTH = 500;
 
 interface VerifiedToken {
   tokenSecret: string;
@@ -37,6 +39,7 @@ export async function verifyAccessToken(
   { tokenSecret }: Pick<Configuration, 'tokenSecret'>,
   accessToken: string,
 ): Promise<string | undefined> {
+  if (accessToken.length > MAX_TOKEN_LENGTH) return undefined;
   const cachedToken = verifiedTokens.get(accessToken);
   if (cachedToken?.tokenSecret === tokenSecret && Date.now() < cachedToken.expiresAtMs)
     return cachedToken.sessionId;

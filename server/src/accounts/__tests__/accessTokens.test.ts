@@ -31,3 +31,9 @@ describe('verifyAccessToken with a cached token', () => {
     expect(await verifyAccessToken({ tokenSecret: 'second-secret' }, accessToken)).toBeUndefined();
   });
 });
+
+it('refuses a token that is padded beyond 500 characters', async () => {
+  const accessToken = await signAccessToken(CONFIGURATION, 'session-1');
+
+  expect(await verifyAccessToken(CONFIGURATION, accessToken.padEnd(501, '='))).toBeUndefined();
+});
