@@ -1,9 +1,12 @@
+import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 
+import { eq } from 'drizzle-orm';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { describe, expect, onTestFinished } from 'vitest';
 
+import { MINUTE_MS } from '@core/common/dates';
 import { it } from '@dev/testing/serverFixture';
 import { getEmailedLink, startTestServer } from '@dev/testing/testServer';
 import { createTestMember } from '@dev/testing/testUsers';
@@ -15,6 +18,14 @@ import { linkCodes } from '../tables';
 async function requestCode(server, { email }, purpose = 'signIn') {
   await server.api.post('/auth/link/request', { email, purpose });
   return getEmailedLink(server, email).searchParams.get('code');
+}
+
+async function readLinkCodeRow({ context }, user) {
+  const [row] = await context.database
+    .select()
+    .from(linkCodes)
+    .where(eq(linkCodes.userId, user.id));
+  return row;
 }
 
 async function startServerWithSmtp() {
@@ -60,7 +71,26 @@ describe('POST /auth/link/request', () => {
     expect(response).toMatchObject({ status: 503, data: { error: { code: 'mail_unavailable' } } });
   });
 
-  it('answers an unknown address like a known one', async ({ server }) => {
+  it('stores the hash of the code only', async ({ server, member }) => {
+    const code = await requestCode(server, member);
+
+    const row = await readLinkCodeRow(server, member);
+
+    expect(row.hash).toBe(createHash('sha256').update(code).digest('base64url'));
+    expect(JSON.stringify(row)).not.toContain(code);
+  });
+
+  it('gives the code a lifetime of 15 minutes', async ({ server, member }) => {
+    const startMs = Date.now();
+    await requestCode(server, member);
+
+    const expiresAtMs = Date.parse((await readLinkCodeRow(server, member)).expiresAt);
+
+    expect(expiresAtMs).toBeGreaterThanOrEqual(startMs + 15 * MINUTE_MS);
+    expect(expiresAtMs).toBeLessThanOrEqual(Date.now() + 15 * MINUTE_MS);
+  });
+
+  it('returns the same response for an unknown address', async ({ server }) => {
     expect(
       await server.api.post('/auth/link/request', { email: 'unknown@example.com' }),
     ).toMatchObject({ status: 200, data: {} });

@@ -1,24 +1,37 @@
+import { createHash } from 'node:crypto';
+
 import { describe, expect } from 'vitest';
 
 import { it } from '@dev/testing/serverFixture';
 import { connectSocket } from '@dev/testing/testUsers';
 
-function refreshTokens(server, { refreshToken }) {
+import { refreshTokens } from '../tables';
+
+function requestRefresh(server, { refreshToken }) {
   return server.api.post('/auth/refresh', { refreshToken });
 }
 
 describe('POST /auth/refresh', () => {
   it('accepts a token again while its successor is unused', async ({ server, member }) => {
-    await refreshTokens(server, member);
+    await requestRefresh(server, member);
 
-    expect((await refreshTokens(server, member)).status).toBe(200);
+    expect((await requestRefresh(server, member)).status).toBe(200);
+  });
+
+  it('stores the hash of the new token only', async ({ server, member }) => {
+    const { refreshToken } = (await requestRefresh(server, member)).data;
+
+    const storedText = JSON.stringify(await server.context.database.select().from(refreshTokens));
+
+    expect(storedText).toContain(createHash('sha256').update(refreshToken).digest('base64url'));
+    expect(storedText).not.toContain(refreshToken);
   });
 
   it('refuses a token once its successor was used', async ({ server, member }) => {
-    const { data: successor } = await refreshTokens(server, member);
-    await refreshTokens(server, successor);
+    const { data: successor } = await requestRefresh(server, member);
+    await requestRefresh(server, successor);
 
-    expect((await refreshTokens(server, member)).status).toBe(401);
+    expect((await requestRefresh(server, member)).status).toBe(401);
   });
 });
 
