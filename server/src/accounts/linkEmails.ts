@@ -32,7 +32,7 @@ const LINK_EMAILS = {
 export type SignInLinkPurpose = keyof typeof LINK_EMAILS;
 export const SIGN_IN_LINK_PURPOSES = Object.keys(LINK_EMAILS) as SignInLinkPurpose[];
 
-/** Call before looking up an account, so that an outage answers the same for every address. */
+/** Call before looking up an account, so that an outage gives every address one response. */
 export async function assertMailAvailable({ mailer, logger }: ServerContext): Promise<void> {
   await mailer.verifyConnection().catch((err: Error) => {
     logger.error({ err }, 'SMTP connection failed');

@@ -35,8 +35,8 @@ export async function signInWithPassword(
   const attempt = { action: 'signIn', ipAddress, account: email };
   await context.attemptLimiter.countAttempt(attempt);
   const user = await findUserByEmail(context.database, email);
-  const isValid = await verifyPassword(user?.passwordHash, password);
-  if (!user || !isValid)
+  const isPasswordValid = await verifyPassword(user?.passwordHash, password);
+  if (!user || !isPasswordValid)
     throw createUnauthorizedError('invalid_credentials', 'email or password is incorrect');
   await context.attemptLimiter.resetAccountAttempts(attempt);
   return startSession(context, user.id);

@@ -1,5 +1,3 @@
-import * as z from 'zod';
-
 import {
   linkRequestSchema,
   linkVerificationSchema,
@@ -16,6 +14,7 @@ import {
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
 import { sendHtml } from '../http/htmlPage';
+import { EMPTY_RESPONSE } from '../http/routeOptions';
 import { renderLinkPage } from './linkPage';
 import { requestSignInLink, signInWithLink } from './linkSignIn';
 import { changePassword, signInWithPassword, signUpMember } from './passwordSignIn';
@@ -24,9 +23,8 @@ import { getBearerToken } from './routeAccess';
 import { endSessions, refreshSession } from './sessions';
 import { getUser } from './users';
 
-const sessionResponse = { 200: sessionResponseSchema };
-const userResponse = { 200: userResponseSchema };
-const emptyResponse = { 200: z.object({}) };
+const SESSION_RESPONSE = { 200: sessionResponseSchema };
+const USER_RESPONSE = { 200: userResponseSchema };
 
 function registerSignInRoutes(app: App, context: ServerContext): void {
   const config = { access: 'public' } as const;
@@ -38,7 +36,7 @@ function registerSignInRoutes(app: App, context: ServerContext): void {
       schema: {
         summary: 'Create a member account',
         body: signUpRequestSchema,
-        response: sessionResponse,
+        response: SESSION_RESPONSE,
       },
     },
     ({ body, ip }) => signUpMember(context, body, ip),
@@ -51,7 +49,7 @@ function registerSignInRoutes(app: App, context: ServerContext): void {
       schema: {
         summary: 'Sign in with a password',
         body: signInRequestSchema,
-        response: sessionResponse,
+        response: SESSION_RESPONSE,
       },
     },
     ({ body, ip }) => signInWithPassword(context, body, ip),
@@ -78,7 +76,7 @@ function registerSignInRoutes(app: App, context: ServerContext): void {
       schema: {
         summary: 'Email a single-use link',
         body: linkRequestSchema,
-        response: emptyResponse,
+        response: EMPTY_RESPONSE,
       },
     },
     async ({ body, ip }) => {
@@ -106,7 +104,7 @@ function registerSignInRoutes(app: App, context: ServerContext): void {
       schema: {
         summary: 'Sign in with a link code',
         body: linkVerificationSchema,
-        response: sessionResponse,
+        response: SESSION_RESPONSE,
       },
     },
     (request) => signInWithLink(context, request.body.code, getBearerToken(request)),
@@ -118,7 +116,7 @@ function registerOwnAccountRoutes(app: App, context: ServerContext): void {
 
   app.post(
     '/auth/logout',
-    { config, schema: { summary: 'End this session', response: emptyResponse } },
+    { config, schema: { summary: 'End this session', response: EMPTY_RESPONSE } },
     async ({ principal }) => {
       await endSessions(context, principal);
       return {};
@@ -127,7 +125,7 @@ function registerOwnAccountRoutes(app: App, context: ServerContext): void {
 
   app.get(
     '/me',
-    { config, schema: { summary: 'Read the profile', response: userResponse } },
+    { config, schema: { summary: 'Read the profile', response: USER_RESPONSE } },
     async ({ principal }) => ({
       user: await getUser(context.database, principal.userId),
     }),
@@ -140,7 +138,7 @@ function registerOwnAccountRoutes(app: App, context: ServerContext): void {
       schema: {
         summary: 'Change profile fields',
         body: profileUpdateSchema,
-        response: userResponse,
+        response: USER_RESPONSE,
       },
     },
     async ({ principal, body }) => ({ user: await updateProfile(context, principal.userId, body) }),
@@ -153,7 +151,7 @@ function registerOwnAccountRoutes(app: App, context: ServerContext): void {
       schema: {
         summary: 'Choose or change the password',
         body: passwordChangeSchema,
-        response: userResponse,
+        response: USER_RESPONSE,
       },
     },
     async ({ principal, body, ip }) => ({

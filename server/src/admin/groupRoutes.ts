@@ -4,7 +4,7 @@ import { adminGroupSchema, groupUpdateSchema, newGroupSchema } from '@core/admin
 import { createListSchema } from '@core/common/api';
 import { uuidSchema } from '@core/common/fields';
 
-import { groupParamsSchema } from '../community/routeOptions';
+import { groupParamsSchema } from '../community/routeParams';
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
 import { ADMIN_ONLY, EMPTY_RESPONSE } from '../http/routeOptions';

@@ -3,9 +3,9 @@ import { chatThreads } from './tables';
 
 /** Runs in the transaction that assigns the coach. A returning coach resumes her earlier thread. */
 export async function openCoachThread(
-  database: Transaction,
+  transaction: Transaction,
   memberId: string,
   coachId: string,
 ): Promise<void> {
-  await database.insert(chatThreads).values({ memberId, coachId }).onConflictDoNothing();
+  await transaction.insert(chatThreads).values({ memberId, coachId }).onConflictDoNothing();
 }

@@ -25,7 +25,7 @@ const RATE_WINDOW_SEC = 60;
 export function createListenerFactory({ configuration, logger }: ServerContext): ListenerFactory {
   const points = configuration.rateLimits.requestsPerMinute;
   const rateLimiter = new RateLimiterMemory({ points, duration: RATE_WINDOW_SEC });
-  const latestRuns = new WeakMap<ServerSocket, Promise<object>>();
+  const queueTails = new WeakMap<ServerSocket, Promise<object>>();
 
   async function countEvent(socket: ServerSocket): Promise<void> {
     await rateLimiter.consume(socket.data.principal.userId).catch(() => {
@@ -35,9 +35,9 @@ export function createListenerFactory({ configuration, logger }: ServerContext):
   }
 
   function runInOrder(socket: ServerSocket, operation: () => Promise<object>): Promise<object> {
-    const run = latestRuns.get(socket)?.then(operation, operation) ?? operation();
-    latestRuns.set(socket, run);
-    return run;
+    const result = queueTails.get(socket)?.then(operation, operation) ?? operation();
+    queueTails.set(socket, result);
+    return result;
   }
 
   function createErrorResponse(err: unknown): object {

@@ -13,18 +13,17 @@ import { recordIdSchema } from '@core/common/fields';
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
 import { sendHtml } from '../http/htmlPage';
+import { MEMBER_OR_COACH } from '../http/routeOptions';
 import { registerJob } from '../jobs/jobQueue';
 import { registerChatEvents } from './socketEvents';
 import { getWorkoutSummary, listMessages, listThreads } from './threadQueries';
 import { renderOpenChatPage, sendUnreadEmails } from './unreadEmails';
 
 function registerThreadRoutes(app: App, { database }: ServerContext): void {
-  const config = { access: ['member', 'coach'] } as const;
-
   app.get(
     '/threads',
     {
-      config,
+      config: MEMBER_OR_COACH,
       schema: {
         summary: "List the caller's chat threads",
         response: { 200: createListSchema(threadSchema) },
@@ -36,7 +35,7 @@ function registerThreadRoutes(app: App, { database }: ServerContext): void {
   app.get(
     '/threads/:threadId/messages',
     {
-      config: { ...config, isSessionCheckDeferred: true },
+      config: { ...MEMBER_OR_COACH, isSessionCheckDeferred: true },
       schema: {
         summary: "List a thread's messages, newest first",
         params: threadReferenceSchema,
@@ -50,7 +49,7 @@ function registerThreadRoutes(app: App, { database }: ServerContext): void {
   app.get(
     '/threads/:threadId/workouts/:workoutLogId',
     {
-      config,
+      config: MEMBER_OR_COACH,
       schema: {
         summary: 'Preview a workout that a message can refer to',
         params: threadReferenceSchema.extend({ workoutLogId: recordIdSchema }),

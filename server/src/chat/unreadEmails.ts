@@ -10,7 +10,7 @@ interface DueEmail {
   threadId: string;
   lastSequence: number;
   role: ChatRole;
-  address: string;
+  emailAddress: string;
   senderName: string;
 }
 
@@ -19,7 +19,7 @@ const APP_LINKS = { member: 'sorrel://chat', coach: 'sorrel://inbox' };
 function buildDueEmailSql(role: ChatRole, senderRole: ChatRole): string {
   return `
     select threads.id as "threadId", last_sequence as "lastSequence", ${role}.role,
-      ${role}.email as address, ${senderRole}.name as "senderName"
+      ${role}.email as "emailAddress", ${senderRole}.name as "senderName"
     from chat_threads threads
     join users member on member.id = threads.member_id and member.coach_id = threads.coach_id
     join users coach on coach.id = threads.coach_id
@@ -37,11 +37,11 @@ const DUE_EMAILS_SQL = `
 
 async function sendUnreadEmail(
   { configuration, database, mailer }: ServerContext,
-  { threadId, lastSequence, role, address, senderName }: DueEmail,
+  { threadId, lastSequence, role, emailAddress, senderName }: DueEmail,
 ): Promise<void> {
   await mailer.sendEmail(
     composeEmail({
-      to: address,
+      to: emailAddress,
       subject: 'You have a new message in Sorrel',
       introduction: `${getFirstName(senderName)} wrote to you. Open Sorrel to read it.`,
       action: { label: 'Read it in Sorrel', url: `${configuration.publicUrl}/open-chat/${role}` },

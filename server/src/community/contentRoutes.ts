@@ -6,14 +6,9 @@ import { type ContentType, reportInputSchema } from '@core/community/schemas';
 
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { COACH_ONLY, EMPTY_RESPONSE, MEMBER_ONLY, MEMBER_OR_COACH } from '../http/routeOptions';
 import { reportContent, reviewContent } from './reports';
-import {
-  COACH_ONLY,
-  EMPTY_RESPONSE,
-  MEMBER_ONLY,
-  MEMBER_OR_COACH,
-  postParamsSchema,
-} from './routeOptions';
+import { postParamsSchema } from './routeParams';
 import { deleteContent } from './writeContent';
 
 const CONTENT_ROUTES: Record<ContentType, { url: string; params: z.ZodType<{ id: string }> }> = {

@@ -6,6 +6,7 @@ import { groupInputSchema, groupSchema, publicProfileSchema } from '@core/commun
 import { memberParamsSchema } from '../coaching/memberAccess';
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { COACH_ONLY, EMPTY_RESPONSE, MEMBER_OR_COACH } from '../http/routeOptions';
 import { listGroups } from './groupQueries';
 import {
   addGroupMember,
@@ -15,7 +16,7 @@ import {
   listGroupMembers,
   removeGroupMember,
 } from './memberships';
-import { COACH_ONLY, EMPTY_RESPONSE, groupParamsSchema, MEMBER_OR_COACH } from './routeOptions';
+import { groupParamsSchema } from './routeParams';
 
 const groupMemberParamsSchema = groupParamsSchema.extend(memberParamsSchema.shape);
 

@@ -8,10 +8,10 @@ import {
 import { memberParamsSchema } from '../coaching/memberAccess';
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { COACH_ONLY, EMPTY_RESPONSE, MEMBER_ONLY } from '../http/routeOptions';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks';
 import { listModerationItems } from './moderationQueue';
 import { reportCoach } from './reportCoach';
-import { COACH_ONLY, EMPTY_RESPONSE, MEMBER_ONLY } from './routeOptions';
 
 export function registerModerationRoutes(app: App, { database }: ServerContext): void {
   app.get(

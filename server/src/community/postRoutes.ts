@@ -10,8 +10,9 @@ import {
 
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { MEMBER_OR_COACH } from '../http/routeOptions';
 import { getPost, listComments, listPosts } from './contentQueries';
-import { groupParamsSchema, MEMBER_OR_COACH, postParamsSchema } from './routeOptions';
+import { groupParamsSchema, postParamsSchema } from './routeParams';
 import { createComment, createPost } from './writeContent';
 
 const pageQuerySchema = z.object({ cursor: z.coerce.number().pipe(z.int32().min(1)).optional() });

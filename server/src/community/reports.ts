@@ -13,7 +13,7 @@ import { signalCoaches, signalVisibilityChanged } from './signals';
 import type { Viewer } from './sqlFragments';
 import { contentReports } from './tables';
 
-function matchOpenReports({ type, id }: ContentReference): SQL | undefined {
+function buildOpenReportCondition({ type, id }: ContentReference): SQL | undefined {
   const column = contentReports[CONTENT_STORAGE[type].reportKey];
   return and(eq(column, id), isNull(contentReports.resolvedAt));
 }
@@ -23,7 +23,7 @@ async function countReporters(database: Queryable, reference: ContentReference):
     .select({ reporterCount: count() })
     .from(contentReports)
     .innerJoin(users, eq(users.id, contentReports.reporterId))
-    .where(and(matchOpenReports(reference), isNull(users.deletedAt)));
+    .where(and(buildOpenReportCondition(reference), isNull(users.deletedAt)));
   return row?.reporterCount ?? 0;
 }
 
@@ -81,7 +81,7 @@ export async function reviewContent(
     await transaction
       .update(contentReports)
       .set({ resolvedAt: sql`now()` })
-      .where(matchOpenReports(reference));
+      .where(buildOpenReportCondition(reference));
     return row.groupId;
   });
   await signalVisibilityChanged(context, groupId);

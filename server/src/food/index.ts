@@ -5,6 +5,7 @@ import { foodSchema, MAX_FOOD_QUERY_LENGTH } from '@core/food/catalog';
 
 import type { ServerContext } from '../context';
 import type { App } from '../http/createApp';
+import { MEMBER_OR_COACH } from '../http/routeOptions';
 import { createCatalogSearch, getFood } from './foodQueries';
 import { storeEverydayFoods } from './storeFoods';
 
@@ -15,7 +16,7 @@ export async function registerFood(app: App, { database }: ServerContext): Promi
   app.get(
     '/foods',
     {
-      config: { access: ['member', 'coach'], isSessionCheckDeferred: true },
+      config: { ...MEMBER_OR_COACH, isSessionCheckDeferred: true },
       schema: {
         summary: 'Search the food catalog, best match first',
         querystring: z.object({ query: z.string().max(MAX_FOOD_QUERY_LENGTH) }),
@@ -28,7 +29,7 @@ export async function registerFood(app: App, { database }: ServerContext): Promi
   app.get(
     '/foods/:foodId',
     {
-      config: { access: ['member', 'coach'] },
+      config: MEMBER_OR_COACH,
       schema: {
         summary: 'Read a food',
         params: z.object({ foodId: z.coerce.number().pipe(z.int32()) }),

@@ -51,17 +51,23 @@ describe('POST /auth/login', () => {
     expect(data.user.id).toBe(member.id);
   });
 
-  it('answers an unknown address like a wrong password', async ({ server, member }) => {
-    const wrongPassword = await server.api.post('/auth/login', {
+  it('returns the same error for an unknown address and an incorrect password', async ({
+    server,
+    member,
+  }) => {
+    const incorrectPasswordResponse = await server.api.post('/auth/login', {
       email: member.email,
-      password: 'wrong',
+      password: 'incorrect',
     });
-    const unknownAddress = await server.api.post('/auth/login', {
+    const unknownAddressResponse = await server.api.post('/auth/login', {
       email: 'unknown@example.com',
-      password: 'wrong',
+      password: 'incorrect',
     });
 
-    expect(unknownAddress).toMatchObject({ status: 401, data: wrongPassword.data });
+    expect(unknownAddressResponse).toMatchObject({
+      status: 401,
+      data: incorrectPasswordResponse.data,
+    });
   });
 
   it('limits failed attempts per account', async () => {
@@ -69,7 +75,7 @@ describe('POST /auth/login', () => {
       rateLimits: { requestsPerMinute: 100, attemptsPerAccount: 1, attemptsPerAddress: 100 },
     });
     onTestFinished(server.close);
-    const credentials = { email: 'limited@example.com', password: 'wrong' };
+    const credentials = { email: 'limited@example.com', password: 'incorrect' };
     await server.api.post('/auth/login', credentials);
 
     expect((await server.api.post('/auth/login', credentials)).status).toBe(429);

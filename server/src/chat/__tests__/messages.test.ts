@@ -42,7 +42,7 @@ describe('message:send', () => {
     });
   });
 
-  it('reaches the recipient with her unread count', async ({
+  it('is emitted to the recipient with her unread count', async ({
     server,
     member,
     coach,

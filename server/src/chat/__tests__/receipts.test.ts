@@ -51,7 +51,7 @@ describe('receipts', () => {
     });
   });
 
-  it('reach the sender', async ({ server, member, coach, threadId, openSocket }) => {
+  it('are emitted to the sender', async ({ server, member, coach, threadId, openSocket }) => {
     await sendTestMessages(server, member, ['Hi']);
     const event = waitForEvent(await openSocket(member), 'message:read');
 

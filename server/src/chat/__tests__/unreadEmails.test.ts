@@ -77,7 +77,7 @@ describe('sendUnreadEmails', () => {
     expect(await runJobAndListEmails(server, coach)).toEqual([]);
   });
 
-  it('repeats an email that the mail server refused', async ({ server, member, coach }) => {
+  it('retries an email that the mail server refused', async ({ server, member, coach }) => {
     await sendBackdatedMessages(server, coach);
     vi.spyOn(server.context.mailer, 'sendEmail').mockRejectedValueOnce(new Error('SMTP failure'));
     await sendUnreadEmails(server.context);

@@ -33,11 +33,11 @@ async function fetchIds({ api }, url) {
 }
 
 describe("a closed group's content", () => {
-  it('reaches its member', async ({ member, post }) => {
+  it('is readable by its member', async ({ member, post }) => {
     expect(await fetchReadStatuses(member, post)).toEqual([200, 200, 200, 200]);
   });
 
-  it('reaches its coach without a membership', async ({ coach, group, post }) => {
+  it('is readable by its coach without a membership', async ({ coach, group, post }) => {
     await coach.api.delete(`/groups/${group.id}/membership`);
 
     expect(await fetchReadStatuses(coach, post)).toEqual([200, 200, 200, 200]);
@@ -46,11 +46,11 @@ describe("a closed group's content", () => {
   it.for([
     ['member', createTestMember],
     ['coach', createTestCoach],
-  ])('does not reach another %s', async ([, createUser], { server, post }) => {
+  ])('is not readable by another %s', async ([, createUser], { server, post }) => {
     expect(await fetchReadStatuses(await createUser(server), post)).toEqual([404, 404, 404, 404]);
   });
 
-  it('stops reaching a removed member', async ({ coach, member, group, post }) => {
+  it('is not readable by a removed member', async ({ coach, member, group, post }) => {
     const { url } = (await member.api.get(`/media/${post.imagePath}`)).data;
 
     await coach.api.delete(`/groups/${group.id}/members/${member.id}`);
@@ -59,13 +59,13 @@ describe("a closed group's content", () => {
     expect((await fetch(url)).status).toBe(404);
   });
 
-  it("stays out of another coach's queue", async ({ server, member, post }) => {
+  it("is excluded from another coach's queue", async ({ server, member, post }) => {
     await member.api.post(`/posts/${post.id}/reports`, {});
 
     expect(await fetchIds(await createTestCoach(server), '/moderation')).not.toContain(post.id);
   });
 
-  it("enters another coach's queue once its coach is deactivated", async ({
+  it("is listed in another coach's queue once its coach is deactivated", async ({
     server,
     coach,
     member,
@@ -81,7 +81,7 @@ describe("a closed group's content", () => {
     expect(await fetchIds(await createTestCoach(server), '/moderation')).toContain(post.id);
   });
 
-  it('cannot be reported from outside', async ({ server, post }) => {
+  it('cannot be reported by a non-member', async ({ server, post }) => {
     const { api } = await createTestMember(server);
 
     expect((await api.post(`/posts/${post.id}/reports`, {})).status).toBe(404);
@@ -93,7 +93,7 @@ describe('a closed group', () => {
     expect(await fetchIds(await createTestMember(server), '/groups')).not.toContain(group.id);
   });
 
-  it('cannot be joined from outside', async ({ server, group }) => {
+  it('cannot be joined by a non-member', async ({ server, group }) => {
     const { api } = await createTestMember(server);
 
     expect((await api.put(`/groups/${group.id}/membership`, {})).status).toBe(404);

@@ -156,7 +156,7 @@ describe('a report about a coach', () => {
     ]);
   });
 
-  it("stays out of the coach's queue", async ({ member, coach }) => {
+  it("is excluded from the coach's queue", async ({ member, coach }) => {
     await member.api.post('/coach-reports', { reason });
 
     expect(JSON.stringify((await coach.api.get('/moderation')).data.items)).not.toContain(reason);
@@ -171,7 +171,7 @@ describe('a report about a coach', () => {
     expect(await listCoachReports(server, member)).toMatchObject([{ coachId: coach.id }]);
   });
 
-  it('is refused for a coach who was never hers', async ({ server, member }) => {
+  it('is refused for a coach who was never assigned', async ({ server, member }) => {
     const { id: coachId } = await createTestCoach(server);
 
     expect((await member.api.post('/coach-reports', { coachId, reason })).status).toBe(409);

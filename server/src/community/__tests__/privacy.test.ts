@@ -33,7 +33,7 @@ describe('community responses', () => {
     ]);
   });
 
-  it('hold no last name, email address, birth date or measurement', async ({
+  it('contain no last name, email address, birth date or measurement', async ({
     member,
     author,
     coach,
@@ -115,7 +115,7 @@ describe('deleting an account', () => {
 });
 
 describe('GET /account/export', () => {
-  it('holds only her own posts, comments and memberships', async ({ member, author, post }) => {
+  it('contains only her own posts, comments and memberships', async ({ member, author, post }) => {
     await createTestPost(member, post.groupId, { text: 'My post' });
     await createTestComment(member, post.id, 'My comment');
     await createTestComment(author, post.id);

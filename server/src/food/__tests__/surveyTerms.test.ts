@@ -10,7 +10,7 @@ describe('removeSurveyTerms', () => {
     ['Spinach, cooked, as ingredient', 'Spinach, cooked'],
     ['1 fl oz (NFS)', '1 fl oz'],
     ['1 rib (yield after cooking, bone removed)', '1 rib'],
-  ])('turns "%s" into "%s"', (text, expectedText) => {
+  ])('converts "%s" to "%s"', (text, expectedText) => {
     expect(removeSurveyTerms(text)).toBe(expectedText);
   });
 });
@@ -26,7 +26,7 @@ describe('selectPortions', () => {
     ]);
   });
 
-  it('calls a default weight without a portion a serving', () => {
+  it('labels a default weight without a portion as a serving', () => {
     expect(selectPortions([{ label: 'Quantity not specified', grams: 85 }])).toEqual([
       { label: '1 serving', grams: 85 },
     ]);
