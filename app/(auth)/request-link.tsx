@@ -5,9 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { linkRequestSchema } from '@core/accounts/schemas';
 
 import { EmailField } from '@/components/accounts/EmailField';
-import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { FormError } from '@/components/forms/FormError';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { Introduction } from '@/components/Introduction';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { Screen } from '@/components/Screen';
@@ -47,7 +46,12 @@ export default function RequestLinkScreen(): ReactNode {
     <Screen
       header={<NavigationHeader />}
       footer={
-        <Button label={t('accounts.link.submit')} isLoading={isSubmitting} onPress={submitForm} />
+        <SubmitButton
+          control={form.control}
+          label={t('accounts.link.submit')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       <Introduction
@@ -61,7 +65,6 @@ export default function RequestLinkScreen(): ReactNode {
         returnKeyType="send"
         onSubmitEditing={() => submitForm()}
       />
-      <FormError control={form.control} />
     </Screen>
   );
 }

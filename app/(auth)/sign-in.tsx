@@ -9,8 +9,8 @@ import { type LinkRequest, signInRequestSchema } from '@core/accounts/schemas';
 import { EmailField } from '@/components/accounts/EmailField';
 import { WelcomeHero } from '@/components/accounts/WelcomeHero';
 import { Button } from '@/components/Button';
-import { FormError } from '@/components/forms/FormError';
 import { PasswordField } from '@/components/forms/PasswordField';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { createNextKeyProps } from '@/components/forms/TextField';
 import { Introduction } from '@/components/Introduction';
 import { Row } from '@/components/Layout';
@@ -28,6 +28,10 @@ export default function SignInScreen(): ReactNode {
   const expiredEmail = useExpiredEmail();
   const form = useSchemaForm(signInRequestSchema, { email: expiredEmail ?? '', password: '' });
   const [submitForm, isSubmitting] = useSubmit(form, (credentials) => session.signIn(credentials));
+
+  function openSignUp(): void {
+    router.push({ pathname: '/sign-up', params: { email: form.getValues('email') } });
+  }
 
   function openLinkRequest(purpose: LinkRequest['purpose']): void {
     router.push({ pathname: '/request-link', params: { purpose, email: form.getValues('email') } });
@@ -60,8 +64,12 @@ export default function SignInScreen(): ReactNode {
           />
         }
       />
-      <FormError control={form.control} />
-      <Button label={t('accounts.signIn.submit')} isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitButton
+        control={form.control}
+        label={t('accounts.signIn.submit')}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
       <Button
         variant="secondary"
         icon={Mail}
@@ -70,10 +78,7 @@ export default function SignInScreen(): ReactNode {
       />
       <Row gap="xs" justify="center" wrap>
         <Text color="secondary">{t('accounts.signIn.newHere')}</Text>
-        <TextLink
-          label={t('accounts.signIn.createAccount')}
-          onPress={() => router.push('/sign-up')}
-        />
+        <TextLink label={t('accounts.signIn.createAccount')} onPress={openSignUp} />
       </Row>
     </Screen>
   );

@@ -1,12 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { MIN_PASSWORD_LENGTH, signUpRequestSchema } from '@core/accounts/schemas';
 
 import { EmailField } from '@/components/accounts/EmailField';
 import { MembershipBenefits } from '@/components/accounts/MembershipBenefits';
-import { Button } from '@/components/Button';
-import { FormError } from '@/components/forms/FormError';
 import { PasswordField } from '@/components/forms/PasswordField';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { createNextKeyProps } from '@/components/forms/TextField';
 import { Introduction } from '@/components/Introduction';
 import { Row } from '@/components/Layout';
@@ -21,14 +21,20 @@ import { t } from '@/i18n';
 export default function SignUpScreen(): ReactNode {
   const { session } = useRuntime();
   const openPrivacyPolicy = useOpenServerPage('/privacy-policy');
-  const form = useSchemaForm(signUpRequestSchema, { email: '', password: '' });
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const form = useSchemaForm(signUpRequestSchema, { email, password: '' });
   const [submitForm, isSubmitting] = useSubmit(form, (credentials) => session.signUp(credentials));
 
   return (
     <Screen
       header={<NavigationHeader />}
       footer={
-        <Button label={t('accounts.signUp.submit')} isLoading={isSubmitting} onPress={submitForm} />
+        <SubmitButton
+          control={form.control}
+          label={t('accounts.signUp.submit')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       <Introduction title={t('accounts.signUp.title')} message={t('accounts.signUp.message')} />
@@ -45,7 +51,6 @@ export default function SignUpScreen(): ReactNode {
         autoComplete="new-password"
         onSubmitEditing={() => submitForm()}
       />
-      <FormError control={form.control} />
       <MembershipBenefits />
       <Row justify="center">
         <TextLink isSmall label={t('settings.privacy.policy')} onPress={openPrivacyPolicy} />

@@ -9,7 +9,7 @@ test('Today with history', async ({ openPhone }) => {
   await captureScreen(page, 'today/top', { includesSmallPhone: true });
 
   await goOffline(page);
-  await getText(page, /^(Workout|Habit): /).scrollIntoViewIfNeeded();
+  await getButton(page, / at \d+:\d\d/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'today/bottom-offline');
 });
 

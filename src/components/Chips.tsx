@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { createStyles, SIZES, SPACING } from '@/theme';
 
 import { Text } from './Text';
@@ -49,7 +49,7 @@ interface ChipGroupProps<Value, Selection> {
   label: string;
   options: readonly Option<Value>[];
   onChange: (selection: Selection) => void;
-  /** Fits seven short labels, such as weekdays, in one line, unless the text is large. */
+  /** Fits seven short labels, such as weekdays, in one line, unless the screen is narrow. */
   isCompact?: boolean;
 }
 
@@ -68,7 +68,7 @@ export function SingleChoiceChips<Value>({
   isScrollable,
 }: SingleChoiceChipsProps<Value>): ReactNode {
   const styles = useStyles();
-  const fitsOneLine = !useIsLargeText() && isCompact;
+  const fitsOneLine = !useIsNarrowScreen() && isCompact;
   const chips = (
     <View
       role="radiogroup"
@@ -112,7 +112,7 @@ export function MultiChoiceChips<Value>({
   isCompact,
 }: ChipGroupProps<Value, Value[]> & { values: readonly Value[] }): ReactNode {
   const styles = useStyles();
-  const fitsOneLine = !useIsLargeText() && isCompact;
+  const fitsOneLine = !useIsNarrowScreen() && isCompact;
 
   function toggleValue(value: Value): void {
     onChange(

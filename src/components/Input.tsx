@@ -11,12 +11,16 @@ import {
   usePalette,
 } from '@/theme';
 
+import { Text } from './Text';
+
 export interface InputProps extends TextInputProps {
   'aria-label': string;
   ref?: Ref<TextInput>;
   isInvalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A symbol after the text, such as "kg". */
+  unit?: string;
 }
 
 /** A text box without a visible label. Forms use the fields in `forms/`. */
@@ -24,6 +28,7 @@ export function Input({
   isInvalid,
   leading,
   trailing,
+  unit,
   onFocus,
   onBlur,
   style,
@@ -51,6 +56,11 @@ export function Input({
         }}
         {...inputProps}
       />
+      {unit ? (
+        <Text aria-hidden color="tertiary">
+          {unit}
+        </Text>
+      ) : null}
       {trailing}
     </View>
   );

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SPACING, type SpacingStep } from '@/theme';
 
 interface LayoutProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: SpacingStep;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];

@@ -4,7 +4,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getIsoWeekday, getMonth, getWeekRange, type IsoDate, listDates } from '@core/common/dates';
+import {
+  getIsoWeekday,
+  getMonth,
+  getWeekRange,
+  ISO_WEEKDAYS,
+  type IsoDate,
+  listDates,
+} from '@core/common/dates';
 
 import { useToday } from '@/hooks/useClock';
 import { t } from '@/i18n';
@@ -17,7 +24,6 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const MAX_FONT_SCALE = 1.4;
 
 export interface CalendarDay {
@@ -118,7 +124,7 @@ export function MonthCalendar({
         <IconButton
           variant="plain"
           icon={ChevronLeft}
-          label={t('habits.previousMonth')}
+          label={t('common.previousMonth')}
           onPress={() => shiftMonth(-1)}
         />
         <Text role="heading" aria-live="polite" variant="rowTitle">
@@ -127,13 +133,13 @@ export function MonthCalendar({
         <IconButton
           variant="plain"
           icon={ChevronRight}
-          label={t('habits.nextMonth')}
+          label={t('common.nextMonth')}
           disabled={month >= getMonth(today)}
           onPress={() => shiftMonth(1)}
         />
       </Row>
       <Row aria-hidden gap="none" style={styles.header}>
-        {WEEKDAYS.map((weekday) => (
+        {ISO_WEEKDAYS.map((weekday) => (
           <Text key={weekday} variant="label" color="tertiary" align="center" style={styles.cell}>
             {formatWeekday(weekday, 'narrow')}
           </Text>

@@ -7,7 +7,7 @@ import { type DateRange, getIsoWeekday, type IsoDate, listDates } from '@core/co
 
 import { t } from '@/i18n';
 import { formatDateRange, formatFullDate, formatWeekday } from '@/lib/formatDate';
-import { createStyles, RADII, SPACING, type Tone, usePalette } from '@/theme';
+import { createStyles, RADII, SIZES, SPACING, type Tone, usePalette } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -117,7 +117,7 @@ export function WeekStepper({
 
 const useStyles = createStyles((palette) => ({
   // Seven 44 pt targets are wider than the content of a 320 pt screen.
-  week: { alignSelf: 'center', width: '100%', minWidth: 308 },
+  week: { alignSelf: 'center', width: '100%', minWidth: 7 * SIZES.touchTarget },
   day: { alignItems: 'center', gap: 2, paddingVertical: 7, borderRadius: RADII.card },
   selectedDay: { backgroundColor: palette.text.primary },
   dot: { width: 5, height: 5, borderRadius: RADII.round },

@@ -6,8 +6,8 @@ export function closeScreen(): void {
   else router.replace('/');
 }
 
-/** Returns to the open tabs. From a pushed screen, `router.navigate` would push a second set. */
-export function openTab(href: Href): void {
+/** Closes the screens above `href`, where `router.navigate` would push a second copy of it. */
+export function returnToScreen(href: Href): void {
   if (router.canDismiss()) router.dismissTo(href);
   else router.navigate(href);
 }

@@ -10,13 +10,13 @@ import { Section } from '@/components/Section';
 import { HiddenNumbersSection } from '@/components/settings/HiddenNumbersSection';
 import { SettingsPage } from '@/components/settings/SettingsPage';
 import { SettingsRow } from '@/components/settings/SettingsRow';
-import { useOperatorLinks } from '@/hooks/settings/useOperatorLinks';
+import { useOpenServerPage } from '@/hooks/accounts/useOpenServerPage';
 import { useUser } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 
 export default function PrivacyScreen(): ReactNode {
   const isMember = useUser().role === 'member';
-  const { openPrivacyPolicy } = useOperatorLinks();
+  const openPrivacyPolicy = useOpenServerPage('/privacy-policy');
   return (
     <SettingsPage title={t('settings.privacy.title')}>
       {isMember && (

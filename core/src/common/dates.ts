@@ -9,6 +9,9 @@ export interface DateRange {
 
 export const ALL_DATES: DateRange = { from: '1900-01-01', to: '2999-12-31' };
 
+/** Monday through Sunday. */
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;

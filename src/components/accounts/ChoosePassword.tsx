@@ -7,9 +7,8 @@ import { useUser } from '@/hooks/useAccount';
 import { useSchemaForm, useSubmit } from '@/hooks/useSchemaForm';
 import { t } from '@/i18n';
 
-import { Button } from '../Button';
-import { FormError } from '../forms/FormError';
 import { PasswordField } from '../forms/PasswordField';
+import { SubmitButton } from '../forms/SubmitButton';
 import { Introduction } from '../Introduction';
 import { Screen } from '../Screen';
 import { SetupHeader } from './SetupHeader';
@@ -22,7 +21,8 @@ export function ChoosePassword(): ReactNode {
     <Screen
       header={<SetupHeader />}
       footer={
-        <Button
+        <SubmitButton
+          control={form.control}
           label={t('accounts.choosePassword.submit')}
           isLoading={isSubmitting}
           onPress={submitForm}
@@ -41,7 +41,6 @@ export function ChoosePassword(): ReactNode {
         autoComplete="new-password"
         onSubmitEditing={() => submitForm()}
       />
-      <FormError control={form.control} />
     </Screen>
   );
 }

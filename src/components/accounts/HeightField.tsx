@@ -11,9 +11,9 @@ import { t } from '@/i18n';
 
 import { FieldFrame, type FieldProps } from '../forms/FieldFrame';
 import { QuantityField } from '../forms/QuantityField';
+import { createNextKeyProps } from '../forms/TextField';
 import { Input } from '../Input';
 import { Column, Row } from '../Layout';
-import { Text } from '../Text';
 
 type HeightFieldProps<Values extends FieldValues> = Pick<FieldProps<Values>, 'control' | 'name'>;
 
@@ -55,17 +55,11 @@ function ImperialHeightField<Values extends FieldValues>({
             ref={ref}
             aria-label={t('accounts.height.feet')}
             inputMode="numeric"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => inchesRef.current?.focus()}
+            {...createNextKeyProps(() => inchesRef.current?.focus())}
             value={text.feet}
             onChangeText={(feet) => changeText({ ...text, feet })}
             isInvalid={invalid}
-            trailing={
-              <Text aria-hidden color="tertiary">
-                {t('accounts.height.feetSymbol')}
-              </Text>
-            }
+            unit={t('accounts.height.feetSymbol')}
           />
         </Column>
         <Column fill>
@@ -77,11 +71,7 @@ function ImperialHeightField<Values extends FieldValues>({
             value={text.inches}
             onChangeText={(inches) => changeText({ ...text, inches })}
             isInvalid={invalid}
-            trailing={
-              <Text aria-hidden color="tertiary">
-                {t('accounts.height.inchesSymbol')}
-              </Text>
-            }
+            unit={t('accounts.height.inchesSymbol')}
           />
         </Column>
       </Row>

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 
 import { PROVIDER_DATA_TYPES } from '@core/devices/providers';
 
+import { useOpenServerPage } from '@/hooks/accounts/useOpenServerPage';
 import type { LinkState } from '@/hooks/devices/useDeviceLink';
-import { useOperatorLinks } from '@/hooks/settings/useOperatorLinks';
 import { t } from '@/i18n';
 
 import { Card, ListCard } from '../Card';
@@ -23,7 +23,7 @@ const TOPICS = [
 
 /** What a source shares, and with whom. */
 export function SourceDisclosure({ link }: { link: LinkState }): ReactNode {
-  const { openPrivacyPolicy } = useOperatorLinks();
+  const openPrivacyPolicy = useOpenServerPage('/privacy-policy');
   return (
     <>
       {link.status !== 'connected' && (

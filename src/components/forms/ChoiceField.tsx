@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
+import { ISO_WEEKDAYS } from '@core/common/dates';
+
+import { useScrollToInvalidField } from '@/hooks/useScrollToInvalidField';
 import { formatWeekday } from '@/lib/formatDate';
 
 import { MultiChoiceChips, type Option, SingleChoiceChips } from '../Chips';
@@ -22,12 +25,13 @@ export function ChoiceField<Values extends FieldValues>({
   ...frameProps
 }: ChoiceFieldProps<Values>): ReactNode {
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
+  const frameRef = useScrollToInvalidField(ref);
   const chipProps = { label: frameProps.label, options, onChange, isCompact };
   return (
-    <FieldFrame {...frameProps} error={fieldState.error?.message}>
+    <FieldFrame {...frameProps} ref={frameRef} error={fieldState.error?.message}>
       {isMultiple ? (
         <MultiChoiceChips {...chipProps} values={value ?? []} />
       ) : (
@@ -37,7 +41,7 @@ export function ChoiceField<Values extends FieldValues>({
   );
 }
 
-export const WEEKDAY_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
+export const WEEKDAY_OPTIONS = ISO_WEEKDAYS.map((weekday) => ({
   value: weekday,
   label: formatWeekday(weekday, 'short'),
 }));

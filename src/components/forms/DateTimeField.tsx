@@ -7,6 +7,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import type { IsoDate } from '@core/common/dates';
 
+import { useScrollToInvalidField } from '@/hooks/useScrollToInvalidField';
 import { t } from '@/i18n';
 import { getToday } from '@/lib/clock';
 import { formatDate, formatTime } from '@/lib/formatDate';
@@ -59,9 +60,10 @@ export function DateTimeField<Values extends FieldValues>({
 }: DateTimeFieldProps<Values>): ReactNode {
   const inputStyles = useInputStyles();
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
+  const frameRef = useScrollToInvalidField(ref);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { icon, placeholderKey, formatValue, getDefaultValue } = MODES[mode];
   const { label } = frameProps;
@@ -73,7 +75,7 @@ export function DateTimeField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame {...frameProps} error={fieldState.error?.message}>
+    <FieldFrame {...frameProps} ref={frameRef} error={fieldState.error?.message}>
       <View style={[inputStyles.box, fieldState.invalid && inputStyles.invalidBox]}>
         <Touchable aria-label={`${label}, ${valueText}`} onPress={openPicker} style={styles.target}>
           <Row gap="sm">

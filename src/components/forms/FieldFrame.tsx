@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,17 +24,18 @@ export interface FieldProps<Values extends FieldValues> extends FrameProps {
 
 /** Places the label above a control, and its error or hint below. */
 export function FieldFrame({
+  ref,
   label,
   hint,
   error,
   accessory,
   fill,
   children,
-}: FrameProps & { error?: string; children: ReactNode }): ReactNode {
+}: FrameProps & { ref?: Ref<View>; error?: string; children: ReactNode }): ReactNode {
   useAnnouncement(error && `${label}: ${error}`);
   return (
-    <View style={[styles.frame, fill && styles.fill]}>
-      <Row justify="space-between">
+    <View ref={ref} style={[styles.frame, fill && styles.fill]}>
+      <Row wrap justify="space-between">
         <Text aria-hidden variant="label" color="secondary">
           {label}
         </Text>

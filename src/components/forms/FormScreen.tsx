@@ -1,16 +1,20 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useCallback, useRef } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
+import type { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { type SchemaForm, useSubmit } from '@/hooks/useSchemaForm';
+import { ScrollToFieldContext } from '@/hooks/useScrollToInvalidField';
 import { t } from '@/i18n';
 import { closeScreen } from '@/lib/navigation';
 
 import { Button } from '../Button';
+import { Column } from '../Layout';
 import { NavigationHeader } from '../NavigationHeader';
 import { Screen } from '../Screen';
-import { FormError } from './FormError';
+import { SubmitButton } from './SubmitButton';
 
 interface FormScreenProps<Input extends FieldValues, Output, Result> {
   title: string;
@@ -19,6 +23,8 @@ interface FormScreenProps<Input extends FieldValues, Output, Result> {
   /** Navigates after a save. The default closes the screen. */
   onSaved?: (result: Result) => void;
   saveLabel?: string;
+  /** True while input that is held outside `form` is unsaved. */
+  hasUnsavedInput?: boolean;
   /** A button below the fields. The screen then closes, unless `onPress` resolves to false. */
   destructiveAction?: { label: string; onPress: () => Promise<boolean | void> };
   headerTrailing?: ReactNode;
@@ -32,11 +38,15 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   onSave,
   onSaved = closeScreen,
   saveLabel = t('common.save'),
+  hasUnsavedInput = false,
   destructiveAction,
   headerTrailing,
   children,
 }: FormScreenProps<Input, Output, Result>): ReactNode {
-  const liftGuard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const { isDirty } = useFormState({ control: form.control });
+  const liftGuard = useDiscardGuard(isDirty || hasUnsavedInput);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
   // The buttons still receive taps during the closing animation.
   const isClosingRef = useRef(false);
 
@@ -54,17 +64,27 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     closeScreen();
   });
 
+  const scrollToField = useCallback((field: View) => {
+    if (contentRef.current)
+      field.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
+  }, []);
+
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<NavigationHeader title={title} dismissal="close" trailing={headerTrailing} />}
       footer={
-        <>
-          <FormError control={form.control} />
-          <Button label={saveLabel} isLoading={isSubmitting} onPress={submitForm} />
-        </>
+        <SubmitButton
+          control={form.control}
+          label={saveLabel}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
-      {children}
+      <Column ref={contentRef}>
+        <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
+      </Column>
       {destructiveAction && (
         <Button
           variant="destructive"

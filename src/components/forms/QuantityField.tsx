@@ -9,7 +9,6 @@ import { useUnits } from '@/hooks/useAccount';
 import { describeQuantityError } from '@/lib/validationMessages';
 
 import { Input } from '../Input';
-import { Text } from '../Text';
 import { FieldFrame } from './FieldFrame';
 import type { TextFieldProps } from './TextField';
 
@@ -89,13 +88,7 @@ export function QuantityField<Values extends FieldValues>({
         value={text}
         onChangeText={changeText}
         isInvalid={error !== undefined}
-        trailing={
-          symbol ? (
-            <Text aria-hidden color="tertiary">
-              {symbol}
-            </Text>
-          ) : null
-        }
+        unit={symbol}
         {...inputProps}
       />
     </FieldFrame>

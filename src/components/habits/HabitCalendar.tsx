@@ -55,7 +55,7 @@ export function HabitCalendar({
               title={dateLabel}
               value={t(`habits.status.${status}`)}
               leading={<CheckMark isChecked={status === 'checked'} />}
-              trailing={
+              accessory={
                 <SyncTag collection="habitChecks" id={getHabitCheckId(habit.id, focusedDate)} />
               }
             />

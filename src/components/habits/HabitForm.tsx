@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 
+import { ISO_WEEKDAYS } from '@core/common/dates';
 import type { UnitSystem } from '@core/common/units';
 import { type Habit, habitInputSchema } from '@core/habits/schemas';
 import type { Edit } from '@core/sync/collections';
@@ -18,7 +19,7 @@ import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
 import { SwitchRow } from '../SwitchRow';
 
-const NEW_HABIT = { title: '', schedule: [1, 2, 3, 4, 5, 6, 7], reminderTime: null, active: true };
+const NEW_HABIT = { title: '', schedule: ISO_WEEKDAYS, reminderTime: null, active: true };
 
 interface HabitFormProps {
   habit?: Habit;

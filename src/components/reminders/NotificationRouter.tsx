@@ -2,10 +2,13 @@ import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
 import { useServices } from '@/hooks/useRuntime';
-import { openTab } from '@/lib/navigation';
+import { returnToScreen } from '@/lib/navigation';
+
+/** These screens may be open below the current one, and must not open a second time. */
+const SINGLE_INSTANCE_URLS = ['/chat', '/log-workout'];
 
 function openNotificationUrl(url: string): void {
-  if (url === '/chat') openTab(url);
+  if (SINGLE_INSTANCE_URLS.includes(url)) returnToScreen(url);
   else router.navigate(url);
 }
 

@@ -6,7 +6,7 @@ import Shield from 'lucide-react-native/icons/shield';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 
-import { useOperatorLinks } from '@/hooks/settings/useOperatorLinks';
+import { useSupportContact } from '@/hooks/settings/useSupportContact';
 import { t } from '@/i18n';
 
 import { ListCard } from '../Card';
@@ -14,7 +14,7 @@ import { Section } from '../Section';
 import { SettingsRow } from './SettingsRow';
 
 export function AccountSection(): ReactNode {
-  const { supportEmail, contactSupport } = useOperatorLinks();
+  const { supportEmail, contactSupport } = useSupportContact();
   return (
     <Section title={t('settings.account')}>
       <ListCard>

@@ -11,7 +11,8 @@ import type { OutboxEntry } from '@/storage/Outbox';
 
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { Column, Row } from '../Layout';
+import { Column } from '../Layout';
+import { StackingRow } from '../StackingRow';
 import { Text } from '../Text';
 
 export function RejectedEntryCard({ entry }: { entry: OutboxEntry }): ReactNode {
@@ -49,7 +50,7 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }): ReactNode 
           </Text>
         )}
       </Column>
-      <Row gap="sm">
+      <StackingRow gap="sm">
         <Button
           fill
           isCompact
@@ -64,7 +65,7 @@ export function RejectedEntryCard({ entry }: { entry: OutboxEntry }): ReactNode 
           isLoading={isRetrying}
           onPress={retryEntry}
         />
-      </Row>
+      </StackingRow>
     </Card>
   );
 }

@@ -24,6 +24,8 @@ export const common = {
   hoursAgo: '%{count} h ago',
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
   chooseDate: 'Choose a date',
   chooseTime: 'Choose a time',
   loadFailed: "This didn't load",

@@ -27,8 +27,6 @@ export const habits = {
   },
   calendarHint: 'Tap a day to check it. Days off never break a streak.',
   status: { checked: 'Done', unchecked: 'Not checked yet' },
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
   form: {
     title: 'Habit',
     titlePlaceholder: 'Something small and specific',

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { openTab } from '../navigation';
+import { returnToScreen } from '../navigation';
 
 export function openLogger(): void {
   router.navigate('/log-workout');
@@ -28,5 +28,5 @@ export function openExerciseHistory(exerciseId: string): void {
 
 /** Returns to the tabs, and attaches the log to the chat's composer. */
 export function openChatWithLog(workoutLogId: string): void {
-  openTab({ pathname: '/chat', params: { workoutLogId } });
+  returnToScreen({ pathname: '/chat', params: { workoutLogId } });
 }

@@ -3,11 +3,12 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { FIXED_LINK_CODE } from '@dev/standIns/accountsApi';
 import { FAKE_PASSWORD, renderApp } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/screenActions';
 
 async function submitCredentials(email, password) {
   fireEvent.changeText(await screen.findByLabelText('Email'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Sign in' })));
+  await pressControl('Sign in');
 }
 
 describe('Sign in', () => {
@@ -37,6 +38,16 @@ describe('Sign in', () => {
     await submitCredentials('maya@', FAKE_PASSWORD);
 
     expect(await screen.findByText('Enter an email address like name@example.com.')).toBeVisible();
+  });
+
+  it('carries the typed address over to Sign up', async () => {
+    await renderApp({ isSignedIn: false });
+    fireEvent.changeText(await screen.findByLabelText('Email'), 'rosa@example.com');
+
+    await pressControl('Create an account');
+
+    expect(screen).toHavePathname('/sign-up');
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue('rosa@example.com');
   });
 
   it('signs in through the deep link', async () => {

@@ -58,6 +58,27 @@ describe('a tapped notification', () => {
       expect(router.canDismiss()).toBe(false);
     },
   );
+
+  it('returns to the logger below another screen without opening a second one', async () => {
+    const { services } = await renderApp();
+    await act(async () => router.push('/log-workout'));
+    await act(async () => router.push('/settings'));
+    await act(async () => services.pushGateway.tapNotification('/log-workout'));
+
+    await goBack();
+
+    expect(screen).toHavePathname('/today');
+  });
+
+  it.each(['/food', '/habits', '/settings'])('opens a minimized logger from %s', async (url) => {
+    const { services } = await renderApp();
+    await act(async () => router.navigate(url));
+
+    await act(async () => services.pushGateway.tapNotification('/log-workout'));
+
+    expect(screen).toHavePathname('/log-workout');
+    expect(router.canDismiss()).toBe(true);
+  });
 });
 
 describe('a form with unsaved input', () => {

@@ -5,17 +5,15 @@ import type { Operator } from '@core/accounts/operator';
 import { PERSISTED_QUERY } from '@/lib/api/queryClient';
 import { openExternalUrl } from '@/lib/openExternalUrl';
 
-import { useOpenServerPage } from '../accounts/useOpenServerPage';
 import { useAccount } from '../useAccount';
 import { useAction } from '../useAction';
 
-interface OperatorLinks {
+interface SupportContact {
   supportEmail: string | undefined;
   contactSupport: () => Promise<void>;
-  openPrivacyPolicy: () => Promise<void>;
 }
 
-export function useOperatorLinks(): OperatorLinks {
+export function useSupportContact(): SupportContact {
   const { api, queryClient } = useAccount();
   const queryOptions = {
     ...PERSISTED_QUERY,
@@ -27,6 +25,5 @@ export function useOperatorLinks(): OperatorLinks {
     const { supportEmail } = await queryClient.ensureQueryData(queryOptions);
     await openExternalUrl(`mailto:${supportEmail}`);
   });
-  const openPrivacyPolicy = useOpenServerPage('/privacy-policy');
-  return { supportEmail: data?.supportEmail, contactSupport, openPrivacyPolicy };
+  return { supportEmail: data?.supportEmail, contactSupport };
 }
