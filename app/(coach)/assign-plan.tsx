@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ScreenQueryView } from '@/components/coaching/ScreenQueryView';
 import { AssignPlanEditor } from '@/components/plans/assign/AssignPlanEditor';
+import { ScreenQueryView } from '@/components/ScreenQueryView';
 import { useClients } from '@/hooks/coaching/useClients';
 import { usePlans } from '@/hooks/plans/usePlans';
 import { t } from '@/i18n';

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { getErrorBody } from '@/lib/errors';
+import { getAccessibleData } from '@/lib/api/getAccessibleData';
 
 import { ErrorState } from './ErrorState';
 import { SkeletonList } from './Skeleton';
-
-const ACCESS_ERROR_CODES = ['forbidden', 'not_found'];
 
 interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => Promise<unknown> };
@@ -19,8 +17,8 @@ export function QueryView<Data>({
   skeleton = <SkeletonList />,
   children,
 }: QueryViewProps<Data>): ReactNode {
-  const { data, error, refetch } = query;
-  const hasLostAccess = Boolean(error) && ACCESS_ERROR_CODES.includes(getErrorBody(error).code);
-  if (data !== undefined && !hasLostAccess) return children(data);
+  const { error, refetch } = query;
+  const data = getAccessibleData(query);
+  if (data !== undefined) return children(data);
   return error ? <ErrorState error={error} onRetry={refetch} /> : skeleton;
 }

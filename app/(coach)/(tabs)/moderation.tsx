@@ -1,10 +1,10 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
-import { ListQueryView } from '@/components/coaching/ListQueryView';
 import { CardList } from '@/components/community/CardList';
 import { ModerationCard } from '@/components/community/ModerationCard';
 import { EmptyState } from '@/components/EmptyState';
+import { ListQueryView } from '@/components/ListQueryView';
 import { Screen } from '@/components/Screen';
 import { TabHeader } from '@/components/TabHeader';
 import { useModerationQueue } from '@/hooks/community/useCommunityLists';

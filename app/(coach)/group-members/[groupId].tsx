@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { filterClients } from '@core/coaching/filterClients';
 import { buildRoster } from '@core/community/roster';
 
-import { ListQueryView } from '@/components/coaching/ListQueryView';
 import { CommunityHeader } from '@/components/community/CommunityHeader';
 import { RosterList } from '@/components/community/RosterList';
+import { ListQueryView } from '@/components/ListQueryView';
 import { Screen } from '@/components/Screen';
 import { SearchInput } from '@/components/SearchInput';
 import { useClients } from '@/hooks/coaching/useClients';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ScreenQueryView } from '@/components/coaching/ScreenQueryView';
 import { PlanBuilder } from '@/components/plans/builder/PlanBuilder';
+import { ScreenQueryView } from '@/components/ScreenQueryView';
 import { usePlanDraft } from '@/hooks/plans/usePlanDraft';
 import { t } from '@/i18n';
 

@@ -12,14 +12,15 @@ import { useAccount } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 import { getMessageKey, getMessageLayout, type ListedMessage } from '@/lib/chat/messageLayout';
 import type { UnsentMessage } from '@/lib/chat/MessageQueue';
+import { hasEarlierMessages } from '@/lib/chat/messageSequences';
 import { countUnreadMessages, type LocalThread } from '@/lib/chat/ThreadStore';
 import { SPACING } from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { ImageViewer } from '../media/ImageViewer';
+import { PageStatus } from '../PageStatus';
 import { ScreenList } from '../ScreenList';
 import { CountBadge } from '../Tag';
-import { EarlierPageStatus } from './EarlierPageStatus';
 import { MessageRow } from './MessageRow';
 
 /** Within this fraction of its height from the end, the list follows new messages. */
@@ -78,6 +79,13 @@ export function MessageList({ thread, history, unsentMessages }: MessageListProp
     );
   }
 
+  const pageStatus = (
+    <PageStatus
+      errorMessage={history.error ? t('chat.earlierFailed') : null}
+      onRetry={history.fetchEarlierPage}
+    />
+  );
+
   return (
     // The keyboard and a growing composer shorten the list, which must then stay at its end.
     <View style={styles.container} onLayout={() => isAtEnd && scrollToEnd()}>
@@ -88,8 +96,8 @@ export function MessageList({ thread, history, unsentMessages }: MessageListProp
         keyExtractor={getMessageKey}
         getItemType={getRowType}
         maintainVisibleContentPosition={POSITION_OPTIONS}
-        contentContainerStyle={null}
-        ListHeaderComponent={<EarlierPageStatus history={history} />}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={hasEarlierMessages(history.messages) ? pageStatus : null}
         onStartReached={history.fetchEarlierPage}
         onStartReachedThreshold={0.5}
         onScroll={({ nativeEvent }) => setIsAtEnd(isNearEnd(nativeEvent))}
@@ -107,6 +115,7 @@ export function MessageList({ thread, history, unsentMessages }: MessageListProp
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  content: { paddingHorizontal: SPACING.xl },
   jumpControl: {
     position: 'absolute',
     right: SPACING.xl,

@@ -56,7 +56,7 @@ export const MessageRow = memo(function MessageRow({
 });
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xs },
+  row: { paddingBottom: SPACING.xs },
   groupEnd: { paddingBottom: SPACING.md },
   separator: { paddingVertical: SPACING.md },
 });

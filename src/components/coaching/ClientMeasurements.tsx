@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { useClientRecords } from '@/hooks/useClientRecords';
 
+import { ListQueryView } from '../ListQueryView';
 import { MeasurementsPanel } from '../progress/MeasurementsPanel';
-import { ListQueryView } from './ListQueryView';
 
 export function ClientMeasurements({ memberId }: { memberId: string }): ReactNode {
   const query = useClientRecords(memberId, {

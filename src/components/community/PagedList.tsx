@@ -1,15 +1,11 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { t } from '@/i18n';
-import { SIZES, SPACING, usePalette } from '@/theme';
 
-import { Button } from '../Button';
-import { Row } from '../Layout';
+import { PageStatus } from '../PageStatus';
 import { QueryView } from '../QueryView';
 import type { ScreenListProps } from '../ScreenList';
-import { Text } from '../Text';
 import { CardList } from './CardList';
 
 type PagedListProps<Item> = Omit<ScreenListProps<Item>, 'data'> & {
@@ -23,7 +19,6 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   ...listProps
 }: PagedListProps<Item>): ReactNode {
-  const palette = usePalette();
   const { data, hasNextPage, isError, isFetching, fetchNextPage } = query;
 
   async function loadNextPage(): Promise<void> {
@@ -34,18 +29,10 @@ export function PagedList<Item extends { id: string }>({
   }
 
   const pageStatus = (
-    <Row gap="xs" justify="center" style={styles.pageStatus}>
-      {isError && !isFetching ? (
-        <>
-          <Text variant="caption" color="secondary">
-            {t('community.nextPageFailed')}
-          </Text>
-          <Button isCompact variant="plain" label={t('common.retry')} onPress={loadNextPage} />
-        </>
-      ) : (
-        <ActivityIndicator aria-label={t('common.loading')} color={palette.text.tertiary} />
-      )}
-    </Row>
+    <PageStatus
+      errorMessage={isError && !isFetching ? t('community.nextPageFailed') : null}
+      onRetry={loadNextPage}
+    />
   );
 
   return (
@@ -59,7 +46,3 @@ export function PagedList<Item extends { id: string }>({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  pageStatus: { minHeight: SIZES.control, marginTop: SPACING.sm },
-});

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Post } from '@core/community/schemas';
 
-import { useCloseOwnScreen } from '@/hooks/community/useCloseOwnScreen';
+import { useCloseOwnScreen } from '@/hooks/useCloseOwnScreen';
 import { t } from '@/i18n';
 import { SPACING } from '@/theme';
 

@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Comment, Post } from '@core/community/schemas';
 
@@ -9,9 +8,10 @@ import { useGroup } from '@/hooks/community/useCommunityLists';
 import { useContentList } from '@/hooks/community/useContent';
 import { t } from '@/i18n';
 import { fetchRemainingPages } from '@/lib/community/communityQueries';
-import { DURATIONS_MS, SPACING } from '@/theme';
+import { DURATIONS_MS } from '@/theme';
 
-import { Divider, ListCardItem } from '../Card';
+import { ListCardItem } from '../Card';
+import { ComposerFooter } from '../chat/ComposerScreen';
 import { EmptyState } from '../EmptyState';
 import { Column } from '../Layout';
 import { Section } from '../Section';
@@ -61,20 +61,15 @@ export function PostDiscussion({ post }: { post: Post }): ReactNode {
           />
         }
       />
-      <Divider />
       {group && (
-        <View style={styles.footer}>
+        <ComposerFooter>
           {group.isJoined ? (
             <CommentComposer postId={post.id} onSent={showNewComment} />
           ) : (
             <JoinButton groupId={group.id} />
           )}
-        </View>
+        </ComposerFooter>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: SPACING.xl, paddingVertical: 10 },
-});

@@ -5,8 +5,8 @@ import { t } from '@/i18n';
 
 import { useAccount } from '../useAccount';
 import { useAction } from '../useAction';
+import { useCloseOwnScreen } from '../useCloseOwnScreen';
 import { useConfirm } from '../useConfirm';
-import { useCloseOwnScreen } from './useCloseOwnScreen';
 
 function describeConsequence(group: Group): string {
   if (isInvited(group)) return t('community.group.leaveInvitedMessage');

@@ -5,8 +5,8 @@ import { type PostInput, postInputSchema } from '@core/community/schemas';
 import { playSuccessHaptic } from '@/lib/haptics';
 
 import { useAccount } from '../useAccount';
+import { useCloseOwnScreen } from '../useCloseOwnScreen';
 import { type SchemaForm, useSchemaForm, useSubmit } from '../useSchemaForm';
-import { useCloseOwnScreen } from './useCloseOwnScreen';
 import { useContentDraft } from './useContentDraft';
 
 interface PostForm {

@@ -9,10 +9,10 @@ import { t } from '@/i18n';
 import { getToday } from '@/lib/clock';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { createId } from '@/lib/ids';
-import { closeScreen } from '@/lib/navigation';
 import { getDefaultStartDate } from '@/lib/plans/assignOptions';
 import { showToast } from '@/lib/toast';
 
+import { useCloseOwnScreen } from '../useCloseOwnScreen';
 import { type SchemaForm, useSchemaForm, useSubmit } from '../useSchemaForm';
 import { useAssignmentActions } from './useAssignmentActions';
 
@@ -27,6 +27,7 @@ export function useAssignPlanForm(
   initialClients: readonly ClientSummary[],
 ): { form: AssignPlanForm; submitForm: () => Promise<void>; isSubmitting: boolean } {
   const { assignPlan } = useAssignmentActions();
+  const closeScreen = useCloseOwnScreen();
   const form = useSchemaForm(formSchema, {
     planId: initialPlanId ?? '',
     memberIds: initialClients.map(({ id }) => id),

@@ -6,17 +6,18 @@ import { titleSchema } from '@core/training/schemas';
 
 import { t } from '@/i18n';
 import { createId } from '@/lib/ids';
-import { closeScreen } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 
 import { useAccount } from '../useAccount';
 import { useAction } from '../useAction';
+import { useCloseOwnScreen } from '../useCloseOwnScreen';
 import { useConfirm } from '../useConfirm';
 
 type PlanActions = Record<'duplicatePlan' | 'discardChanges' | 'deletePlan', () => Promise<void>>;
 
 export function usePlanActions(draft: PlanDraft, clientCount: number): PlanActions {
   const { plans } = useAccount();
+  const closeScreen = useCloseOwnScreen();
   const confirmAction = useConfirm();
   // A retry reuses the id, so a lost response creates no second copy.
   const [copyId] = useState(createId);
@@ -41,12 +42,10 @@ export function usePlanActions(draft: PlanDraft, clientCount: number): PlanActio
   const [deletePlan] = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: t('plans.menu.deleteTitle'),
-      message: t(
-        clientCount > 0 ? 'plans.menu.deleteAssignedMessage' : 'plans.menu.deleteMessage',
-        {
-          count: clientCount,
-        },
-      ),
+      message:
+        clientCount > 0
+          ? t('plans.menu.deleteAssignedMessage', { count: clientCount })
+          : t('plans.menu.deleteMessage'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -152,6 +152,8 @@ export const plans = {
     followsPlan: 'Follows %{title}, which ends on %{date}',
     replaceWarning: 'For %{clients}, this replaces the workouts planned from %{date}.',
     namePair: '%{first} and %{second}',
+    selectWithoutPlan: 'Select %{count} without a plan',
+    clearSelection: 'Clear selection',
     chooseClients: 'Choose clients',
     confirm: 'Assign to %{clients}',
     assigned: { one: 'Plan assigned.', other: 'Plan assigned to %{count} clients.' },

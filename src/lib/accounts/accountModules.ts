@@ -1,4 +1,4 @@
-import { type ChatModule, createChatModule } from '../chat/chatModule';
+import { ChatModule } from '../chat/chatModule';
 import { CommunityModule } from '../community/communityModule';
 import { createDevicesModule, type DevicesModule } from '../devices/devicesModule';
 import { createExercisesModule, type ExercisesModule } from '../exercises/exercisesModule';
@@ -26,7 +26,7 @@ export function createAccountModules(context: AccountContext): AccountModules {
   const media = createMediaModule(context);
   return {
     media,
-    chat: createChatModule(context, media),
+    chat: new ChatModule(context, media),
     community: new CommunityModule(context, media),
     exercises: createExercisesModule(context),
     training: createTrainingModule(context),

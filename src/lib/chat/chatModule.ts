@@ -166,7 +166,3 @@ export class ChatModule implements AccountModule {
     void this.receiptTask.run();
   }
 }
-
-export function createChatModule(context: AccountContext, media: MediaModule): ChatModule {
-  return new ChatModule(context, media);
-}

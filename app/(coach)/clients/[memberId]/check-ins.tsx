@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { findLatestCheckIn } from '@core/wellbeing/checkIns';
 
 import { ClientHeader } from '@/components/coaching/ClientHeader';
-import { ListQueryView } from '@/components/coaching/ListQueryView';
+import { ListQueryView } from '@/components/ListQueryView';
 import { Screen } from '@/components/Screen';
 import { CheckInHistory } from '@/components/wellbeing/CheckInHistory';
 import { useClientRecords } from '@/hooks/useClientRecords';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ScreenQueryView } from '@/components/coaching/ScreenQueryView';
 import { GoalForm } from '@/components/progress/GoalForm';
+import { ScreenQueryView } from '@/components/ScreenQueryView';
 import { useClientGoalRecords } from '@/hooks/coaching/useClientGoalRecords';
 import { useSaveClientEdits } from '@/hooks/useClientRecords';
 

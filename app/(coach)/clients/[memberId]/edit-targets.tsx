@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ScreenQueryView } from '@/components/coaching/ScreenQueryView';
 import { NutritionTargetForm } from '@/components/food/NutritionTargetForm';
+import { ScreenQueryView } from '@/components/ScreenQueryView';
 import { useClientRecords, useSaveClientEdits } from '@/hooks/useClientRecords';
 
 export default function EditClientTargetsScreen(): ReactNode {

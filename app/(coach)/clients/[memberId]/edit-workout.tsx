@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ScreenQueryView } from '@/components/coaching/ScreenQueryView';
 import { ClientWorkoutForm } from '@/components/plans/client/ClientWorkoutForm';
+import { ScreenQueryView } from '@/components/ScreenQueryView';
 import { useClient } from '@/hooks/coaching/useClients';
 import { useClientWorkout } from '@/hooks/plans/useClientWorkout';
 import { t } from '@/i18n';

@@ -15,7 +15,7 @@ import { ConnectionStatus } from '@/components/sync/ConnectionStatus';
 import { useClient } from '@/hooks/coaching/useClients';
 import { useAccount } from '@/hooks/useAccount';
 import { t } from '@/i18n';
-import { getAccessibleData } from '@/lib/coaching/getAccessibleData';
+import { getAccessibleData } from '@/lib/api/getAccessibleData';
 
 const TABS = ['overview', 'logs', 'body', 'photos'] as const;
 

@@ -16,9 +16,9 @@ import { NavigationHeader } from '../../NavigationHeader';
 import { Screen } from '../../Screen';
 import { ScreenList } from '../../ScreenList';
 import { SearchInput } from '../../SearchInput';
-import { Section } from '../../Section';
 import { Text } from '../../Text';
 import { AssignFooter } from './AssignFooter';
+import { ClientListHeading } from './ClientListHeading';
 import { ClientOption } from './ClientOption';
 import { PlanChoice } from './PlanChoice';
 import { PlanDates } from './PlanDates';
@@ -64,7 +64,7 @@ export function AssignPlanEditor({
         onChange={(id) => form.setValue('planId', id)}
       />
       {plan && <PlanDates form={form} plan={plan} clients={selectedClients} />}
-      {plan && <Section title={t('common.tabs.clients')} />}
+      {plan && <ClientListHeading form={form} clients={clients} />}
     </Column>
   );
 

@@ -13,7 +13,7 @@ import { WorkoutLogDetail } from '@/components/training/WorkoutLogDetail';
 import { useClientWorkoutLog } from '@/hooks/coaching/useClientWorkoutLog';
 import { useMarkPainReportRead } from '@/hooks/wellbeing/useMarkPainReportRead';
 import { t } from '@/i18n';
-import { getAccessibleData } from '@/lib/coaching/getAccessibleData';
+import { getAccessibleData } from '@/lib/api/getAccessibleData';
 import { formatFullDate } from '@/lib/formatDate';
 import { formatWorkoutTitle } from '@/lib/training/formatTraining';
 

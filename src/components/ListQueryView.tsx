@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/theme';
 
-import { QueryView } from '../QueryView';
+import { QueryView } from './QueryView';
 
 /** A `QueryView` around a list that pads itself. Only the skeleton and the error are padded. */
 export function ListQueryView<Data>({

@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { getAccessibleData } from '@/lib/coaching/getAccessibleData';
+import { getAccessibleData } from '@/lib/api/getAccessibleData';
 
-import { NavigationHeader } from '../NavigationHeader';
-import { QueryView } from '../QueryView';
-import { Screen } from '../Screen';
+import { NavigationHeader } from './NavigationHeader';
+import { QueryView } from './QueryView';
+import { Screen } from './Screen';
 
 type ScreenQueryViewProps<Data> = ComponentProps<typeof QueryView<Data>> &
   Pick<ComponentProps<typeof NavigationHeader>, 'title' | 'dismissal'>;
