@@ -35,6 +35,12 @@ test('a change of coach', async ({ openPhone, server, member, coach }) => {
   await getText(page, 'Say hello to Dana').waitFor();
   await captureScreen(page, 'chat/empty');
 
+  await page.evaluate("globalThis.sorrelDeniedImageSources = ['camera']");
+  await getButton(page, 'Add a photo').click();
+  await getButton(page, 'Take a photo').click();
+  await captureScreen(page, 'chat/camera-denied');
+  await getButton(page, 'Open settings').click();
+
   await sendTestMessages(server, coach, ['It has been a joy to coach you. Ruth is wonderful.']);
   await getText(page, /a joy/).waitFor();
   await goOffline(page);

@@ -1,3 +1,9 @@
+import { createMutation } from '@dev/testing/fixtures';
+import { createTestMember, pushMutations } from '@dev/testing/testUsers';
+import { assignCoach } from '@server/admin/assignCoach';
+
+import { getToday } from '@/lib/clock';
+
 import { captureScreen, getSeededLogin } from '../support/captureScreen';
 import { getClientRow, openClient } from '../support/coaching';
 import { test } from '../support/fixtures';
@@ -52,9 +58,16 @@ test('client detail', async ({ openPhone }) => {
   await scrollToText(page, 'Her program');
   await captureScreen(page, 'coaching/overview-program');
 
-  for (const title of ['Habits', 'Goals']) {
+  for (const [title, noun] of [
+    ['Habits', 'habit'],
+    ['Goals', 'goal'],
+  ]) {
     await getButton(page, new RegExp(`^${title}`)).click();
-    await captureScreen(page, `coaching/${title.toLowerCase()}`);
+    await captureScreen(page, `coaching/${noun}s`);
+    await getButton(page, `Add ${noun}`).click();
+    await getButton(page, 'Save').waitFor();
+    await captureScreen(page, `coaching/add-${noun}`);
+    await getButton(page, 'Close').click();
     await getButton(page, 'Back').click();
   }
 
@@ -67,6 +80,51 @@ test('client detail', async ({ openPhone }) => {
   await openTab(page, 'Body');
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'coaching/offline');
+});
+
+test('a client with a long name', async ({ openPhone, server, coach }) => {
+  const name = 'Małgorzata Featherstonehaugh-Villalobos';
+  const member = await createTestMember(server, { name, coachId: coach.id });
+  const page = await openPhone(coach);
+  await page.goto(`/clients/${member.id}/check-ins`);
+  await getText(page, 'No check-ins yet').waitFor();
+  await captureScreen(page, 'coaching/check-ins-empty');
+
+  const note = 'A busy week at work, and two short nights.';
+  await pushMutations(member, [
+    createMutation('checkIns', { date: getToday(), note }),
+    createMutation('pauses', { startDate: getToday() }),
+  ]);
+  await getText(page, note).waitFor();
+  await captureScreen(page, 'coaching/check-ins', { includesSmallPhone: true });
+
+  await page.goto(`/clients/${member.id}/workout-log/deleted`);
+  await getText(page, 'This workout is gone').waitFor();
+  await captureScreen(page, 'coaching/workout-log-missing');
+
+  await getButton(page, 'Back').click();
+  await getClientRow(page, name).waitFor();
+  await captureScreen(page, 'coaching/clients-long-name', { includesSmallPhone: true });
+
+  await openClient(page, name);
+  await captureScreen(page, 'coaching/overview-paused', { includesSmallPhone: true });
+
+  await assignCoach(server.context, member.id, null);
+  await getText(page, 'Her program').waitFor({ state: 'hidden' });
+  await captureScreen(page, 'coaching/former-client');
+});
+
+test('a client list that does not load', async ({ openPhone, server, coach }) => {
+  const { promise: failureSignal, resolve: failRequests } = Promise.withResolvers<void>();
+  const page = await openPhone(coach, {
+    preparePage: (newPage) =>
+      newPage.route(`${server.url}/clients`, (route) => failureSignal.then(() => route.abort())),
+  });
+  await captureScreen(page, 'coaching/clients-loading');
+
+  failRequests();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'coaching/clients-error');
 });
 
 test('no clients', async ({ openPhone, coach }) => {

@@ -80,6 +80,10 @@ test('blocked members and reporting a coach', async ({ openPhone, server, member
   await getText(page, 'Camille L.').waitFor();
   await captureScreen(page, 'community/blocked');
 
+  await getButton(page, 'Unblock Camille L.').click();
+  await getText(page, "You haven't blocked anyone").waitFor();
+  await captureScreen(page, 'community/blocked-empty');
+
   await page.goto('/chat');
   await getButton(page, 'More options').click();
   await getButton(page, /^Report/).click();

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { TextInput, useWindowDimensions } from 'react-native';
 
 import { t } from '@/i18n';
-import { createStyles, SIZES, SPACING, usePalette } from '@/theme';
+import { createStyles, MAX_FONT_SCALES, SIZES, SPACING, usePalette } from '@/theme';
 
 import { useInputStyles } from '../Input';
 
 const LINE_HEIGHT = 22;
 const VERTICAL_INSET = SIZES.touchTarget - LINE_HEIGHT;
-const MAX_FONT_SCALE = 2;
 const MAX_LINE_COUNT = 5;
 
 interface ComposerInputProps {
@@ -23,7 +22,7 @@ export function ComposerInput(inputProps: ComposerInputProps): ReactNode {
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const palette = usePalette();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.pinned);
   // Keeps the empty input at one line, whatever the length of the placeholder.
   const emptyStyle = { height: LINE_HEIGHT * fontScale + VERTICAL_INSET };
   return (
@@ -32,7 +31,7 @@ export function ComposerInput(inputProps: ComposerInputProps): ReactNode {
       aria-label={t('chat.composer.label')}
       placeholderTextColor={palette.text.tertiary}
       selectionColor={palette.training.fill}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.pinned}
       style={[inputStyles.input, styles.input, inputProps.value === '' && emptyStyle]}
       {...inputProps}
     />

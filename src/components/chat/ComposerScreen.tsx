@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, SPACING } from '@/theme';
+import { createStyles, MAX_FONT_SCALES, MaxFontScaleContext, SPACING } from '@/theme';
 
 import { Screen } from '../Screen';
 
@@ -38,7 +38,11 @@ export function ComposerScreen({ header, children }: ComposerScreenProps): React
 }
 
 export function ComposerFooter({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useStyles().footer}>{children}</View>;
+  return (
+    <View style={useStyles().footer}>
+      <MaxFontScaleContext value={MAX_FONT_SCALES.pinned}>{children}</MaxFontScaleContext>
+    </View>
+  );
 }
 
 const useStyles = createStyles((palette) => ({

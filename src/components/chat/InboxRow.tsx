@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useMessageDraft } from '@/hooks/chat/useMessageDraft';
 import { useUnsentMessages } from '@/hooks/chat/useMessages';
 import { useCurrentMinute } from '@/hooks/useClock';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import type { ListedMessage } from '@/lib/chat/messageLayout';
 import { countUnreadMessages, type LocalThread } from '@/lib/chat/ThreadStore';
@@ -26,6 +27,7 @@ function formatPreview(message: ListedMessage | null, coachId: string): string {
 
 export const InboxRow = memo(function InboxRow({ thread }: { thread: LocalThread }): ReactNode {
   const { coachId, lastMessage, memberId, memberName } = thread;
+  const isLargeText = useIsLargeText();
   const nowMs = useCurrentMinute();
   const draftText = useMessageDraft(thread.id).text.trim();
   const unsentMessages = useUnsentMessages(thread);
@@ -45,16 +47,20 @@ export const InboxRow = memo(function InboxRow({ thread }: { thread: LocalThread
     unsentMessage ? t(`chat.states.${unsentMessage.state}`) : elapsedTime,
   ];
 
+  const timeText = elapsedTime ? (
+    <Text variant="tag" color="tertiary">
+      {elapsedTime}
+    </Text>
+  ) : null;
+
   return (
     <ListRow
       title={memberName}
       aria-label={labelParts.filter(Boolean).join(', ')}
-      leading={<Avatar name={memberName} />}
+      leading={!isLargeText && <Avatar name={memberName} />}
       trailing={
         <Column gap="xs" align="flex-end">
-          <Text variant="tag" color="tertiary">
-            {elapsedTime}
-          </Text>
+          {!isLargeText && timeText}
           <CountBadge count={unreadCount} />
         </Column>
       }
@@ -63,10 +69,11 @@ export const InboxRow = memo(function InboxRow({ thread }: { thread: LocalThread
       <Text
         variant={isUnread ? 'captionMedium' : 'caption'}
         color={isUnread ? 'primary' : 'tertiary'}
-        numberOfLines={1}
+        numberOfLines={isLargeText ? 2 : 1}
       >
         {preview}
       </Text>
+      {isLargeText && timeText}
       {unsentMessage && <DeliveryMark state={unsentMessage.state} />}
     </ListRow>
   );

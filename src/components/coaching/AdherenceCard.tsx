@@ -6,6 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { ClientDetail, DayStatus } from '@core/coaching/schemas';
 import { getIsoWeekday, type IsoDate } from '@core/common/dates';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { formatWeekday } from '@/lib/formatDate';
 import { createStyles, type Tone, usePalette } from '@/theme';
@@ -73,11 +74,12 @@ export function AdherenceCard({
   client: ClientDetail;
 }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { dates, workouts, habits } = adherenceGrid;
   return (
     <Card>
-      <Row align="flex-end" justify="space-between">
-        <Column gap="none" fill>
+      <Row wrap gap="xs" align="flex-end" justify="space-between">
+        <Column gap="none">
           <Text role="heading" variant="label" color="secondary">
             {t('coaching.week.title')}
           </Text>
@@ -85,7 +87,7 @@ export function AdherenceCard({
             {adherence.percent === null ? '–' : `${adherence.percent}%`}
           </Text>
         </Column>
-        <Text variant="caption" color="tertiary" align="right">
+        <Text variant="caption" color="tertiary" align={isLargeText ? 'left' : 'right'}>
           {adherence.percent === null
             ? t('coaching.week.nothingScheduled')
             : `${t('coaching.week.workoutCompletion', adherence.workouts)}\n${t('coaching.week.habitCompletion', adherence.habits)}`}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { LOW_ADHERENCE_PERCENT } from '@core/coaching/attention';
 import type { ClientSummary } from '@core/coaching/schemas';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { describeClient, formatLastActivity } from '@/lib/coaching/formatClient';
 import { SPACING } from '@/theme';
@@ -44,13 +45,14 @@ function AdherenceRing({ percent }: { percent: number | null }): ReactNode {
 }
 
 export const ClientRow = memo(function ClientRow({ client }: { client: ClientSummary }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={describeClient(client)}
       onPress={() => router.push(`/clients/${client.id}`)}
     >
       <Row style={styles.row}>
-        <Avatar name={client.name} size={44} />
+        {!isLargeText && <Avatar name={client.name} size={44} />}
         <Column fill gap="none">
           <Row gap="sm">
             <Text variant="rowTitle">{client.name}</Text>

@@ -12,6 +12,7 @@ import type { WorkoutLog } from '@core/training/schemas';
 import { useClientWorkoutLog } from '@/hooks/coaching/useClientWorkoutLog';
 import { useExerciseName } from '@/hooks/training/useExerciseName';
 import { useUnits } from '@/hooks/useAccount';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { formatHeaviestSet, formatPrescribedSet } from '@/lib/coaching/formatExerciseResult';
 import { SPACING } from '@/theme';
@@ -31,6 +32,7 @@ function ResultLine({
   result: ExerciseResult;
   hasBadge: boolean;
 }): ReactNode {
+  const isLargeText = useIsLargeText();
   const units = useUnits();
   const name = useExerciseName(result.exerciseId);
   const prescribedText = result.prescription && formatPrescribedSet(result.prescription, units);
@@ -42,9 +44,11 @@ function ResultLine({
       role="group"
       aria-label={labelParts.filter(Boolean).join(', ')}
       gap="sm"
+      wrap={isLargeText}
+      justify="space-between"
       style={styles.line}
     >
-      <Row fill gap="sm" style={styles.name}>
+      <Row fill gap="sm" style={isLargeText ? styles.fullWidthName : styles.name}>
         <Text>{name}</Text>
         {hasBadge && <Icon icon={Trophy} size={15} color="training" />}
       </Row>
@@ -103,4 +107,5 @@ export function LatestWorkout({ client }: { client: ClientSummary }): ReactNode 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   name: { minWidth: '35%' },
+  fullWidthName: { minWidth: '100%' },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { GroupPreview } from '@core/community/schemas';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatGroupSummary } from '@/lib/community/formatGroup';
 import { ColorSchemeContext, PALETTES, type Tone } from '@/theme';
 
@@ -28,16 +29,19 @@ export function getGroupTone({ illustration }: GroupPreview): Tone {
 
 /** Stays light in the dark scheme, like every ground of the figure. */
 export function GroupCard({ group }: { group: GroupPreview }): ReactNode {
+  const hasIllustration = !useIsLargeText();
   const screenWidth = Math.min(useWindowDimensions().width, MAX_SCREEN_WIDTH);
   const { tone, heightRatio, right } = ILLUSTRATION_STYLES[group.illustration];
   const { fill, tint } = PALETTES.light[tone];
   return (
     <ColorSchemeContext value="light">
       <Card style={[styles.card, { backgroundColor: tint, borderColor: `${fill}33` }]}>
-        <View style={[styles.illustration, { right }]}>
-          <Illustration name={group.illustration} height={screenWidth * heightRatio} />
-        </View>
-        <Column gap="xs" style={styles.text}>
+        {hasIllustration && (
+          <View style={[styles.illustration, { right }]}>
+            <Illustration name={group.illustration} height={screenWidth * heightRatio} />
+          </View>
+        )}
+        <Column gap="xs" style={hasIllustration && styles.text}>
           <Text variant="label" color={tone}>
             {formatGroupSummary(group)}
           </Text>
@@ -45,7 +49,7 @@ export function GroupCard({ group }: { group: GroupPreview }): ReactNode {
             {group.name}
           </Text>
           {group.description ? (
-            <Text variant="caption" color="secondary" style={styles.description}>
+            <Text variant="caption" color="secondary" style={hasIllustration && styles.description}>
               {group.description}
             </Text>
           ) : null}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { isInvited } from '@core/community/membership';
 import type { Group } from '@core/community/schemas';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { formatGroupSummary } from '@/lib/community/formatGroup';
 import { PALETTES, RADII } from '@/theme';
 
@@ -17,15 +18,18 @@ import { InvitedTag } from './InvitedTag';
 const THUMBNAIL_SIZE = 64;
 
 export function GroupRow({ group }: { group: Group }): ReactNode {
+  const isLargeText = useIsLargeText();
   const tone = getGroupTone(group);
   return (
     <ListRow
       title={group.name}
       subtitle={group.description}
       leading={
-        <View style={[styles.thumbnail, { backgroundColor: PALETTES.light[tone].tint }]}>
-          <Illustration name={group.illustration} height={THUMBNAIL_SIZE * 0.75} />
-        </View>
+        !isLargeText && (
+          <View style={[styles.thumbnail, { backgroundColor: PALETTES.light[tone].tint }]}>
+            <Illustration name={group.illustration} height={THUMBNAIL_SIZE * 0.75} />
+          </View>
+        )
       }
       onPress={() => router.push(`/group/${group.id}`)}
     >

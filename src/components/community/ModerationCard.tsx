@@ -15,6 +15,7 @@ import { createStyles, RADII, SPACING } from '@/theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Column, Row } from '../Layout';
+import { StackingRow } from '../StackingRow';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
 import { AuthorRow } from './AuthorRow';
@@ -65,7 +66,7 @@ export function ModerationCard({ item }: { item: ModerationItem }): ReactNode {
       <Text>{item.text}</Text>
       {item.imagePath ? <PostImage path={item.imagePath} authorName={item.authorName} /> : null}
       <ReportSummary item={item} />
-      <Row gap="sm">
+      <StackingRow gap="sm">
         <Button
           fill
           variant="secondary"
@@ -81,7 +82,7 @@ export function ModerationCard({ item }: { item: ModerationItem }): ReactNode {
           isLoading={isHiding}
           onPress={hideContent}
         />
-      </Row>
+      </StackingRow>
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { getPlanEndDate, getWorkoutDate } from '@core/training/schedule';
 import type { AssignPlanForm } from '@/hooks/plans/useAssignPlanForm';
 import { usePlan } from '@/hooks/plans/usePlans';
 import { useToday } from '@/hooks/useClock';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { formatFullDate, formatRelativeDate } from '@/lib/formatDate';
 import { getDateAfterPlans } from '@/lib/plans/assignOptions';
@@ -27,6 +28,7 @@ import { Text } from '../../Text';
 /** The dates of the first week that has workouts, and the plan's last day. */
 function DatePreview({ plan, startDate }: { plan: Plan; startDate: IsoDate }): ReactNode {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const plannedWeeks = new Set(plan.workouts.map(({ week }) => week));
   const emptyWeekCount = plan.weeks - plannedWeeks.size;
   const firstWeek = Math.min(...plannedWeeks);
@@ -37,7 +39,7 @@ function DatePreview({ plan, startDate }: { plan: Plan; startDate: IsoDate }): R
   return (
     <Card style={styles.preview}>
       {workouts.map((workout) => (
-        <Row key={workout.day} align="baseline">
+        <Row key={workout.day} align="baseline" style={isLargeText && styles.stackedRow}>
           <Text variant="caption" color="tertiary" style={styles.date}>
             {formatRelativeDate(getWorkoutDate(startDate, workout), today)}
           </Text>
@@ -106,5 +108,6 @@ export function PlanDates({ form, plan, clients }: PlanDatesProps): ReactNode {
 
 const styles = StyleSheet.create({
   preview: { marginTop: SPACING.xs, gap: SPACING.sm },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   date: { minWidth: 80, flexShrink: 0 },
 });

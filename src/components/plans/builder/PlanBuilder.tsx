@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { PlanDraft } from '@core/plans/draft';
 
 import { usePlanBuilder } from '@/hooks/plans/usePlanBuilder';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 
 import { Row } from '../../Layout';
@@ -18,6 +19,7 @@ import { WeekChips } from './WeekChips';
 import { WeekEditor } from './WeekEditor';
 
 export function PlanBuilder({ draft }: { draft: PlanDraft }): ReactNode {
+  const isLargeText = useIsLargeText();
   const builder = usePlanBuilder(draft);
   const { selection, setSelection, updateDraft } = builder;
 
@@ -31,6 +33,8 @@ export function PlanBuilder({ draft }: { draft: PlanDraft }): ReactNode {
       <PlanMenu key={draft.baseRevision} builder={builder} />
     </Row>
   );
+
+  const lengthButton = <PlanLengthButton draft={draft} onChange={updateDraft} />;
 
   return (
     <Screen
@@ -50,8 +54,9 @@ export function PlanBuilder({ draft }: { draft: PlanDraft }): ReactNode {
           autoFocus={draft.title === ''}
           onChangeText={(title) => updateDraft({ ...draft, title })}
         />
-        <PlanLengthButton draft={draft} onChange={updateDraft} />
+        {!isLargeText && lengthButton}
       </Row>
+      {isLargeText && <Row>{lengthButton}</Row>}
       <WeekChips
         weekCount={draft.weeks}
         value={selection.week}

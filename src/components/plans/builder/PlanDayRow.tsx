@@ -4,11 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { type DraftWorkout, findWorkoutProblem } from '@core/plans/draft';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { SIZES, SPACING } from '@/theme';
 
 import { Icon } from '../../Icon';
-import { Row } from '../../Layout';
+import { Column, Row } from '../../Layout';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
 
@@ -20,17 +21,16 @@ interface PlanDayRowProps {
 
 function WorkoutSummary({ workout }: { workout: DraftWorkout }): ReactNode {
   const isComplete = findWorkoutProblem(workout) === null;
+  const Container = useIsLargeText() ? Column : Row;
   return (
-    <>
-      <Text variant="rowTitle" style={styles.title}>
-        {workout.title}
-      </Text>
+    <Container fill gap="xs" justify="space-between">
+      <Text variant="rowTitle">{workout.title}</Text>
       <Text variant="caption" color={isComplete ? 'tertiary' : 'error'}>
         {isComplete
           ? t('training.exerciseCount', { count: workout.items.length })
           : t('plans.builder.incomplete')}
       </Text>
-    </>
+    </Container>
   );
 }
 

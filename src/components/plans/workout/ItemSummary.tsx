@@ -5,6 +5,7 @@ import { type DraftItem, hasInvalidTarget } from '@core/plans/draft';
 
 import { useExercise } from '@/hooks/exercises/useExercises';
 import { useUnits } from '@/hooks/useAccount';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatTarget } from '@/lib/training/formatTraining';
@@ -31,6 +32,7 @@ export function ItemSummary({
   onPress,
 }: ItemSummaryProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const units = useUnits();
   const name = useExercise(item.exerciseId)?.name ?? t('plans.item.unknown');
   const target = hasInvalidTarget(item) ? t('plans.builder.incomplete') : formatTarget(item, units);
@@ -39,7 +41,7 @@ export function ItemSummary({
       {isInSuperset && <View style={styles.supersetBar} />}
       <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.target}>
         <Row>
-          <ExerciseThumbnail exerciseId={item.exerciseId} size={44} />
+          {!isLargeText && <ExerciseThumbnail exerciseId={item.exerciseId} size={44} />}
           <Column gap="none" fill>
             <Text variant="rowTitle">{name}</Text>
             <Text variant="caption" color="tertiary">

@@ -40,7 +40,7 @@ export function TargetInputs({ item, onChange }: TargetInputsProps): ReactNode {
   const errorMessage = fields.map(describeFieldError).filter(Boolean).join(' ');
   return (
     <Column gap="xs">
-      <Row gap="sm">
+      <Row wrap gap="sm">
         {fields.map((field) => (
           <TargetTile
             key={field}

@@ -1,17 +1,22 @@
 import { type ReactNode, useState } from 'react';
-import { type KeyboardTypeOptions, Platform, TextInput, View } from 'react-native';
+import {
+  type KeyboardTypeOptions,
+  Platform,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { getUnitSymbol } from '@core/common/quantities';
 import type { TargetField } from '@core/plans/draft';
 import { TARGET_QUANTITIES } from '@core/plans/targets';
 
 import { useUnits } from '@/hooks/useAccount';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
-import { createStyles, FONTS, RADII, SPACING, usePalette } from '@/theme';
+import { createStyles, FONTS, MAX_FONT_SCALES, RADII, SPACING, usePalette } from '@/theme';
 
 import { Text } from '../../Text';
-
-const MAX_FONT_SCALE = 1.2;
 
 const KEYBOARD_TYPES: Record<TargetField, KeyboardTypeOptions> = {
   sets: 'number-pad',
@@ -39,16 +44,24 @@ export function TargetTile({
   const styles = useStyles();
   const palette = usePalette();
   const symbol = getUnitSymbol(TARGET_QUANTITIES[field], useUnits());
+  const isLargeText = useIsLargeText();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALES.content);
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.tile, isFocused && styles.focusedTile, isInvalid && styles.invalidTile]}>
+    <View
+      style={[
+        styles.tile,
+        isLargeText && styles.halfWidthTile,
+        isFocused && styles.focusedTile,
+        isInvalid && styles.invalidTile,
+      ]}
+    >
       <Text
         aria-hidden
         variant="label"
         color="tertiary"
         align="center"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.caption}
       >
         {t(`plans.targets.${field}.caption`, { symbol })}
@@ -60,7 +73,7 @@ export function TargetTile({
         keyboardType={KEYBOARD_TYPES[field]}
         returnKeyType="done"
         autoCorrect={false}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.content}
         placeholderTextColor={palette.text.tertiary}
         selectionColor={palette.training.fill}
         onFocus={() => setIsFocused(true)}
@@ -68,7 +81,7 @@ export function TargetTile({
           setIsFocused(false);
           onBlur();
         }}
-        style={styles.input}
+        style={[styles.input, { paddingTop: SPACING.xl * fontScale }]}
         {...inputProps}
       />
     </View>
@@ -83,6 +96,7 @@ const useStyles = createStyles((palette) => ({
     borderRadius: RADII.control,
     backgroundColor: palette.surfaceInset,
   },
+  halfWidthTile: { minWidth: '45%' },
   focusedTile: { borderColor: palette.text.primary },
   invalidTile: { borderColor: palette.error.fill },
   // The input fills the tile, so a tap on the caption focuses it.
@@ -97,7 +111,6 @@ const useStyles = createStyles((palette) => ({
     width: '100%',
     minHeight: 54,
     paddingHorizontal: 0,
-    paddingTop: SPACING.xl,
     paddingBottom: SPACING.xs,
     fontFamily: FONTS.number,
     fontSize: 17,
