@@ -74,6 +74,46 @@ test("a new message updates the client's row", async ({ openPhone, server, coach
   );
 });
 
+test("the chat returns to the client's open screen without stacking a second one", async ({
+  openPhone,
+  coach,
+  member,
+}) => {
+  const page = await openPhone(coach);
+  await openClient(page, member.name);
+  await getButton(page, 'Message her').click();
+
+  await getButton(page, "View Maya's progress").click();
+  await getText(page, 'Her program').waitFor();
+  await getButton(page, 'Back').click();
+
+  await expect(getClientRow(page, member.name)).toBeVisible();
+});
+
+test('Reply on a check-in opens the chat', async ({ openPhone, coach, member }) => {
+  await pushMutations(member, [createMutation('checkIns', { date: getToday() })]);
+  const page = await openPhone(coach);
+  await openClient(page, member.name);
+  await getButton(page, 'Read').click();
+
+  await getButton(page, 'Reply').click();
+
+  await expect(page).toHaveURL(`/thread/${member.id}`);
+});
+
+test('a search in a scrolled list shows the first match', async ({ openPhone, server, coach }) => {
+  for (let index = 10; index < 30; index++)
+    await createTestMember(server, { name: `Client ${index}`, coachId: coach.id });
+  const page = await openPhone(coach);
+  await getClientRow(page, 'Client 10').hover();
+  await page.mouse.wheel(0, 800);
+  await expect(getClientRow(page, 'Client 10')).not.toBeInViewport();
+
+  await page.getByRole('searchbox').fill('client');
+
+  await expect(getClientRow(page, 'Client 10')).toBeInViewport();
+});
+
 test("an unassigned client leaves the coach's open screen", async ({
   openPhone,
   server,
@@ -85,6 +125,6 @@ test("an unassigned client leaves the coach's open screen", async ({
 
   await assignCoach(server.context, member.id, null);
 
-  await expect(getText(page, "This isn't available any more.")).toBeVisible();
+  await expect(getText(page, 'No longer your client')).toBeVisible();
   await expect(getText(page, 'Last 7 days')).toBeHidden();
 });

@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { addDays, sortByDate } from '@core/common/dates';
 import { createPlanItem, createPlanWorkout } from '@dev/testing/planFixtures';
 import { assignTestPlan, saveTestPlan } from '@dev/testing/testPlans';
@@ -141,6 +143,47 @@ test('one plan is assigned to two clients on a chosen date', async ({
   await getButton(page, 'Cancel plan').waitFor();
   expect(await fetchRecords(member, 'planAssignments')).toMatchObject([{ startDate }]);
   expect(await fetchRecords(otherMember, 'planAssignments')).toMatchObject([{ startDate }]);
+});
+
+test('one tap selects every client without a plan', async ({
+  openPhone,
+  server,
+  coach,
+  member,
+}) => {
+  for (const name of ['Jo Olsen', 'Priya Nair'])
+    await createTestMember(server, { coachId: coach.id, name });
+  await assignTestPlan(coach, await saveTestPlan(coach), member);
+  const page = await openPhone(coach);
+  await openPlan(page, 'Strong Start');
+  await getButton(page, 'Assign').click();
+
+  await getButton(page, 'Select 2 without a plan').click();
+
+  await expect(getButton(page, 'Assign to Jo and Priya')).toBeEnabled();
+});
+
+test('an assignment that finishes after she went back leaves the builder open', async ({
+  openPhone,
+  server,
+  coach,
+  member,
+}) => {
+  await saveTestPlan(coach);
+  const page = await openPhone(coach);
+  const pendingRoutes: Route[] = [];
+  await page.route(`${server.url}/plans/*/assignments`, (route) => pendingRoutes.push(route));
+  await openPlan(page, 'Strong Start');
+  await getButton(page, 'Assign').click();
+  await page.getByRole('checkbox', { name: member.name }).click();
+  await getButton(page, 'Assign to Maya').click();
+  await expect.poll(() => pendingRoutes.length).toBe(1);
+
+  await getButton(page, 'Back').click();
+  await pendingRoutes[0].continue();
+
+  await getText(page, 'Plan assigned.').waitFor();
+  await expect(getField(page, 'Plan name')).toBeVisible();
 });
 
 test("adjusting a client's workout changes that workout only", async ({

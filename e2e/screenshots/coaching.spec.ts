@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { createMutation } from '@dev/testing/fixtures';
 import { createTestMember, pushMutations } from '@dev/testing/testUsers';
 import { assignCoach } from '@server/admin/assignCoach';
@@ -110,19 +112,20 @@ test('a client with a long name', async ({ openPhone, server, coach }) => {
   await captureScreen(page, 'coaching/overview-paused', { includesSmallPhone: true });
 
   await assignCoach(server.context, member.id, null);
-  await getText(page, 'Her program').waitFor({ state: 'hidden' });
+  await getText(page, 'No longer your client').waitFor();
   await captureScreen(page, 'coaching/former-client');
 });
 
 test('a client list that does not load', async ({ openPhone, server, coach }) => {
-  const { promise: failureSignal, resolve: failRequests } = Promise.withResolvers<void>();
+  const pendingRoutes: Route[] = [];
   const page = await openPhone(coach, {
     preparePage: (newPage) =>
-      newPage.route(`${server.url}/clients`, (route) => failureSignal.then(() => route.abort())),
+      newPage.route(`${server.url}/clients`, (route) => pendingRoutes.push(route)),
   });
   await captureScreen(page, 'coaching/clients-loading');
 
-  failRequests();
+  await page.route(`${server.url}/clients`, (route) => route.abort());
+  for (const route of pendingRoutes) await route.abort();
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'coaching/clients-error');
 });

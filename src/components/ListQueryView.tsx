@@ -1,25 +1,18 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { SPACING } from '@/theme';
+import { getAccessibleData } from '@/lib/api/getAccessibleData';
 
 import { QueryView } from './QueryView';
+import { SCREEN_CONTENT_STYLE } from './Screen';
 
-/** A `QueryView` around a list that pads itself. Only the skeleton and the error are padded. */
-export function ListQueryView<Data>({
-  children,
-  ...viewProps
-}: ComponentProps<typeof QueryView<Data>>): ReactNode {
+/** A `QueryView` around a `ScreenList`. The skeleton and the error get a padded scroll view. */
+export function ListQueryView<Data>(viewProps: ComponentProps<typeof QueryView<Data>>): ReactNode {
+  const data = getAccessibleData(viewProps.query);
+  if (data !== undefined) return viewProps.children(data);
   return (
-    <View style={styles.container}>
-      <QueryView {...viewProps}>
-        {(data) => <View style={styles.list}>{children(data)}</View>}
-      </QueryView>
-    </View>
+    <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
+      <QueryView {...viewProps} />
+    </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1, paddingHorizontal: SPACING.xl },
-  list: { flex: 1, marginHorizontal: -SPACING.xl },
-});

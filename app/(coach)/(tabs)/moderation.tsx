@@ -14,7 +14,7 @@ export default function ModerationScreen(): ReactNode {
   const query = useModerationQueue();
   const overline = query.data
     ? t('community.moderation.itemCount', { count: query.data.length })
-    : t('common.appName');
+    : t('coaching.clients.overline');
   return (
     <Screen
       header={<TabHeader overline={overline} title={t('common.tabs.moderation')} />}

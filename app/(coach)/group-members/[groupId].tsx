@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { filterClients } from '@core/coaching/filterClients';
 import { buildRoster } from '@core/community/roster';
 
 import { CommunityHeader } from '@/components/community/CommunityHeader';
@@ -38,7 +37,7 @@ export default function GroupMembersScreen(): ReactNode {
       isScrollable={false}
     >
       <ListQueryView query={rosterQuery}>
-        {(entries) => <RosterList groupId={groupId} entries={filterClients(entries, searchText)} />}
+        {(entries) => <RosterList groupId={groupId} entries={entries} searchText={searchText} />}
       </ListQueryView>
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
@@ -7,7 +6,9 @@ import { getFirstName } from '@core/accounts/profile';
 import type { Thread } from '@core/chat/schemas';
 import { getPeerName } from '@core/chat/threads';
 
+import { useOpenClient } from '@/hooks/coaching/useOpenClient';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { t } from '@/i18n';
 import { closeScreen } from '@/lib/navigation';
 import { SIZES } from '@/theme';
@@ -29,15 +30,18 @@ function getPeerRelation(
 
 export function ThreadHeader({ thread }: { thread: Thread }): ReactNode {
   const { userId } = useAccount();
+  const isNarrow = useIsNarrowScreen();
+  const openClient = useOpenClient(thread.memberId);
   const peerName = getPeerName(thread, userId);
   const relation = getPeerRelation(thread, userId);
+  const hasBackButton = relation !== 'yourCoach';
   return (
     <>
       <Row>
-        {relation !== 'yourCoach' && (
+        {hasBackButton && (
           <IconButton icon={ChevronLeft} label={t('common.back')} onPress={closeScreen} />
         )}
-        <Avatar name={peerName} size={SIZES.touchTarget} />
+        {!(isNarrow && hasBackButton) && <Avatar name={peerName} size={SIZES.touchTarget} />}
         <Column gap="none" fill>
           <Text role="heading" variant="subheading" numberOfLines={1}>
             {peerName}
@@ -51,7 +55,7 @@ export function ThreadHeader({ thread }: { thread: Thread }): ReactNode {
           <IconButton
             icon={TrendingUp}
             label={t('chat.menu.viewClient', { name: getFirstName(peerName) })}
-            onPress={() => router.navigate(`/clients/${thread.memberId}`)}
+            onPress={openClient}
           />
         )}
       </Row>

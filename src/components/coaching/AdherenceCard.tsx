@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ClientDetail, DayStatus } from '@core/coaching/schemas';
 import { getIsoWeekday, type IsoDate } from '@core/common/dates';
@@ -17,8 +17,6 @@ import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
 const CELL_SIZE = 22;
-/** Scales with the font, so that large text moves the cells to a line of their own. */
-const MIN_TITLE_WIDTH = 60;
 
 interface StatusRowProps {
   title: string;
@@ -39,7 +37,8 @@ function StatusCell({ status, tone }: { status: DayStatus; tone: Tone }): ReactN
 }
 
 function StatusRow({ title, tone, dates, statuses }: StatusRowProps): ReactNode {
-  const minWidth = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const dayLabels = dates.map((date, index) => {
     const statusLabel = t(`coaching.week.statuses.${statuses[index] ?? 'unscheduled'}`);
     return `${formatWeekday(getIsoWeekday(date), 'long')} ${statusLabel}`;
@@ -50,10 +49,10 @@ function StatusRow({ title, tone, dates, statuses }: StatusRowProps): ReactNode 
       role="img"
       aria-label={`${title}: ${dayLabels.join(', ')}`}
       gap="xs"
-      wrap
+      wrap={isLargeText}
       justify="flex-end"
     >
-      <Column fill style={{ minWidth }}>
+      <Column fill={!isLargeText} style={isLargeText && styles.fullWidthTitle}>
         <Text variant="caption" color="secondary">
           {title}
         </Text>
@@ -123,6 +122,7 @@ export function AdherenceCard({
 }
 
 const useStyles = createStyles((palette) => ({
+  fullWidthTitle: { width: '100%' },
   weekday: { width: CELL_SIZE, letterSpacing: 0 },
   cell: {
     width: CELL_SIZE,

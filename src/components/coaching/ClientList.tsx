@@ -1,11 +1,13 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { filterClients } from '@core/coaching/filterClients';
 import type { ClientSummary } from '@core/coaching/schemas';
 
 import { useAction } from '@/hooks/useAction';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useScrollReset } from '@/hooks/useScrollReset';
 import { t } from '@/i18n';
 import { buildClientListItems, type ClientListItem } from '@/lib/coaching/clientListItems';
 import { SPACING } from '@/theme';
@@ -22,7 +24,8 @@ interface ClientListProps {
   onRefresh: () => Promise<unknown>;
 }
 
-function renderItem({ item, index }: { item: ClientListItem; index: number }): ReactElement {
+function ClientListRow({ item, index }: { item: ClientListItem; index: number }): ReactNode {
+  const hasColumnLabel = !useIsLargeText() && index === 0;
   if (item.type === 'client') {
     return (
       <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
@@ -34,7 +37,7 @@ function renderItem({ item, index }: { item: ClientListItem; index: number }): R
     <View style={[styles.heading, index > 0 && styles.laterHeading]}>
       <Section
         title={t(`coaching.clients.sections.${item.key}`)}
-        detail={index === 0 ? t('coaching.clients.adherenceColumn') : String(item.clientCount)}
+        detail={hasColumnLabel ? t('coaching.clients.adherenceColumn') : String(item.clientCount)}
       />
     </View>
   );
@@ -42,14 +45,16 @@ function renderItem({ item, index }: { item: ClientListItem; index: number }): R
 
 export function ClientList({ clients, searchText, onRefresh }: ClientListProps): ReactNode {
   const [refreshList, isRefreshing] = useAction(() => onRefresh());
+  const listRef = useScrollReset<ClientListItem>(searchText);
   const items = useMemo(
     () => buildClientListItems(filterClients(clients, searchText)),
     [clients, searchText],
   );
   return (
     <ScreenList
+      ref={listRef}
       data={items}
-      renderItem={renderItem}
+      renderItem={({ item, index }) => <ClientListRow item={item} index={index} />}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       refreshing={isRefreshing}

@@ -37,7 +37,7 @@ export function ClientNotices({ client }: { client: ClientDetail }): ReactNode {
           icon={CirclePause}
           message={joinDetails(
             formatPause(pause, today),
-            t(`wellbeing.pause.reasons.${pause.reason}`),
+            pause.reason !== 'other' && t(`wellbeing.pause.reasons.${pause.reason}`),
           )}
         />
       )}

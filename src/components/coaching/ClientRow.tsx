@@ -6,6 +6,7 @@ import { LOW_ADHERENCE_PERCENT } from '@core/coaching/attention';
 import type { ClientSummary } from '@core/coaching/schemas';
 
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { t } from '@/i18n';
 import { describeClient, formatLastActivity } from '@/lib/coaching/formatClient';
 import { SPACING } from '@/theme';
@@ -20,6 +21,10 @@ import { AttentionTags } from './AttentionTags';
 
 const RING_SIZE = 48;
 
+function getAdherenceTone(percent: number): 'training' | 'nutrition' {
+  return percent < LOW_ADHERENCE_PERCENT ? 'training' : 'nutrition';
+}
+
 function AdherenceRing({ percent }: { percent: number | null }): ReactNode {
   if (percent === null)
     return (
@@ -33,7 +38,7 @@ function AdherenceRing({ percent }: { percent: number | null }): ReactNode {
       label={t('coaching.clients.adherence', { percent })}
       size={RING_SIZE}
       strokeWidth={4}
-      tone={percent < LOW_ADHERENCE_PERCENT ? 'training' : 'nutrition'}
+      tone={getAdherenceTone(percent)}
     >
       <Text
         variant="numberSmall"
@@ -45,6 +50,8 @@ function AdherenceRing({ percent }: { percent: number | null }): ReactNode {
 }
 
 export const ClientRow = memo(function ClientRow({ client }: { client: ClientSummary }): ReactNode {
+  const { percent } = client.adherence;
+  const isNarrow = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
   return (
     <Touchable
@@ -52,7 +59,7 @@ export const ClientRow = memo(function ClientRow({ client }: { client: ClientSum
       onPress={() => router.push(`/clients/${client.id}`)}
     >
       <Row style={styles.row}>
-        {!isLargeText && <Avatar name={client.name} size={44} />}
+        {!isNarrow && <Avatar name={client.name} size={44} />}
         <Column fill gap="none">
           <Row gap="sm">
             <Text variant="rowTitle">{client.name}</Text>
@@ -61,9 +68,14 @@ export const ClientRow = memo(function ClientRow({ client }: { client: ClientSum
           <Text variant="caption" color="tertiary">
             {formatLastActivity(client)}
           </Text>
+          {isLargeText && percent !== null && (
+            <Text variant="captionMedium" color={getAdherenceTone(percent)}>
+              {t('coaching.clients.adherence', { percent })}
+            </Text>
+          )}
           <AttentionTags client={client} />
         </Column>
-        <AdherenceRing percent={client.adherence.percent} />
+        {!isLargeText && <AdherenceRing percent={percent} />}
       </Row>
     </Touchable>
   );

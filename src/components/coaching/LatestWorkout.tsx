@@ -48,7 +48,7 @@ function ResultLine({
       justify="space-between"
       style={styles.line}
     >
-      <Row fill gap="sm" style={isLargeText ? styles.fullWidthName : styles.name}>
+      <Row fill={!isLargeText} gap="sm" style={isLargeText ? styles.fullWidthName : styles.name}>
         <Text>{name}</Text>
         {hasBadge && <Icon icon={Trophy} size={15} color="training" />}
       </Row>
@@ -107,5 +107,5 @@ export function LatestWorkout({ client }: { client: ClientSummary }): ReactNode 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   name: { minWidth: '35%' },
-  fullWidthName: { minWidth: '100%' },
+  fullWidthName: { width: '100%' },
 });

@@ -29,19 +29,17 @@ export function getGroupTone({ illustration }: GroupPreview): Tone {
 
 /** Stays light in the dark scheme, like every ground of the figure. */
 export function GroupCard({ group }: { group: GroupPreview }): ReactNode {
-  const hasIllustration = !useIsLargeText();
+  const isStacked = useIsLargeText();
   const screenWidth = Math.min(useWindowDimensions().width, MAX_SCREEN_WIDTH);
   const { tone, heightRatio, right } = ILLUSTRATION_STYLES[group.illustration];
   const { fill, tint } = PALETTES.light[tone];
   return (
     <ColorSchemeContext value="light">
       <Card style={[styles.card, { backgroundColor: tint, borderColor: `${fill}33` }]}>
-        {hasIllustration && (
-          <View style={[styles.illustration, { right }]}>
-            <Illustration name={group.illustration} height={screenWidth * heightRatio} />
-          </View>
-        )}
-        <Column gap="xs" style={hasIllustration && styles.text}>
+        <View style={isStacked ? styles.stackedIllustration : [styles.illustration, { right }]}>
+          <Illustration name={group.illustration} height={screenWidth * heightRatio} />
+        </View>
+        <Column gap="xs" style={!isStacked && styles.text}>
           <Text variant="label" color={tone}>
             {formatGroupSummary(group)}
           </Text>
@@ -49,7 +47,7 @@ export function GroupCard({ group }: { group: GroupPreview }): ReactNode {
             {group.name}
           </Text>
           {group.description ? (
-            <Text variant="caption" color="secondary" style={hasIllustration && styles.description}>
+            <Text variant="caption" color="secondary" style={!isStacked && styles.description}>
               {group.description}
             </Text>
           ) : null}
@@ -62,6 +60,7 @@ export function GroupCard({ group }: { group: GroupPreview }): ReactNode {
 const styles = StyleSheet.create({
   card: { minHeight: 116 },
   illustration: { position: 'absolute', bottom: 0 },
+  stackedIllustration: { alignItems: 'center' },
   text: { width: '74%' },
   description: { width: '88%' },
 });

@@ -1,8 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
+import { filterClients } from '@core/coaching/filterClients';
 import type { RosterEntry } from '@core/community/roster';
 
+import { useScrollReset } from '@/hooks/useScrollReset';
 import { t } from '@/i18n';
 
 import { ListCardItem } from '../Card';
@@ -14,14 +16,18 @@ import { RosterRow } from './RosterRow';
 interface RosterListProps {
   groupId: string;
   entries: readonly RosterEntry[];
+  searchText: string;
 }
 
-export function RosterList({ groupId, entries }: RosterListProps): ReactNode {
+export function RosterList({ groupId, entries, searchText }: RosterListProps): ReactNode {
+  const listRef = useScrollReset<RosterEntry>(searchText);
+  const matches = filterClients(entries, searchText);
   return (
     <CardList
-      data={entries}
+      ref={listRef}
+      data={matches}
       renderItem={({ item, index }) => (
-        <ListCardItem isFirst={index === 0} isLast={index === entries.length - 1}>
+        <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
           <RosterRow key={item.id} groupId={groupId} entry={item} />
         </ListCardItem>
       )}

@@ -1,6 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -12,6 +11,7 @@ import {
 import type { Exercise } from '@core/exercises/schemas';
 
 import { useExercisesQuery } from '@/hooks/exercises/useExercises';
+import { useScrollReset } from '@/hooks/useScrollReset';
 import { t } from '@/i18n';
 import { SPACING } from '@/theme';
 
@@ -58,10 +58,7 @@ export function ExerciseOptionList({
   const library = query.data ?? [];
   const options = replacedExerciseId ? listAlternatives(library, replacedExerciseId) : library;
   const matches = filterExercises(options, filter);
-  const listRef = useRef<FlashListRef<Exercise>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter]);
+  const listRef = useScrollReset<Exercise>(filter);
 
   return (
     <ScreenList

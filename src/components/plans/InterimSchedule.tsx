@@ -19,7 +19,10 @@ interface InterimScheduleProps {
 export function InterimSchedule({ entries, renderEntry }: InterimScheduleProps): ReactNode {
   if (entries.length === 0) return null;
   return (
-    <Section title={t('plans.interimTitle')} detail={String(entries.length)}>
+    <Section
+      title={t('plans.interimTitle')}
+      detail={t('plans.workoutCount', { count: entries.length })}
+    >
       <ListCard>{entries.slice(0, MAX_ROW_COUNT).map(renderEntry)}</ListCard>
     </Section>
   );

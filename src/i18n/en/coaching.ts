@@ -1,4 +1,5 @@
 export const coaching = {
+  reply: 'Reply',
   clients: {
     overline: 'Coach',
     overlineWithCount: { one: 'Coach · 1 client', other: 'Coach · %{count} clients' },
@@ -31,6 +32,11 @@ export const coaching = {
     tabs: { overview: 'Overview', logs: 'Logs', body: 'Body', photos: 'Photos' },
     openChat: 'Message her',
   },
+  formerClient: {
+    title: 'No longer your client',
+    message: 'Logs and messages are open to her current coach only.',
+    action: 'Go to clients',
+  },
   notices: {
     reportedPain: { message: "She reported pain in a workout you haven't opened.", action: 'View' },
     awaitingReply: { message: 'She is waiting for a reply.', action: 'Open chat' },
@@ -59,7 +65,6 @@ export const coaching = {
     log: 'Workout',
     none: "She hasn't logged a workout yet.",
     noneInWeek: 'No workouts this week.',
-    reply: 'Reply',
     planned: 'plan %{target}',
     missingTitle: 'This workout is gone',
     missingMessage: 'She has deleted it from her log.',
@@ -67,7 +72,7 @@ export const coaching = {
   program: {
     title: 'Her program',
     plan: 'Plan',
-    planWeek: '%{title} · week %{week}',
+    planWeek: '%{title} · week\u00a0%{week}',
     planStart: '%{title} · from %{date}',
     habits: 'Habits',
     goals: 'Goals',

@@ -4,7 +4,7 @@ export const plans = {
   week: 'Week %{week}',
   day: 'Day %{day}',
   weekCount: { one: '1 week', other: '%{count} weeks' },
-  workoutCount: { one: '1 workout', other: '%{count} workouts' },
+  workoutCount: { one: '1\u00a0workout', other: '%{count}\u00a0workouts' },
   clientCount: { one: '1 client', other: '%{count} clients' },
   interimTitle: 'Before the new plan starts',
   replaceWarning: {

@@ -1,8 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import Reply from 'lucide-react-native/icons/reply';
 import type { ReactNode } from 'react';
 
 import { findLatestCheckIn } from '@core/wellbeing/checkIns';
 
+import { Button } from '@/components/Button';
 import { ClientHeader } from '@/components/coaching/ClientHeader';
 import { ListQueryView } from '@/components/ListQueryView';
 import { Screen } from '@/components/Screen';
@@ -14,11 +16,21 @@ import { t } from '@/i18n';
 export default function ClientCheckInsScreen(): ReactNode {
   const { memberId } = useLocalSearchParams<{ memberId: string }>();
   const query = useClientRecords(memberId, { collections: ['checkIns'] });
-  useMarkCheckInRead(memberId, query.data && findLatestCheckIn(query.data));
+  const latestCheckIn = query.data && findLatestCheckIn(query.data);
+  useMarkCheckInRead(memberId, latestCheckIn);
   return (
     <Screen
       isScrollable={false}
       header={<ClientHeader memberId={memberId} title={t('wellbeing.checkIn.historyTitle')} />}
+      footer={
+        latestCheckIn && (
+          <Button
+            icon={Reply}
+            label={t('coaching.reply')}
+            onPress={() => router.push(`/thread/${memberId}`)}
+          />
+        )
+      }
     >
       <ListQueryView query={query}>
         {(records) => <CheckInHistory checkIns={records.list('checkIns')} />}

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { ClientLogs } from '@/components/coaching/ClientLogs';
 import { ClientMeasurements } from '@/components/coaching/ClientMeasurements';
 import { ClientOverview } from '@/components/coaching/ClientOverview';
+import { FormerClientScreen } from '@/components/coaching/FormerClientScreen';
 import { IconButton } from '@/components/IconButton';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { ClientPhotos } from '@/components/photos/ClientPhotos';
@@ -16,6 +17,7 @@ import { useClient } from '@/hooks/coaching/useClients';
 import { useAccount } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 import { getAccessibleData } from '@/lib/api/getAccessibleData';
+import { getErrorBody } from '@/lib/errors';
 
 const TABS = ['overview', 'logs', 'body', 'photos'] as const;
 
@@ -26,6 +28,9 @@ export default function ClientScreen(): ReactNode {
   const [tab, setTab] = useState<(typeof TABS)[number]>('overview');
   const hasClient = getAccessibleData(query) !== undefined;
   const hasVirtualizedList = hasClient && tab === 'body';
+  if (query.error && getErrorBody(query.error).code === 'not_found')
+    return <FormerClientScreen name={query.data?.name} />;
+
   const header = (
     <>
       <NavigationHeader

@@ -6,6 +6,7 @@ import type { ClientSummary } from '@core/coaching/schemas';
 import type { PlanSummary } from '@core/plans/schemas';
 
 import { useAssignPlanForm } from '@/hooks/plans/useAssignPlanForm';
+import { useScrollReset } from '@/hooks/useScrollReset';
 import { t } from '@/i18n';
 import { sortAssignableClients } from '@/lib/plans/assignOptions';
 import { SPACING } from '@/theme';
@@ -41,6 +42,7 @@ export function AssignPlanEditor({
   const initialClients = clients.filter(({ id }) => id === initialMemberId);
   const { form, submitForm, isSubmitting } = useAssignPlanForm(initialPlanId, initialClients);
   const [searchText, setSearchText] = useState('');
+  const listRef = useScrollReset<ClientSummary>(searchText);
   const [pinnedIds, setPinnedIds] = useState(initialClients.map(({ id }) => id));
   const { planId, memberIds, startDate } = form.watch();
   const plan = plans.find(({ id }) => id === planId);
@@ -95,6 +97,7 @@ export function AssignPlanEditor({
       }
     >
       <ScreenList
+        ref={listRef}
         data={plan ? listedClients : []}
         keyExtractor={({ id }) => id}
         // Without the header, the matches appear above the keyboard.

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { ClientSummary } from '@core/coaching/schemas';
 import type { IsoDate } from '@core/common/dates';
 
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { t } from '@/i18n';
 import { formatShortDate } from '@/lib/formatDate';
 import { isPlanReplaced } from '@/lib/plans/assignOptions';
@@ -34,12 +35,13 @@ function describeCurrentPlan({ client, isSelected, startDate }: ClientOptionProp
 
 export function ClientOption(props: ClientOptionProps): ReactNode {
   const { client, isSelected, startDate, onPress } = props;
+  const isNarrow = useIsNarrowScreen();
   const isWarning = isSelected && isPlanReplaced(client, startDate);
   return (
     <Touchable role="checkbox" aria-checked={isSelected} onPress={onPress}>
       <ListRow
         title={client.name}
-        leading={<Avatar name={client.name} />}
+        leading={!isNarrow && <Avatar name={client.name} />}
         trailing={<CheckMark isChecked={isSelected} />}
       >
         <Text variant="caption" color={isWarning ? 'habit' : 'tertiary'}>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { PlanDraft } from '@core/plans/draft';
 
@@ -34,8 +35,6 @@ export function PlanBuilder({ draft }: { draft: PlanDraft }): ReactNode {
     </Row>
   );
 
-  const lengthButton = <PlanLengthButton draft={draft} onChange={updateDraft} />;
-
   return (
     <Screen
       header={
@@ -46,17 +45,18 @@ export function PlanBuilder({ draft }: { draft: PlanDraft }): ReactNode {
       }
       footer={<BuilderFooter builder={builder} />}
     >
-      <Row>
-        <TitleInput
-          variant="title"
-          label={t('plans.builder.name')}
-          value={draft.title}
-          autoFocus={draft.title === ''}
-          onChangeText={(title) => updateDraft({ ...draft, title })}
-        />
-        {!isLargeText && lengthButton}
+      <Row wrap={isLargeText}>
+        <Row fill={!isLargeText} style={isLargeText && styles.fullWidthTitle}>
+          <TitleInput
+            variant="title"
+            label={t('plans.builder.name')}
+            value={draft.title}
+            autoFocus={draft.title === ''}
+            onChangeText={(title) => updateDraft({ ...draft, title })}
+          />
+        </Row>
+        <PlanLengthButton draft={draft} onChange={updateDraft} />
       </Row>
-      {isLargeText && <Row>{lengthButton}</Row>}
       <WeekChips
         weekCount={draft.weeks}
         value={selection.week}
@@ -66,3 +66,5 @@ export function PlanBuilder({ draft }: { draft: PlanDraft }): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fullWidthTitle: { width: '100%' } });

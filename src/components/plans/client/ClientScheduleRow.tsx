@@ -44,7 +44,11 @@ export function ClientScheduleRow(props: ClientScheduleRowProps): ReactNode {
       title={workout.title}
       subtitle={log ? formatLogSummary(log) : formatWorkoutSummary(workout.items)}
       leading={<ExerciseThumbnail exerciseId={workout.items[0]?.exerciseId ?? ''} />}
-      accessory={status === 'upcoming' ? undefined : <WorkoutStatusTag status={status} />}
+      accessory={
+        status === 'upcoming' || status === 'today' ? undefined : (
+          <WorkoutStatusTag status={status} />
+        )
+      }
       onPress={route ? () => router.push(route) : undefined}
     >
       {workout.isCustomized && (

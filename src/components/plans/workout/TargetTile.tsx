@@ -90,13 +90,14 @@ export function TargetTile({
 
 const useStyles = createStyles((palette) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     borderWidth: 1,
     borderColor: palette.surfaceInset,
     borderRadius: RADII.control,
     backgroundColor: palette.surfaceInset,
   },
-  halfWidthTile: { minWidth: '45%' },
+  halfWidthTile: { flexBasis: '45%' },
   focusedTile: { borderColor: palette.text.primary },
   invalidTile: { borderColor: palette.error.fill },
   // The input fills the tile, so a tap on the caption focuses it.

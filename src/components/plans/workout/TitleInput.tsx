@@ -3,11 +3,11 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { titleSchema } from '@core/training/schemas';
 
-import { SIZES, TEXT_STYLES, usePalette } from '@/theme';
+import { MAX_FONT_SCALES, SIZES, TEXT_STYLES, usePalette } from '@/theme';
 
 import { Text } from '../../Text';
 
-const MAX_FONT_SCALE = 1.5;
+const MAX_FONT_SCALE_BY_VARIANT = { title: 1.5, rowTitle: MAX_FONT_SCALES.content };
 
 interface TitleInputProps {
   variant: 'title' | 'rowTitle';
@@ -33,7 +33,7 @@ export function TitleInput({
       <Text
         aria-hidden
         variant={variant}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant]}
         style={[styles.hiddenCopy, padding]}
       >
         {value.trim() ? value : label}
@@ -48,7 +48,7 @@ export function TitleInput({
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         maxLength={titleSchema.maxLength ?? undefined}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant]}
         placeholderTextColor={palette.text.tertiary}
         selectionColor={palette.training.fill}
         onChangeText={(text) => onChangeText(text.replaceAll('\n', ' '))}

@@ -31,7 +31,7 @@ export default function ClientWorkoutLogScreen(): ReactNode {
       header={<ClientHeader memberId={memberId} title={t('coaching.workouts.log')} />}
       footer={
         getAccessibleData(query)?.log && (
-          <Button icon={Reply} label={t('coaching.workouts.reply')} onPress={openReply} />
+          <Button icon={Reply} label={t('coaching.reply')} onPress={openReply} />
         )
       }
     >
