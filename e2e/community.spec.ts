@@ -14,14 +14,11 @@ import {
   restartApp,
 } from './support/phone';
 
-test('a member joins, posts a photo, comments, deletes her post and leaves', async ({
-  openPhone,
-  coach,
-  member,
-}) => {
+test('a member joins a group and posts a photo', async ({ openPhone, coach, member }) => {
   await createTestGroup(coach, [], { name: 'Runners' });
   const page = await openPhone(member);
   await openGroup(page, 'Runners');
+
   await getButton(page, 'Join group').click();
   await getButton(page, 'Agree and join').click();
 
@@ -33,15 +30,37 @@ test('a member joins, posts a photo, comments, deletes her post and leaves', asy
   await getButton(page, 'Post').click();
   await expectImageLoaded(page, /Photo from Maya T./);
   await expect(getButton(page, 'Write a post')).toBeVisible();
+});
+
+test('a comment appears below its post', async ({ openPhone, coach, member }) => {
+  const group = await createTestGroup(coach, [member], { name: 'Cyclists' });
+  await createTestPost(member, group.id, { text: 'My first 5 km.' });
+  const page = await openPhone(member);
+  await openGroup(page, 'Cyclists');
 
   await getText(page, 'My first 5 km.').click();
   await getField(page, 'Comment').fill('In the rain, too.');
   await getButton(page, 'Send comment').click();
   await expect(getButton(page, 'Options for the comment by Maya T.')).toBeVisible();
+});
 
+test('deleting an open post returns to the feed', async ({ openPhone, coach, member }) => {
+  const group = await createTestGroup(coach, [member], { name: 'Rowers' });
+  await createTestPost(member, group.id, { text: 'My first 5 km.' });
+  const page = await openPhone(member);
+  await openGroup(page, 'Rowers');
+
+  await getText(page, 'My first 5 km.').click();
+  await getField(page, 'Comment').waitFor();
   acceptNextConfirmation(page);
   await choosePostAction(page, 'Maya T.', 'Delete post');
   await expect(getText(page, 'No posts yet')).toBeVisible();
+});
+
+test('leaving a group returns to the directory', async ({ openPhone, coach, member }) => {
+  await createTestGroup(coach, [member], { name: 'Climbers' });
+  const page = await openPhone(member);
+  await openGroup(page, 'Climbers');
 
   acceptNextConfirmation(page);
   await getButton(page, 'Group options').click();

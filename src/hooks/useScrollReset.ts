@@ -5,7 +5,7 @@ import { type RefObject, useEffect, useRef } from 'react';
 export function useScrollReset<Item>(filter: unknown): RefObject<FlashListRef<Item> | null> {
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToTop({ animated: false });
   }, [filter]);
   return listRef;
 }
