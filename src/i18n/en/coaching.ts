@@ -34,7 +34,7 @@ export const coaching = {
   },
   formerClient: {
     title: 'No longer your client',
-    message: 'Logs and messages are open to her current coach only.',
+    message: 'Her logs are open to her current coach only.',
     action: 'Go to clients',
   },
   notices: {
