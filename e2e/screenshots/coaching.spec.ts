@@ -13,10 +13,6 @@ import { getButton, getText, goOffline, openTab } from '../support/phone';
 
 const COACH_LOGIN = getSeededLogin('dana', 'coach');
 
-function scrollToText(page, text) {
-  return getText(page, text).evaluate((element) => element.scrollIntoView());
-}
-
 test('client list', async ({ openPhone }) => {
   const page = await openPhone(COACH_LOGIN);
   await getClientRow(page, 'Aisha Khan').waitFor();
@@ -54,11 +50,13 @@ test('client detail', async ({ openPhone }) => {
   await openClient(page, 'Maya Torres');
   await captureScreen(page, 'coaching/overview', { includesSmallPhone: true });
 
-  await scrollToText(page, 'Latest workout');
-  await captureScreen(page, 'coaching/overview-activity');
+  await captureScreen(page, 'coaching/overview-activity', {
+    scrollTarget: getText(page, 'Latest workout'),
+  });
 
-  await scrollToText(page, 'Her program');
-  await captureScreen(page, 'coaching/overview-program');
+  await captureScreen(page, 'coaching/overview-program', {
+    scrollTarget: getText(page, 'Her program'),
+  });
 
   for (const [title, noun] of [
     ['Habits', 'habit'],

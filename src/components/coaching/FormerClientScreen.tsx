@@ -2,7 +2,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 
 import { t } from '@/i18n';
-import { openTab } from '@/lib/navigation';
+import { returnToScreen } from '@/lib/navigation';
 
 import { EmptyState } from '../EmptyState';
 import { NavigationHeader } from '../NavigationHeader';
@@ -16,7 +16,10 @@ export function FormerClientScreen({ name }: { name: string | undefined }): Reac
         tone="neutral"
         title={t('coaching.formerClient.title')}
         message={t('coaching.formerClient.message')}
-        action={{ label: t('coaching.formerClient.action'), onPress: () => openTab('/clients') }}
+        action={{
+          label: t('coaching.formerClient.action'),
+          onPress: () => returnToScreen('/clients'),
+        }}
       />
     </Screen>
   );

@@ -4,8 +4,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { FormError } from '@/components/forms/FormError';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { TextField } from '@/components/forms/TextField';
 import { PhotoField } from '@/components/media/PhotoField';
 import { NavigationHeader } from '@/components/NavigationHeader';
@@ -24,14 +23,12 @@ export default function AddPostScreen(): ReactNode {
     <Screen
       header={<NavigationHeader title={t('community.post.write')} dismissal="close" />}
       footer={
-        <>
-          <FormError control={form.control} />
-          <Button
-            label={t('community.post.publish')}
-            isLoading={isPublishing}
-            onPress={publishPost}
-          />
-        </>
+        <SubmitButton
+          control={form.control}
+          label={t('community.post.publish')}
+          isLoading={isPublishing}
+          onPress={publishPost}
+        />
       }
     >
       {group && (

@@ -11,8 +11,7 @@ import { t } from '@/i18n';
 import { formatShortDate } from '@/lib/formatDate';
 import { isPlanReplaced } from '@/lib/plans/assignOptions';
 
-import { Button } from '../../Button';
-import { FormError } from '../../forms/FormError';
+import { SubmitButton } from '../../forms/SubmitButton';
 import { Notice } from '../../Notice';
 
 interface AssignFooterProps {
@@ -52,8 +51,8 @@ export function AssignFooter({
           })}
         />
       )}
-      <FormError control={form.control} />
-      <Button
+      <SubmitButton
+        control={form.control}
         label={
           hasClients
             ? t('plans.assign.confirm', { clients: formatClients(clients) })
