@@ -5,7 +5,7 @@ import {
   doublePrecision,
   index,
   integer,
-  jsonb,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -22,6 +22,8 @@ import {
   recordColumns,
   referenceRecord,
 } from '../sync/recordColumns';
+
+// No statement looks inside `items` or `sets`, and `json` is cheaper to write and read than `jsonb`.
 
 export const planAssignments = pgTable(
   'plan_assignments',
@@ -51,7 +53,7 @@ export const scheduledWorkouts = pgTable(
     day: integer().notNull(),
     title: text().notNull(),
     note: text(),
-    items: jsonb().$type<WorkoutItem[]>().notNull(),
+    items: json().$type<WorkoutItem[]>().notNull(),
     isCustomized: boolean().notNull(),
   },
   (table) => [
@@ -88,7 +90,7 @@ export const workoutLogs = pgTable(
     title: text(),
     date: date().notNull(),
     startedAt: isoTimestamp(),
-    sets: jsonb().$type<LoggedSet[]>().notNull(),
+    sets: json().$type<LoggedSet[]>().notNull(),
     rpe: integer(),
     durationMin: integer().notNull(),
     note: text(),

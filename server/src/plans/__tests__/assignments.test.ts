@@ -17,6 +17,8 @@ import {
 
 import { getToday } from '@/lib/clock';
 
+import { cancelAssignment } from './planRequests';
+
 function createRequest(members: TestUser[], startDate = getToday()) {
   return { assignmentId: randomUUID(), memberIds: members.map(({ id }) => id), startDate };
 }
@@ -136,7 +138,7 @@ describe('cancelling an assignment', () => {
     const startedAt = new Date().toISOString();
     await pushMutations(member, [createMutation('workoutOverrides', { id, startedAt })]);
 
-    await coach.api.post(`/members/${member.id}/assignments/${assignmentId}/cancel`, {});
+    await cancelAssignment(coach, member, assignmentId);
 
     expect(await fetchRecords(member, 'scheduledWorkouts')).toMatchObject([{ week: 1 }]);
   });
@@ -144,7 +146,7 @@ describe('cancelling an assignment', () => {
   it('still accepts a log that she made offline', async ({ coach, member }) => {
     const assignmentId = await assignTestPlan(coach, await saveTestPlan(coach), member);
     const [{ id: workoutId }] = await fetchRecords(member, 'scheduledWorkouts');
-    await coach.api.post(`/members/${member.id}/assignments/${assignmentId}/cancel`, {});
+    await cancelAssignment(coach, member, assignmentId);
 
     const [result] = await pushMutations(member, [createMutation('workoutLogs', { workoutId })]);
 
@@ -156,16 +158,16 @@ describe('cancelling an assignment', () => {
     const previousId = await assignTestPlan(coach, plan, member);
     await assignTestPlan(coach, plan, member);
 
-    await coach.api.post(`/members/${member.id}/assignments/${previousId}/cancel`, {});
+    await cancelAssignment(coach, member, previousId);
 
     expect(await fetchStatuses(member)).toEqual(['active', 'cancelled']);
   });
 
   it('is refused to another coach', async ({ server, coach, member }) => {
     const assignmentId = await assignTestPlan(coach, await saveTestPlan(coach), member);
-    const { api } = await createTestCoach(server);
+    const otherCoach = await createTestCoach(server);
 
-    const response = await api.post(`/members/${member.id}/assignments/${assignmentId}/cancel`, {});
+    const response = await cancelAssignment(otherCoach, member, assignmentId);
 
     expect(response.status).toBe(404);
   });

@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 
-import { addDays, sortByDate } from '@core/common/dates';
+import { addDays } from '@core/common/dates';
 import { createMutation } from '@dev/testing/fixtures';
 import { createPlanWorkout } from '@dev/testing/planFixtures';
 import { it } from '@dev/testing/serverFixture';
@@ -8,6 +8,8 @@ import { assignTestPlan, saveTestPlan } from '@dev/testing/testPlans';
 import { fetchRecords, pushMutations, type TestUser } from '@dev/testing/testUsers';
 
 import { getToday } from '@/lib/clock';
+
+import { cancelAssignment, customizeWorkout, fetchWorkoutTitles } from './planRequests';
 
 /** Assigns two weekly workouts, "<title> 1" and "<title> 2". Returns the id of the assignment. */
 async function assignPlan(coach: TestUser, member: TestUser, title: string, dayOffset: number) {
@@ -21,14 +23,6 @@ async function assignRunningPlan(coach: TestUser, member: TestUser) {
   return `${await assignPlan(coach, member, 'Old', -2)}-w2d1`;
 }
 
-function cancelAssignment(coach: TestUser, member: TestUser, assignmentId: string) {
-  return coach.api.post(`/members/${member.id}/assignments/${assignmentId}/cancel`, {});
-}
-
-async function fetchTitles(member: TestUser) {
-  return sortByDate(await fetchRecords(member, 'scheduledWorkouts')).map(({ title }) => title);
-}
-
 async function fetchStatusesByTitle(member: TestUser) {
   const assignments = await fetchRecords(member, 'planAssignments');
   return Object.fromEntries(assignments.map(({ title, status }) => [title, status]));
@@ -40,7 +34,7 @@ describe('assigning a plan that starts later', () => {
 
     await assignPlan(coach, member, 'New', 6);
 
-    expect(await fetchTitles(member)).toEqual(['Old 1', 'Old 2', 'New 1', 'New 2']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old 1', 'Old 2', 'New 1', 'New 2']);
   });
 
   it('removes a workout on its start date', async ({ coach, member }) => {
@@ -48,7 +42,7 @@ describe('assigning a plan that starts later', () => {
 
     await assignPlan(coach, member, 'New', 5);
 
-    expect(await fetchTitles(member)).toEqual(['Old 1', 'New 1', 'New 2']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old 1', 'New 1', 'New 2']);
   });
 
   it('removes a workout that she moved past its start date', async ({ coach, member }) => {
@@ -58,7 +52,7 @@ describe('assigning a plan that starts later', () => {
 
     await assignPlan(coach, member, 'New', 6);
 
-    expect(await fetchTitles(member)).toEqual(['Old 1', 'New 1', 'New 2']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old 1', 'New 1', 'New 2']);
   });
 
   it('completes a previous assignment that loses no workout', async ({ coach, member }) => {
@@ -73,10 +67,9 @@ describe('assigning a plan that starts later', () => {
     const workoutId = await assignRunningPlan(coach, member);
     await assignPlan(coach, member, 'New', 12);
 
-    const content = createPlanWorkout({ title: 'Custom' });
-    await coach.api.put(`/members/${member.id}/workouts/${workoutId}`, content);
+    await customizeWorkout(coach, member, workoutId);
 
-    expect(await fetchTitles(member)).toEqual(['Old 1', 'Custom', 'New 1', 'New 2']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old 1', 'Custom', 'New 1', 'New 2']);
   });
 });
 
@@ -87,7 +80,7 @@ describe('replacing a plan that has not started', () => {
 
     await assignPlan(coach, member, 'New', 2);
 
-    expect(await fetchTitles(member)).toEqual(['Old 1', 'New 1', 'New 2']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old 1', 'New 1', 'New 2']);
   });
 });
 
@@ -105,7 +98,7 @@ describe('cancelling a plan that has not started', () => {
 
     await cancelAssignment(coach, member, await assignPlan(coach, member, 'New', 4));
 
-    expect(await fetchTitles(member)).toEqual(['Old 1', 'Old 2']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old 1', 'Old 2']);
   });
 
   it('leaves a plan that the coach cancelled inactive', async ({ coach, member }) => {

@@ -14,6 +14,8 @@ import {
 
 import { getToday } from '@/lib/clock';
 
+import { customizeWorkout, fetchWorkoutTitles } from './planRequests';
+
 function createWeeks(title: string, weeks = [1, 2, 3]) {
   return {
     weeks: Math.max(...weeks),
@@ -29,22 +31,13 @@ async function assignRunningPlan(coach: TestUser, member: TestUser) {
   return { id: plan.id, pastId: past.id, upcomingId: upcoming.id };
 }
 
-async function fetchTitles(member: TestUser) {
-  return sortByDate(await fetchRecords(member, 'scheduledWorkouts')).map(({ title }) => title);
-}
-
-function customizeWorkout(coach: TestUser, member: TestUser, workoutId: string) {
-  const content = createPlanWorkout({ title: 'Custom' });
-  return coach.api.put(`/members/${member.id}/workouts/${workoutId}`, content);
-}
-
 describe('an edit of an assigned plan', () => {
   it('changes upcoming workouts and no past workout', async ({ coach, member }) => {
     const { id } = await assignRunningPlan(coach, member);
 
     await saveTestPlan(coach, { id, ...createWeeks('New') });
 
-    expect(await fetchTitles(member)).toEqual(['Old', 'New', 'New']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old', 'New', 'New']);
   });
 
   it('skips a workout that she has started', async ({ coach, member }) => {
@@ -54,7 +47,7 @@ describe('an edit of an assigned plan', () => {
 
     await saveTestPlan(coach, { id, ...createWeeks('New') });
 
-    expect(await fetchTitles(member)).toEqual(['Old', 'Old', 'New']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old', 'Old', 'New']);
   });
 
   it('skips a workout that she has logged early', async ({ coach, member }) => {
@@ -63,7 +56,7 @@ describe('an edit of an assigned plan', () => {
 
     await saveTestPlan(coach, { id, ...createWeeks('New') });
 
-    expect(await fetchTitles(member)).toEqual(['Old', 'Old', 'New']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old', 'Old', 'New']);
   });
 
   it('skips a customized workout', async ({ coach, member }) => {
@@ -72,7 +65,7 @@ describe('an edit of an assigned plan', () => {
 
     await saveTestPlan(coach, { id, ...createWeeks('New') });
 
-    expect(await fetchTitles(member)).toEqual(['Old', 'Custom', 'New']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old', 'Custom', 'New']);
   });
 
   it('changes a past workout that she moved ahead', async ({ coach, member }) => {
@@ -82,7 +75,7 @@ describe('an edit of an assigned plan', () => {
 
     await saveTestPlan(coach, { id, ...createWeeks('New') });
 
-    expect(await fetchTitles(member)).toEqual(['New', 'New', 'New']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['New', 'New', 'New']);
   });
 
   it('adds no workout on a past date', async ({ coach, member }) => {
@@ -90,7 +83,7 @@ describe('an edit of an assigned plan', () => {
 
     await saveTestPlan(coach, { id, workouts: [createPlanWorkout({ day: 2, title: 'New' })] });
 
-    expect(await fetchTitles(member)).toEqual(['Old']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old']);
   });
 
   it('restores a workout that an earlier edit removed', async ({ coach, member }) => {
@@ -99,7 +92,7 @@ describe('an edit of an assigned plan', () => {
 
     await saveTestPlan(coach, { id, ...createWeeks('New', [1, 2]) });
 
-    expect(await fetchTitles(member)).toEqual(['Old', 'New']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old', 'New']);
   });
 
   it('shortens the assignment no further than its last kept workout', async ({ coach, member }) => {
@@ -117,7 +110,7 @@ describe('an edit of an assigned plan', () => {
 
     await saveTestPlan(coach, { id: plan.id, ...createWeeks('New') });
 
-    expect(await fetchTitles(member)).toEqual(['Old']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old']);
   });
 
   it('does not reach a former client', async ({ admin, coach, member }) => {
@@ -126,7 +119,7 @@ describe('an edit of an assigned plan', () => {
 
     await saveTestPlan(coach, { id, ...createWeeks('New') });
 
-    expect(await fetchTitles(member)).toEqual(['Old', 'Old', 'Old']);
+    expect(await fetchWorkoutTitles(member)).toEqual(['Old', 'Old', 'Old']);
   });
 });
 

@@ -44,6 +44,17 @@ describe('GET /sync/pull', () => {
     });
   });
 
+  it('returns one page when few records hold many versions', async ({ server, member }) => {
+    for (const kcal of [100, 200, 300]) {
+      const meals = Array.from({ length: 400 }, (_, index) =>
+        createMutation('mealEntries', { id: `meal-${index}`, kcal }),
+      );
+      await insertRecords(server, member.id, meals);
+    }
+
+    expect(await pullPage(member)).toMatchObject({ hasMore: false, changes: { length: 400 } });
+  });
+
   it('names a malformed cursor', async ({ member }) => {
     expect((await pullPage(member, 'garbage')).error.details).toMatchObject([{ field: 'cursor' }]);
   });

@@ -7,8 +7,8 @@ import { fetchRecords, pushMutations } from '@dev/testing/testUsers';
 import { authenticateToken } from '../../accounts/principal';
 import { pushOptimistically } from '../pushMutations';
 
-const EARLIER = '2025-01-06T10:00:00.000Z';
-const LATER = '2025-01-06T11:00:00.000Z';
+const EARLIER_TIMESTAMP = '2025-01-06T10:00:00.000Z';
+const LATER_TIMESTAMP = '2025-01-06T11:00:00.000Z';
 
 function createWeighIn(weightKg, updatedAt) {
   return createMutation('measurements', { id: 'weigh-in', weightKg, updatedAt });
@@ -16,16 +16,16 @@ function createWeighIn(weightKg, updatedAt) {
 
 describe('POST /sync/push', () => {
   it('keeps the record with the latest updatedAt', async ({ member }) => {
-    await pushMutations(member, [createWeighIn(65, LATER)]);
+    await pushMutations(member, [createWeighIn(65, LATER_TIMESTAMP)]);
 
-    expect(await pushMutations(member, [createWeighIn(70, EARLIER)])).toMatchObject([
+    expect(await pushMutations(member, [createWeighIn(70, EARLIER_TIMESTAMP)])).toMatchObject([
       { status: 'superseded', record: { weightKg: 65 } },
     ]);
   });
 
   it('keeps the stored record on a tie', async ({ member }) => {
     await pushMutations(member, [
-      createWeighIn(65, LATER),
+      createWeighIn(65, LATER_TIMESTAMP),
       createWeighIn(70, '2025-01-06T12:00:00+01:00'),
     ]);
 
@@ -34,11 +34,16 @@ describe('POST /sync/push', () => {
 
   it('keeps an omitted field and clears a null field', async ({ member }) => {
     await pushMutations(member, [
-      createMutation('measurements', { id: 'a', waistCm: 80, hipsCm: 100, updatedAt: EARLIER }),
+      createMutation('measurements', {
+        id: 'a',
+        waistCm: 80,
+        hipsCm: 100,
+        updatedAt: EARLIER_TIMESTAMP,
+      }),
     ]);
 
     await pushMutations(member, [
-      { collection: 'measurements', record: { id: 'a', hipsCm: null, updatedAt: LATER } },
+      { collection: 'measurements', record: { id: 'a', hipsCm: null, updatedAt: LATER_TIMESTAMP } },
     ]);
 
     expect(await fetchRecords(member, 'measurements')).toMatchObject([
@@ -89,7 +94,7 @@ describe('POST /sync/push', () => {
 
   it('keeps the latest of concurrent edits to one record', async ({ member }) => {
     const edits = [69, 68, 67, 66, 65, 64].map((weightKg) =>
-      createWeighIn(weightKg, new Date(Date.parse(LATER) + weightKg).toISOString()),
+      createWeighIn(weightKg, new Date(Date.parse(LATER_TIMESTAMP) + weightKg).toISOString()),
     );
 
     await Promise.all(edits.map((edit) => pushMutations(member, [edit])));
@@ -105,7 +110,7 @@ describe('POST /sync/push', () => {
     await pushMutations(member, [createMutation('mealEntries')]);
     const { cursor } = (await member.api.get('/sync/pull')).data;
 
-    await pushOptimistically(server.context, principal, [createWeighIn(65, LATER)]);
+    await pushOptimistically(server.context, principal, [createWeighIn(65, LATER_TIMESTAMP)]);
 
     const { changes } = (await member.api.get('/sync/pull', { params: { cursor } })).data;
     expect(changes).toMatchObject([{ record: { id: 'weigh-in' } }]);
@@ -133,7 +138,7 @@ describe('POST /sync/push', () => {
   }) => {
     const importFields = { source: 'import', externalId: '1', date: '2025-01-07', weightKg: 80 };
     await pushMutations(member, [
-      createWeighIn(60, EARLIER),
+      createWeighIn(60, EARLIER_TIMESTAMP),
       createMutation('measurements', {
         ...importFields,
         id: 'scaleC:1',
@@ -150,13 +155,13 @@ describe('POST /sync/push', () => {
 
   it("achieves a goal without changing the goal's updatedAt", async ({ member }) => {
     await pushMutations(member, [
-      createMutation('goals', { start: 70, target: 60, updatedAt: EARLIER }),
+      createMutation('goals', { start: 70, target: 60, updatedAt: EARLIER_TIMESTAMP }),
     ]);
 
-    await pushMutations(member, [createWeighIn(60, LATER)]);
+    await pushMutations(member, [createWeighIn(60, LATER_TIMESTAMP)]);
 
     expect(await fetchRecords(member, 'goals')).toMatchObject([
-      { status: 'achieved', updatedAt: EARLIER },
+      { status: 'achieved', updatedAt: EARLIER_TIMESTAMP },
     ]);
   });
 });

@@ -70,7 +70,7 @@ describe('POST /auth/device/approve', () => {
     expect((await approveCode(coach, userCode)).status).toBe(403);
   });
 
-  it('refuses even a correct code after too many guesses', async () => {
+  it('refuses even a correct code after too many failed attempts', async () => {
     const server = await startTestServer({
       rateLimits: { requestsPerMinute: 100, attemptsPerAccount: 2, attemptsPerAddress: 100 },
     });
@@ -85,13 +85,13 @@ describe('POST /auth/device/approve', () => {
 });
 
 describe('POST /auth/device/token', () => {
-  it('answers authorization_pending before the approval', async ({ server }) => {
+  it('returns authorization_pending before the approval', async ({ server }) => {
     const { deviceCode } = await requestPairingCode(server);
 
     expect((await pollTokens(server, deviceCode)).data.error.code).toBe('authorization_pending');
   });
 
-  it('answers slow_down to polls within the interval', async ({ server }) => {
+  it('returns slow_down for polls within the interval', async ({ server }) => {
     const { deviceCode } = await requestPairingCode(server);
 
     await expect
@@ -118,7 +118,7 @@ describe('POST /auth/device/token', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
   });
 
-  it('answers expired_token for an approved code that expired', async ({ server, member }) => {
+  it('returns expired_token for an approved code that expired', async ({ server, member }) => {
     const { deviceCode, userCode } = await requestPairingCode(server);
     await approveCode(member, userCode);
     await expireCodes(server);
@@ -126,7 +126,7 @@ describe('POST /auth/device/token', () => {
     expect((await pollTokens(server, deviceCode)).data.error.code).toBe('expired_token');
   });
 
-  it('answers expired_token once the approving session has ended', async ({ server, member }) => {
+  it('returns expired_token once the approving session has ended', async ({ server, member }) => {
     const { deviceCode, userCode } = await requestPairingCode(server);
     await approveCode(member, userCode);
     await member.api.post('/auth/logout', {});
