@@ -16,5 +16,7 @@ export function buildInvertedIndex<Item>(
 
 /** Returns "e", "eg" and "egg" for "egg". */
 export function listPrefixes(term: string): string[] {
-  return Array.from({ length: term.length }, (_, index) => term.slice(0, index + 1));
+  const prefixes: string[] = [];
+  for (let length = 1; length <= term.length; length++) prefixes.push(term.slice(0, length));
+  return prefixes;
 }

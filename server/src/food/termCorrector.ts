@@ -11,23 +11,14 @@ const MIN_MISSPELLING_LENGTH = 7;
 
 interface KnownTerm {
   term: string;
-  trigrams: Set<string>;
+  trigrams: string[];
   isEveryday: boolean;
 }
 
-/** The padding makes the start of `term` count most. */
-function extractTrigrams(term: string): Set<string> {
-  const paddedTerm = `  ${term} `;
-  return new Set(
-    Array.from({ length: term.length + 1 }, (_, index) => paddedTerm.slice(index, index + 3)),
-  );
-}
-
-/** Returns the Jaccard index of two sets, from 0 to 1. */
-function calculateSimilarity(left: Set<string>, right: Set<string>): number {
-  let sharedCount = 0;
-  for (const trigram of left) if (right.has(trigram)) sharedCount++;
-  return sharedCount / (left.size + right.size - sharedCount);
+/** Returns "  e", " eg", "egg" and "gg " for "egg". The padding makes the start count most. */
+function listTrigrams(term: string): string[] {
+  const trigrams = listPrefixes(`${term} `).map((prefix) => prefix.padStart(3).slice(-3));
+  return [...new Set(trigrams)];
 }
 
 /** Omits USDA's misspelled aliases, such as "cappucino", so that the same typo is corrected. */
@@ -40,26 +31,26 @@ function listKnownTerms(foods: readonly IndexedFood[]): KnownTerm[] {
     .filter(([term]) => !isMisspelling(term))
     .map(([term, termFoods]) => ({
       term,
-      trigrams: extractTrigrams(term),
+      trigrams: listTrigrams(term),
       isEveryday: termFoods.some(({ isEveryday }) => isEveryday),
     }));
 }
 
-function findClosestTerm(
-  trigrams: Set<string>,
-  candidates: KnownTerm[],
-  minSimilarity: number,
-): string | undefined {
-  const [closest] = candidates
-    .filter((candidate) => calculateSimilarity(trigrams, candidate.trigrams) >= minSimilarity)
-    .map((candidate) => ({
-      term: candidate.term,
-      score:
-        calculateSimilarity(trigrams, candidate.trigrams) +
-        (candidate.isEveryday ? EVERYDAY_TERM_BONUS : 0),
-    }))
-    .sort((left, right) => right.score - left.score || (left.term < right.term ? -1 : 1));
-  return closest?.term;
+/** Returns a function for the Jaccard index, from 0 to 1, of two terms' trigrams. */
+function createSimilarityFunction(
+  typedTerm: string,
+  termsByTrigram: Map<string, KnownTerm[]>,
+): (knownTerm: KnownTerm) => number {
+  const trigrams = listTrigrams(typedTerm);
+  const sharedCounts = new Map<KnownTerm, number>();
+  for (const trigram of trigrams) {
+    for (const knownTerm of termsByTrigram.get(trigram) ?? [])
+      sharedCounts.set(knownTerm, (sharedCounts.get(knownTerm) ?? 0) + 1);
+  }
+  return (knownTerm) => {
+    const sharedCount = sharedCounts.get(knownTerm) ?? 0;
+    return sharedCount / (trigrams.length + knownTerm.trigrams.length - sharedCount);
+  };
 }
 
 /**
@@ -76,12 +67,19 @@ export function createTermCorrector(
 
   return (typedTerm) => {
     if (knownPrefixes.has(typedTerm)) return typedTerm;
-    const trigrams = extractTrigrams(typedTerm);
+    const getSimilarity = createSimilarityFunction(typedTerm, termsByTrigram);
+    const getScore = (knownTerm: KnownTerm): number =>
+      getSimilarity(knownTerm) + (knownTerm.isEveryday ? EVERYDAY_TERM_BONUS : 0);
     const editMatches = listDeletionVariants(typedTerm).flatMap(
       (variant) => termsByVariant.get(variant) ?? [],
     );
-    if (editMatches.length > 0) return findClosestTerm(trigrams, editMatches, 0);
-    const trigramMatches = [...trigrams].flatMap((trigram) => termsByTrigram.get(trigram) ?? []);
-    return findClosestTerm(trigrams, trigramMatches, MIN_SIMILARITY);
+    const candidates =
+      editMatches.length > 0
+        ? editMatches
+        : knownTerms.filter((knownTerm) => getSimilarity(knownTerm) >= MIN_SIMILARITY);
+    const [closestTerm] = candidates.sort(
+      (left, right) => getScore(right) - getScore(left) || (left.term < right.term ? -1 : 1),
+    );
+    return closestTerm?.term;
   };
 }
