@@ -50,7 +50,7 @@ export function startAssignment(
     if (plan.workouts.length === 0)
       throw new RequestError(400, createFieldError('empty_plan', 'planId', 'has no workouts'));
     const previousState = await readActiveAssignment(transaction);
-    await saveRecords(transaction, 'server', [
+    await saveRecords({ ...transaction, loadedRecords: previousState?.records }, 'server', [
       ...(previousState ? createReplacementEdits(previousState, start.startDate) : []),
       ...createStartEdits(plan, start),
     ]);

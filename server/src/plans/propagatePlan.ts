@@ -12,7 +12,8 @@ async function updateAssignment(transaction: MemberTransaction, key: PlanKey): P
   const state = await readActiveAssignment(transaction);
   if (state?.assignment.planId !== key.planId) return;
   const plan = await getPlan(transaction.database, key);
-  await saveRecords(transaction, 'server', createPropagationEdits(state, plan));
+  const edits = createPropagationEdits(state, plan);
+  await saveRecords({ ...transaction, loadedRecords: state.records }, 'server', edits);
 }
 
 /** Applies the stored plan to each of the coach's clients who currently follows it. */

@@ -17,7 +17,8 @@ import { type RecordSelection, selectLiveRecords, TEXT_ARRAY_PARAMETER } from '.
 const GOAL_SOURCES = [
   { collection: 'workoutLogs', minOffsetDays: 0, maxOffsetDays: 6 },
   { collection: 'dailyMetrics', minOffsetDays: 1, maxOffsetDays: 7 },
-  { collection: 'measurements', minOffsetDays: 0, maxOffsetDays: 0 },
+  // The latest value can lie two days ahead of today after a move between time zones.
+  { collection: 'measurements', minOffsetDays: -2, maxOffsetDays: 0 },
 ] as const;
 
 type GoalSource = (typeof GOAL_SOURCES)[number];
@@ -97,6 +98,18 @@ function selectLatestMeasurements(
   };
 }
 
+/** True if the only change is a manual value of `field` for today, so no earlier value counts. */
+function savesCurrentValue(
+  changes: readonly Change[],
+  field: MeasurementField,
+  today: IsoDate,
+): boolean {
+  const [change] = changes;
+  if (changes.length > 1 || change?.collection !== 'measurements') return false;
+  const { date, deletedAt, isHidden, source, [field]: value } = change.record;
+  return value !== null && date >= today && source === 'app' && deletedAt === null && !isHidden;
+}
+
 /** `stored` must hold the records from `selectStoredGoals`. */
 export function selectGoalHistory(
   stored: RecordReader,
@@ -106,10 +119,12 @@ export function selectGoalHistory(
   const goalFields = new Set(
     changes.flatMap((change) => listAffectedGoals(stored, change)).map(getGoalMeasurementField),
   );
+  const fields = MEASUREMENT_FIELDS.filter(
+    (field) => goalFields.has(field) && !savesCurrentValue(changes, field, today),
+  );
+  const measurements = selectRecords(changes, 'measurements');
   return [
-    ...MEASUREMENT_FIELDS.filter((field) => goalFields.has(field)).map((field) =>
-      selectLatestMeasurements(field, selectRecords(changes, 'measurements')),
-    ),
+    ...fields.map((field) => selectLatestMeasurements(field, measurements)),
     ...selectSavedGoalSources(changes, today),
   ];
 }

@@ -1,4 +1,5 @@
 import type { IsoDate } from '@core/common/dates';
+import type { RecordReader } from '@core/sync/RecordSet';
 
 import { getDateInTimezone } from '../accounts/timezones';
 import type { ServerContext } from '../context';
@@ -19,6 +20,8 @@ export interface MemberScope {
   database: Queryable;
   member: VersionedMember;
   today: IsoDate;
+  /** Records that were read at `member.syncVersion`, which need not be read again. */
+  loadedRecords?: RecordReader;
 }
 
 /** Holds the member's row lock, so no other writer can advance her version. */

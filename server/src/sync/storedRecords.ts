@@ -63,16 +63,21 @@ function selectKeys(keys: readonly RecordKey[]): RecordSelection[] {
 
 /** Reads the records that `mutations` replace, their parents, and the records they can affect. */
 export async function readStoredRecords(
-  { database, member, today }: MemberScope,
+  { database, member, today, loadedRecords }: MemberScope,
   mutations: readonly Mutation[],
 ): Promise<Change[]> {
   const keys = mutations.flatMap(listRelatedKeys);
   const collections = new Set(keys.map(({ collection }) => collection));
-  const changes = await readChanges(database, member.id, [
-    ...selectKeys(keys),
+  const loadedChanges = keys.flatMap(({ collection, id }) => {
+    const record = loadedRecords?.get(collection, id);
+    return record ? ({ collection, record } as Change) : [];
+  });
+  const queriedChanges = await readChanges(database, member.id, [
+    ...selectKeys(keys.filter(({ collection, id }) => !loadedRecords?.get(collection, id))),
     ...selectStoredGoals(collections, today),
     ...(collections.has('habitChecks') ? [selectLiveRecords('pauses')] : []),
   ]);
+  const changes = [...loadedChanges, ...queriedChanges];
   const unreadKeys = listUnreadKeys(mutations, keys, changes);
   return [...changes, ...(await readChanges(database, member.id, selectKeys(unreadKeys)))];
 }

@@ -30,7 +30,7 @@ export async function writeVersionedRecords(
     statement: COLLECTION_SQL[collection].upsertStatement,
     rows: changedRecords
       .listIncludingDeleted(collection)
-      .map((record) => ({ ...record, version: ++version })),
+      .map((record) => ({ version: ++version, ...record })),
   }));
   const estimateUpsert = {
     statement: ESTIMATE_UPSERT_STATEMENT,

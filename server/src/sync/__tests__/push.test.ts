@@ -1,10 +1,12 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 
-import { createMutation } from '@dev/testing/fixtures';
+import { createMutation, TEST_DATE } from '@dev/testing/fixtures';
 import { it } from '@dev/testing/serverFixture';
-import { fetchRecords, pushMutations } from '@dev/testing/testUsers';
+import { fetchRecords, insertRecords, pushMutations } from '@dev/testing/testUsers';
 
 import { authenticateToken } from '../../accounts/principal';
+import { applyMutations } from '../applyMutations';
+import { runMemberTransaction } from '../memberTransaction';
 import { pushOptimistically } from '../pushMutations';
 
 const EARLIER_TIMESTAMP = '2025-01-06T10:00:00.000Z';
@@ -151,6 +153,55 @@ describe('POST /sync/push', () => {
     await pushMutations(member, [createMutation('goals', { start: 70, target: 60 })]);
 
     expect(await fetchRecords(member, 'goals')).toMatchObject([{ achievedOn: '2025-01-06' }]);
+  });
+
+  it.for([
+    ['a meal', createMutation('mealEntries')],
+    ["today's weigh-in", createMutation('measurements')],
+    [
+      'the log of a scheduled workout',
+      createMutation('workoutLogs', {
+        workoutId: 'workout',
+        sets: [{ exerciseId: 'back-squat', reps: 5, loadKg: 40 }],
+      }),
+    ],
+  ])('stores %s with one read and one write', async ([, mutation], { server, member }) => {
+    await insertRecords(server, member.id, [
+      createMutation('planAssignments', { id: 'assignment' }),
+      createMutation('scheduledWorkouts', { id: 'workout' }),
+      createMutation('goals', { type: 'weight', start: 70, target: 60 }),
+      createMutation('goals', { type: 'workoutsPerWeek', start: 0, target: 3 }),
+    ]);
+
+    const statementCount = await runMemberTransaction(
+      server.context,
+      member.id,
+      async (transaction) => {
+        using querySpy = vi.spyOn(transaction.database.$client, 'query');
+        await applyMutations({ ...transaction, today: TEST_DATE }, 'member', [mutation]);
+        return querySpy.mock.calls.length;
+      },
+    );
+
+    expect(statementCount).toBe(2);
+  });
+
+  it("does not achieve a goal by today's weigh-in when a later one exists", async ({
+    server,
+    member,
+  }) => {
+    await pushMutations(member, [
+      createMutation('goals', { start: 70, target: 60 }),
+      createMutation('measurements', { date: '2025-01-08', weightKg: 65 }),
+    ]);
+
+    await runMemberTransaction(server.context, member.id, (transaction) =>
+      applyMutations({ ...transaction, today: '2025-01-06' }, 'member', [
+        createWeighIn(60, LATER_TIMESTAMP),
+      ]),
+    );
+
+    expect(await fetchRecords(member, 'goals')).toMatchObject([{ status: 'active' }]);
   });
 
   it("achieves a goal without changing the goal's updatedAt", async ({ member }) => {
