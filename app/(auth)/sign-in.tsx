@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { type LinkRequest, signInRequestSchema } from '@core/accounts/schemas';
 
@@ -23,6 +22,9 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useSchemaForm, useSubmit } from '@/hooks/useSchemaForm';
 import { t } from '@/i18n';
 
+/** The height of the password field and the Sign in button, which follow the email field. */
+const KEYBOARD_CLEARANCE = 156;
+
 export default function SignInScreen(): ReactNode {
   const { session } = useRuntime();
   const expiredEmail = useExpiredEmail();
@@ -38,7 +40,7 @@ export default function SignInScreen(): ReactNode {
   }
 
   return (
-    <Screen>
+    <Screen keyboardClearance={KEYBOARD_CLEARANCE}>
       <WelcomeHero />
       <Introduction title={t('accounts.signIn.title')} />
       {expiredEmail ? (
@@ -58,9 +60,9 @@ export default function SignInScreen(): ReactNode {
         accessory={
           <TextLink
             isSmall
+            isInline
             label={t('accounts.signIn.forgotPassword')}
             onPress={() => openLinkRequest('resetPassword')}
-            style={styles.forgotLink}
           />
         }
       />
@@ -83,5 +85,3 @@ export default function SignInScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ forgotLink: { marginVertical: -14 } });

@@ -38,6 +38,19 @@ test('signed-out screens', async ({ openPhone, member, server }) => {
   await captureScreen(page, 'accounts/choose-password');
 });
 
+test('an emailed link without a connection', async ({ openPhone }) => {
+  const page = await openPhone();
+  const heldRequests = [];
+  await page.route('**/auth/link/verify', (route) => heldRequests.push(route));
+  await page.goto('/open-link?code=example');
+  await getText(page, 'Signing you in').waitFor();
+  await captureScreen(page, 'accounts/link-verifying');
+
+  await heldRequests[0].abort();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'accounts/link-offline');
+});
+
 test('onboarding', async ({ openPhone }) => {
   const page = await openPhone();
   await signUp(page, 'rosa@example.com');

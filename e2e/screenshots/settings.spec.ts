@@ -7,7 +7,8 @@ import { denyNotifications } from '../support/reminders';
 
 test("a member's settings", async ({ openPhone, server }) => {
   const member = await createTestMember(server, {
-    email: 'maya.torres@example.com',
+    name: 'Alexandria Montgomery-Okonkwo',
+    email: 'alexandria@example.com',
     isEmailVerified: false,
     measurementReminderTime: '08:00',
     isWeightHidden: true,
@@ -18,7 +19,6 @@ test("a member's settings", async ({ openPhone, server }) => {
 
   for (const [rowName, fileName] of [
     ['Edit profile', 'profile'],
-    ['Reminders', 'reminders'],
     ['Privacy', 'privacy'],
     ['Delete account', 'delete-account'],
   ]) {
@@ -26,6 +26,19 @@ test("a member's settings", async ({ openPhone, server }) => {
     await captureScreen(page, `settings/${fileName}`);
     await getButton(page, /^(Back|Close)$/).click();
   }
+
+  await captureScreen(page, 'settings/bottom', { scrollTarget: getButton(page, 'Sign out') });
+
+  await getButton(page, 'Reminders').click();
+  await captureScreen(page, 'settings/reminders', { includesSmallPhone: true });
+  await captureScreen(page, 'settings/reminders-bottom', {
+    includesSmallPhone: true,
+    scrollTarget: getText(page, 'Email me about unread messages'),
+  });
+  await getButton(page, /^Measurement time/).click();
+  await captureScreen(page, 'settings/time-picker');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
 
   await getButton(page, 'Change password').click();
   await getField(page, 'Current password').fill('wrong-password');

@@ -9,8 +9,9 @@ test('Today with history', async ({ openPhone }) => {
   await captureScreen(page, 'today/top', { includesSmallPhone: true });
 
   await goOffline(page);
-  await getButton(page, / at \d+:\d\d/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'today/bottom-offline');
+  await captureScreen(page, 'today/bottom-offline', {
+    scrollTarget: getText(page, 'Next reminder'),
+  });
 });
 
 test('Today with a due reminder', async ({ openPhone, member }) => {

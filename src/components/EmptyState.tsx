@@ -29,7 +29,7 @@ export function EmptyState({
   return (
     <Card style={styles.card}>
       <IconAvatar icon={icon} tone={tone} size={56} />
-      <Column gap="xs">
+      <Column gap="xs" style={styles.text}>
         <Text role="heading" variant="subheading" align="center">
           {title}
         </Text>
@@ -49,4 +49,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     paddingVertical: SPACING.xxl,
   },
+  text: { alignSelf: 'stretch' },
 });

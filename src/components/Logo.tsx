@@ -21,7 +21,9 @@ export function Logo(): ReactNode {
           strokeLinecap="round"
         />
       </Svg>
-      <Text variant="heading">{t('common.appName')}</Text>
+      <Text variant="heading" allowFontScaling={false}>
+        {t('common.appName')}
+      </Text>
     </Row>
   );
 }

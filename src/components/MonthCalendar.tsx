@@ -127,7 +127,7 @@ export function MonthCalendar({
           label={t('common.previousMonth')}
           onPress={() => shiftMonth(-1)}
         />
-        <Text role="heading" aria-live="polite" variant="rowTitle">
+        <Text role="heading" aria-live="polite" variant="rowTitle" align="center">
           {dayjs(month).format('MMMM YYYY')}
         </Text>
         <IconButton
@@ -140,7 +140,14 @@ export function MonthCalendar({
       </Row>
       <Row aria-hidden gap="none" style={styles.header}>
         {ISO_WEEKDAYS.map((weekday) => (
-          <Text key={weekday} variant="label" color="tertiary" align="center" style={styles.cell}>
+          <Text
+            key={weekday}
+            variant="label"
+            color="tertiary"
+            align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.cell}
+          >
             {formatWeekday(weekday, 'narrow')}
           </Text>
         ))}

@@ -25,6 +25,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False when the child is a list that scrolls and pads itself. */
   isScrollable?: boolean;
+  /** The room to keep below a focused field, such as for a submit button that is not pinned. */
+  keyboardClearance?: number;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
@@ -34,6 +36,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  keyboardClearance = SPACING.xxl,
   scrollRef,
   onRefresh,
   children,
@@ -59,7 +62,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={footerHeight + SPACING.xxl}
+          bottomOffset={footerHeight + keyboardClearance}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           refreshControl={

@@ -27,7 +27,7 @@ export function Section({ title, detail, action, children }: SectionProps): Reac
             {detail}
           </Text>
         ) : null}
-        {action && <TextLink isSmall {...action} style={styles.action} />}
+        {action && <TextLink isSmall isInline {...action} />}
       </Row>
       {children}
     </Column>
@@ -38,6 +38,4 @@ const styles = StyleSheet.create({
   section: { marginTop: SPACING.xs },
   heading: { rowGap: 0 },
   title: { flexGrow: 1 },
-  // The touch target overlaps the gaps above and below, so the heading keeps its height.
-  action: { marginVertical: -13, paddingVertical: 13, alignItems: 'flex-end' },
 });

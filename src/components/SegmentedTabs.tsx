@@ -54,7 +54,7 @@ const useStyles = createStyles((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: RADII.control + 2,
-    backgroundColor: palette.border,
+    backgroundColor: palette.segment.track,
   },
   target: { flexGrow: 1, padding: 3 },
   segment: {
@@ -63,6 +63,6 @@ const useStyles = createStyles((palette) => ({
     padding: SPACING.xs,
     borderRadius: RADII.control,
   },
-  selectedSegment: { backgroundColor: palette.surface },
+  selectedSegment: { backgroundColor: palette.segment.selected },
   label: { letterSpacing: 1 },
 }));

@@ -72,6 +72,9 @@ const useStyles = createStyles((palette) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
   sheet: {
     flexShrink: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: palette.border,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: palette.background,

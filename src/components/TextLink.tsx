@@ -7,11 +7,19 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface TextLinkProps extends Omit<TouchableProps, 'children'> {
   label: string;
   isSmall?: boolean;
+  /** Lets the touch target overlap the gaps above and below, so that its line keeps its height. */
+  isInline?: boolean;
 }
 
-export function TextLink({ label, isSmall, ...touchableProps }: TextLinkProps): ReactNode {
+export function TextLink({
+  label,
+  isSmall,
+  isInline,
+  style,
+  ...touchableProps
+}: TextLinkProps): ReactNode {
   return (
-    <Touchable {...touchableProps}>
+    <Touchable style={[isInline && styles.inline, style]} {...touchableProps}>
       <Text variant={isSmall ? 'captionMedium' : 'bodyMedium'} style={styles.label}>
         {label}
       </Text>
@@ -19,4 +27,7 @@ export function TextLink({ label, isSmall, ...touchableProps }: TextLinkProps): 
   );
 }
 
-const styles = StyleSheet.create({ label: { textDecorationLine: 'underline' } });
+const styles = StyleSheet.create({
+  inline: { marginVertical: -13, paddingVertical: 13, alignItems: 'flex-end' },
+  label: { textDecorationLine: 'underline' },
+});

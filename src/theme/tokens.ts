@@ -11,6 +11,8 @@ export type Palette = Record<Tone, { fill: string; text: string; tint: string }>
   surfaceInset: string;
   border: string;
   scrim: string;
+  /** The selected segment is lighter than its track in both schemes. */
+  segment: { track: string; selected: string };
   text: { primary: string; secondary: string; tertiary: string; inverse: string };
 };
 
@@ -21,6 +23,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     surfaceInset: '#F1F4F2',
     border: '#D3DAD6',
     scrim: 'rgba(15, 22, 24, 0.45)',
+    segment: { track: '#D3DAD6', selected: '#FFFFFF' },
     text: { primary: '#0F1618', secondary: '#3B484A', tertiary: '#5A6666', inverse: '#FFFFFF' },
     training: { fill: '#C15A39', text: '#A24428', tint: '#F7E6DF' },
     nutrition: { fill: '#4C8E85', text: '#2F6A62', tint: '#DFEEEB' },
@@ -35,6 +38,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     surfaceInset: '#232E30',
     border: '#2E3A3C',
     scrim: 'rgba(0, 0, 0, 0.65)',
+    segment: { track: '#1A2325', selected: '#3B484A' },
     text: { primary: '#EEF2F0', secondary: '#C2CCC9', tertiary: '#98A5A3', inverse: '#0F1618' },
     training: { fill: '#DB7652', text: '#EE9C7E', tint: '#38231C' },
     nutrition: { fill: '#5FA99E', text: '#86C9BF', tint: '#17312E' },

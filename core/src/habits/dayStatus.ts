@@ -1,10 +1,11 @@
 import type { IsoDate } from '../common/dates';
 import type { RecordReader } from '../sync/RecordSet';
-import { isHabitScheduled } from './schedule';
+import { getHabitCreationDate, isHabitScheduled } from './schedule';
 import type { Habit } from './schemas';
 import { isHabitDone } from './streaks';
 
-export type HabitDayStatus = 'checked' | 'unchecked' | 'unscheduled';
+/** A `beforeCreation` day can be checked, but is not shown as missed. */
+export type HabitDayStatus = 'checked' | 'unchecked' | 'beforeCreation' | 'unscheduled';
 
 export function getHabitDayStatus(
   records: RecordReader,
@@ -12,7 +13,8 @@ export function getHabitDayStatus(
   date: IsoDate,
 ): HabitDayStatus {
   if (isHabitDone(records, habit.id, date)) return 'checked';
-  return isHabitScheduled(habit, date, records.list('pauses')) ? 'unchecked' : 'unscheduled';
+  if (!isHabitScheduled(habit, date, records.list('pauses'))) return 'unscheduled';
+  return date < (getHabitCreationDate(habit) ?? date) ? 'beforeCreation' : 'unchecked';
 }
 
 /** Orders by title, so that checking or syncing never moves a row. */

@@ -12,7 +12,8 @@ import { Logo } from '../Logo';
 const RESERVED_HEIGHT = 560;
 
 export function WelcomeHero(): ReactNode {
-  const height = clampValue(useWindowDimensions().height - RESERVED_HEIGHT, 150, 300);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const height = clampValue(windowHeight - RESERVED_HEIGHT * fontScale, 150, 300);
   const discSize = height * 0.78;
   return (
     <ColorSchemeContext value="light">

@@ -22,6 +22,7 @@ import type { HabitHistoryProps } from './RecentChecks';
 const CALENDAR_DAYS: Record<HabitDayStatus, CalendarDay> = {
   checked: { marker: 'filled', isChecked: true },
   unchecked: { marker: 'tinted', isChecked: false },
+  beforeCreation: { marker: 'none', isChecked: false },
   unscheduled: { marker: 'none', isChecked: false, isDisabled: true },
 };
 
@@ -34,6 +35,7 @@ export function HabitCalendar({
 }: HabitHistoryProps & { focusedDate: IsoDate }): ReactNode {
   const checkHabit = useCheckHabit(habit.id);
   const status = getHabitDayStatus(records, habit, focusedDate);
+  const isChecked = status === 'checked';
   const dateLabel = formatRelativeDate(focusedDate, today);
 
   function toggleCheck(date: IsoDate): void {
@@ -48,13 +50,13 @@ export function HabitCalendar({
           <Touchable
             role="checkbox"
             aria-label={dateLabel}
-            aria-checked={status === 'checked'}
+            aria-checked={isChecked}
             onPress={() => toggleCheck(focusedDate)}
           >
             <ListRow
               title={dateLabel}
-              value={t(`habits.status.${status}`)}
-              leading={<CheckMark isChecked={status === 'checked'} />}
+              value={t(isChecked ? 'habits.status.checked' : 'habits.status.unchecked')}
+              leading={<CheckMark isChecked={isChecked} />}
               accessory={
                 <SyncTag collection="habitChecks" id={getHabitCheckId(habit.id, focusedDate)} />
               }

@@ -13,7 +13,12 @@ import { createStyles, RADII } from '@/theme';
 import { Row } from '../Layout';
 import { Text } from '../Text';
 
-const TEXT_COLORS = { checked: 'inverse', unchecked: 'habit', unscheduled: 'tertiary' } as const;
+const TEXT_COLORS = {
+  checked: 'inverse',
+  unchecked: 'habit',
+  beforeCreation: 'tertiary',
+  unscheduled: 'tertiary',
+} as const;
 
 export interface HabitHistoryProps {
   records: RecordReader;
@@ -30,7 +35,8 @@ export function RecentChecks({ records, habit, today }: HabitHistoryProps): Reac
   }));
   const summary = t('habits.recentSummary', {
     checkedCount: days.filter(({ status }) => status === 'checked').length,
-    scheduledCount: days.filter(({ status }) => status !== 'unscheduled').length,
+    scheduledCount: days.filter(({ status }) => status === 'checked' || status === 'unchecked')
+      .length,
   });
   return (
     <Row role="img" aria-label={summary} gap="xs">
@@ -55,5 +61,6 @@ const useStyles = createStyles((palette) => ({
   },
   checked: { backgroundColor: palette.habit.text },
   unchecked: { backgroundColor: palette.habit.tint },
+  beforeCreation: { backgroundColor: palette.surface },
   unscheduled: { backgroundColor: palette.surface },
 }));

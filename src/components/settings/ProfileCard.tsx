@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useEmailLink } from '@/hooks/settings/useEmailLink';
 import { useUser } from '@/hooks/useAccount';
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { t } from '@/i18n';
 
 import { Avatar } from '../Avatar';
@@ -14,13 +14,13 @@ import { Notice } from '../Notice';
 
 export function ProfileCard(): ReactNode {
   const { name, email, isEmailVerified } = useUser();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
   const sendConfirmationLink = useEmailLink('verifyEmail');
   return (
     <>
       <ListCard>
         <ListRow
-          leading={!isLargeText && <Avatar name={name} size={52} />}
+          leading={!isNarrow && <Avatar name={name} size={52} />}
           title={name}
           subtitle={email}
           aria-label={t('settings.editProfile')}

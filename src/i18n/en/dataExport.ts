@@ -1,6 +1,6 @@
 export const dataExport = {
   title: 'Export my data',
-  message: 'One ZIP with your records as JSON and CSV, and your photos',
+  message: 'One file with your photos and spreadsheets of everything you logged',
   preparing: 'Preparing your export…',
   errors: {
     export_failed:
