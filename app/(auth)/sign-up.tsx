@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { MIN_PASSWORD_LENGTH, signUpRequestSchema } from '@core/accounts/schemas';
+import { signUpRequestSchema } from '@core/accounts/schemas';
 
 import { EmailField } from '@/components/accounts/EmailField';
 import { MembershipBenefits } from '@/components/accounts/MembershipBenefits';
@@ -47,7 +47,6 @@ export default function SignUpScreen(): ReactNode {
         control={form.control}
         name="password"
         label={t('accounts.password')}
-        hint={t('accounts.passwordHint', { min: MIN_PASSWORD_LENGTH })}
         autoComplete="new-password"
         onSubmitEditing={() => submitForm()}
       />

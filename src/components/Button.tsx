@@ -39,7 +39,7 @@ export function Button({
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
   const spinnerColor = useTextColor(color);
-  const hasRoomForIcon = !(useIsLargeText() && fill);
+  const hasRoomForIcon = !useIsLargeText();
   return (
     <Touchable
       aria-label={label}

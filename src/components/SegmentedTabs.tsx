@@ -11,12 +11,15 @@ interface SegmentedTabsProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Wraps in even pairs, for labels that are too wide for one line. */
+  hasTwoColumns?: boolean;
 }
 
 export function SegmentedTabs<Value>({
   options,
   value,
   onChange,
+  hasTwoColumns,
 }: SegmentedTabsProps<Value>): ReactNode {
   const styles = useStyles();
   return (
@@ -30,7 +33,7 @@ export function SegmentedTabs<Value>({
             aria-selected={isSelected}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasTwoColumns && styles.halfWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -57,6 +60,7 @@ const useStyles = createStyles((palette) => ({
     backgroundColor: palette.segment.track,
   },
   target: { flexGrow: 1, padding: 3 },
+  halfWidth: { minWidth: '50%' },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

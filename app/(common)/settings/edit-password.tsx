@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '@core/accounts/schemas';
+import { passwordChangeSchema } from '@core/accounts/schemas';
 
 import { FormScreen } from '@/components/forms/FormScreen';
 import { PasswordField } from '@/components/forms/PasswordField';
@@ -41,7 +41,6 @@ export default function EditPasswordScreen(): ReactNode {
         control={form.control}
         name="newPassword"
         label={t('accounts.newPassword')}
-        hint={t('accounts.passwordHint', { min: MIN_PASSWORD_LENGTH })}
         autoComplete="new-password"
       />
       <TextLink isSmall label={t('settings.password.forgotten')} onPress={sendResetLink} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '@core/accounts/schemas';
+import { passwordChangeSchema } from '@core/accounts/schemas';
 
 import { useChangePassword } from '@/hooks/accounts/useChangePassword';
 import { useUser } from '@/hooks/useAccount';
@@ -37,7 +37,6 @@ export function ChoosePassword(): ReactNode {
         control={form.control}
         name="newPassword"
         label={t('accounts.newPassword')}
-        hint={t('accounts.passwordHint', { min: MIN_PASSWORD_LENGTH })}
         autoComplete="new-password"
         onSubmitEditing={() => submitForm()}
       />

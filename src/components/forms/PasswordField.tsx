@@ -3,6 +3,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { MIN_PASSWORD_LENGTH } from '@core/accounts/schemas';
+
 import { t } from '@/i18n';
 
 import { IconButton } from '../IconButton';
@@ -18,12 +20,14 @@ export function PasswordField<Values extends FieldValues>(
 ): ReactNode {
   const styles = useInputStyles();
   const [isRevealed, setIsRevealed] = useState(false);
+  const isNewPassword = fieldProps.autoComplete === 'new-password';
   return (
     <TextField
       secureTextEntry={!isRevealed}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="done"
+      hint={isNewPassword ? t('accounts.passwordHint', { min: MIN_PASSWORD_LENGTH }) : undefined}
       trailing={
         <IconButton
           variant="plain"
