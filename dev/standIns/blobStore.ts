@@ -1,4 +1,4 @@
-interface BlobFile {
+export interface BlobFile {
   name: string;
   uri: string;
   sizeBytes: number;

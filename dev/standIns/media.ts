@@ -1,7 +1,7 @@
 import type { MediaServices } from '@/services/media';
 import type { ImageDirectory } from '@/services/media/imageDirectory';
 
-import { type BlobStore, createBlobStore } from './blobStore';
+import { type BlobFile, type BlobStore, createBlobStore } from './blobStore';
 import { pickBrowserImage } from './pickBrowserImage';
 
 function createImageDirectory(store: BlobStore): ImageDirectory {
@@ -9,14 +9,17 @@ function createImageDirectory(store: BlobStore): ImageDirectory {
     await store.downloadFile(sourceUri, fileName);
   }
 
+  async function findFile(fileName: string): Promise<BlobFile | undefined> {
+    return (await store.listFiles()).find(({ name }) => name === fileName);
+  }
+
   return {
     copyFile,
     moveFile: copyFile,
     downloadFile: copyFile,
-    findUri: async (fileName) =>
-      (await store.listFiles()).find(({ name }) => name === fileName)?.uri ?? null,
-    listFiles: async () =>
-      (await store.listFiles()).map(({ name, modifiedAtMs }) => ({ fileName: name, modifiedAtMs })),
+    findUri: async (fileName) => (await findFile(fileName))?.uri ?? null,
+    listFileNames: async () => (await store.listFiles()).map(({ name }) => name),
+    getModifiedAtMs: async (fileName) => (await findFile(fileName))?.modifiedAtMs ?? 0,
     removeFile: store.deleteFile,
     removeAllFiles: store.deleteAllFiles,
   };

@@ -15,9 +15,14 @@ export function useAction<Parameters extends unknown[]>(
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
-    await action(...parameters).catch(showError);
-    isRunningRef.current = false;
-    setIsRunning(false);
+    try {
+      await action(...parameters);
+    } catch (error) {
+      showError(error);
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
   }
 
   return [runAction, isRunning];

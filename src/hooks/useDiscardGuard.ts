@@ -8,17 +8,17 @@ import { useConfirm } from './useConfirm';
 
 /**
  * Asks before a swipe, Android back or the close button discards input. Returns a function that
- * lifts the guard; call it after a save, before navigating.
+ * disables the guard; call it after a save, before navigating.
  */
 export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   // The screen's own `dispatch` names the screen as the source, which a parent navigator refuses.
   const navigation = useNavigationContainerRef();
   const confirmAction = useConfirm();
-  const isLiftedRef = useRef(false);
+  const isDisabledRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
     const canLeave =
-      isLiftedRef.current ||
+      isDisabledRef.current ||
       (await confirmAction({
         title: t('common.discard.title'),
         message: t('common.discard.message'),
@@ -30,6 +30,6 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   });
 
   return () => {
-    isLiftedRef.current = true;
+    isDisabledRef.current = true;
   };
 }

@@ -7,10 +7,12 @@ export interface SecureStore {
 }
 
 /** Background sync reads the tokens while the phone is locked. */
-const OPTIONS = { keychainAccessible: ExpoSecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const KEYCHAIN_OPTIONS = {
+  keychainAccessible: ExpoSecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
 
 export const keychainStore: SecureStore = {
-  getItem: (key) => ExpoSecureStore.getItemAsync(key, OPTIONS),
-  setItem: (key, value) => ExpoSecureStore.setItemAsync(key, value, OPTIONS),
-  removeItem: (key) => ExpoSecureStore.deleteItemAsync(key, OPTIONS),
+  getItem: (key) => ExpoSecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
+  setItem: (key, value) => ExpoSecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
+  removeItem: (key) => ExpoSecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
 };

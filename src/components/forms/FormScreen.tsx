@@ -44,7 +44,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   children,
 }: FormScreenProps<Input, Output, Result>): ReactNode {
   const { isDirty } = useFormState({ control: form.control });
-  const liftGuard = useDiscardGuard(isDirty || hasUnsavedInput);
+  const disableGuard = useDiscardGuard(isDirty || hasUnsavedInput);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   // The buttons still receive taps during the closing animation.
@@ -54,13 +54,13 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     if (isClosingRef.current) return;
     const result = await onSave(values);
     isClosingRef.current = true;
-    liftGuard();
+    disableGuard();
     onSaved(result);
   });
   const [runDestructiveAction, isRunningAction] = useAction(async () => {
     if (isClosingRef.current || (await destructiveAction?.onPress()) === false) return;
     isClosingRef.current = true;
-    liftGuard();
+    disableGuard();
     closeScreen();
   });
 

@@ -1,8 +1,9 @@
-import { scaleLinear, scaleUtc } from 'd3-scale';
+import { nice, ticks } from 'd3-array';
+import { utcTicks } from 'd3-time';
 import dayjs from 'dayjs';
 
 import { countDaysBetween, type DateRange, getUtcDate, type IsoDate } from '@core/common/dates';
-import { clampValue } from '@core/common/numbers';
+import { clampValue, roundToDecimals } from '@core/common/numbers';
 import type { SeriesPoint } from '@core/progress/trend';
 
 import { formatNumber } from '../formatNumber';
@@ -16,6 +17,8 @@ const AXIS_GAP = 12;
 const MIN_DATE_TICK_SPACING = 48;
 /** Keeps a change of a few tenths from filling the whole height. */
 const MIN_VALUE_SPAN = 2;
+/** The value axis ends on multiples of a round step that divides it into about this many. */
+const DOMAIN_STEP_COUNT = 10;
 
 interface AxisTick {
   position: number;
@@ -32,11 +35,22 @@ export interface ChartLayout {
   valueTicks: AxisTick[];
 }
 
-function getValueDomain(values: readonly number[]): [min: number, max: number] {
+type Interval = [start: number, end: number];
+
+/** An empty domain maps to the middle of the range. */
+function createLinearScale(
+  [min, max]: Interval,
+  [start, end]: Interval,
+): (value: number) => number {
+  return (value) => start + (end - start) * (min === max ? 0.5 : (value - min) / (max - min));
+}
+
+function getValueDomain(values: readonly number[]): Interval {
   if (values.length === 0) return [0, MIN_VALUE_SPAN];
   const [min, max] = [Math.min(...values), Math.max(...values)];
   const padding = Math.max(0, MIN_VALUE_SPAN - (max - min)) / 2;
-  return [Math.max(0, min - padding), max + padding];
+  // Floating-point error would extend the axis by a whole step.
+  return [roundToDecimals(Math.max(0, min - padding), 6), roundToDecimals(max + padding, 6)];
 }
 
 function formatDateTick(date: IsoDate, tickDates: readonly IsoDate[], dayCount: number): string {
@@ -66,8 +80,9 @@ export function createChartLayout(
   const getLabelWidth = (label: string): number => label.length * AXIS_CHARACTER_WIDTH * labelScale;
   const top = MARGINS.top * labelScale;
   const bottom = CHART_HEIGHT - MARGINS.bottom;
-  const valueScale = scaleLinear(getValueDomain(values), [bottom, top]).nice();
-  const tickValues = valueScale.ticks(valueScale.ticks(3).length < 3 ? 4 : 3);
+  const valueDomain = nice(...getValueDomain(values), DOMAIN_STEP_COUNT);
+  const valueScale = createLinearScale(valueDomain, [bottom, top]);
+  const tickValues = ticks(...valueDomain, ticks(...valueDomain, 3).length < 3 ? 4 : 3);
   const valueTicks = tickValues.map((value) => ({
     position: valueScale(value),
     label: values.length === 0 ? '' : formatNumber(value),
@@ -76,9 +91,13 @@ export function createChartLayout(
   const left = Math.max(...valueTicks.map(({ label }) => getLabelWidth(label))) + AXIS_GAP;
   const right = width - MARGINS.right;
   const dayCount = countDaysBetween(range.from, range.to);
-  const dateScale = scaleUtc([Date.parse(range.from), Date.parse(range.to)], [left, right]);
+  const dateScale = createLinearScale(
+    [Date.parse(range.from), Date.parse(range.to)],
+    [left, right],
+  );
   const getX = (date: IsoDate): number => dateScale(Date.parse(date));
-  const tickDates = [...new Set(dateScale.ticks(4).map((tick) => getUtcDate(tick.getTime())))];
+  const tickTimes = utcTicks(new Date(range.from), new Date(range.to), 4);
+  const tickDates = [...new Set(tickTimes.map((tick) => getUtcDate(tick.getTime())))];
   const dateTicks = limitTickDates(
     tickDates,
     Math.floor((right - left) / (MIN_DATE_TICK_SPACING * labelScale)),

@@ -57,7 +57,9 @@ export class ImageCache {
 
   /** Downloads those of `paths` that are not cached yet. */
   async prefetchImages(paths: readonly string[]): Promise<void> {
+    const cachedFileNames = new Set(await this.directory.listFileNames());
     for (const path of paths) {
+      if (cachedFileNames.has(getFileName(path, 'full'))) continue;
       await this.resolveUri(path, 'full').catch((error: unknown) => {
         if (getErrorBody(error).code !== 'not_found') throw error;
       });
@@ -69,10 +71,10 @@ export class ImageCache {
     const { visible } = this.context.records;
     const photoFileNames = new Set(listFileNames(visible.listIncludingDeleted('progressPhotos')));
     const liveFileNames = new Set(listFileNames(visible.list('progressPhotos')));
-    for (const { fileName, modifiedAtMs } of await this.directory.listFiles()) {
+    for (const fileName of await this.directory.listFileNames()) {
       const isObsolete = photoFileNames.has(fileName)
         ? !liveFileNames.has(fileName)
-        : Date.now() - modifiedAtMs > MAX_FILE_AGE_MS;
+        : Date.now() - (await this.directory.getModifiedAtMs(fileName)) > MAX_FILE_AGE_MS;
       if (isObsolete) await this.directory.removeFile(fileName);
     }
   }

@@ -77,10 +77,11 @@ export class LocalImages {
 
   /** Removes uploaded files, and old files outside `referencedPaths`, such as a discarded form's. */
   async pruneFiles(referencedPaths: ReadonlySet<string | null>): Promise<void> {
-    for (const { fileName, modifiedAtMs } of await this.directory.listFiles()) {
+    for (const fileName of await this.directory.listFileNames()) {
       const localPath = LOCAL_MEDIA_PREFIX + fileName;
       const isOrphaned =
-        !referencedPaths.has(localPath) && Date.now() - modifiedAtMs > MAX_UNREFERENCED_AGE_MS;
+        !referencedPaths.has(localPath) &&
+        Date.now() - (await this.directory.getModifiedAtMs(fileName)) > MAX_UNREFERENCED_AGE_MS;
       if (isOrphaned || this.findServerPath(localPath)) await this.directory.removeFile(fileName);
     }
   }

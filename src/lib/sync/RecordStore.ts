@@ -26,7 +26,7 @@ interface RecordStoreState {
   revisions: Revisions;
 }
 
-/** The member's records as she sees them: the server's records with the outbox laid over them. */
+/** The member's records: those that the server has confirmed, overlaid with the outbox. */
 export class RecordStore {
   readonly visible = new RecordSet();
   readonly state = createStore<RecordStoreState>()(() => ({
@@ -169,7 +169,7 @@ export class RecordStore {
     return { sequence, change, derivedChanges, omitsHiddenFlag: !('isHidden' in patch) };
   }
 
-  /** Resets the records of `changes` to their confirmed state, then lays the outbox over them. */
+  /** Resets the records of `changes` to their confirmed state, then applies the outbox. */
   private updateVisibleRecords(changes: readonly Change[]): void {
     this.revisions = advanceRevisions(this.revisions, changes, getToday());
     for (const { collection, record } of changes) {

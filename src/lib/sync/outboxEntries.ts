@@ -45,7 +45,7 @@ export function listWithDependants(
   });
 }
 
-/** A rejected entry, or one that awaits an upload, holds back only its dependants. */
+/** A rejected entry, or one that awaits an upload, blocks only its dependants. */
 export function listSendableEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {
   const blockedEntries = new Set(
     listWithDependants(

@@ -10,8 +10,8 @@ import {
 import { addDays, type IsoDate, listDates } from '@core/common/dates';
 import type { HealthSample } from '@core/devices/samples';
 
+import { getLocalInstant } from '../localDate';
 import type { HealthQuery, HealthReading } from './HealthSource';
-import { getLocalInstant } from './sampleTimes';
 
 /** Sleep from this hour on belongs to the next date, on which the member wakes. */
 const SLEEP_DAY_START_HOUR = 18;

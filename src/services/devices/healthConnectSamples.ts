@@ -6,7 +6,8 @@ import type { MealSlot } from '@core/food/schemas';
 
 import { t } from '@/i18n';
 
-import { getSampleDate, inferMealSlot } from './sampleTimes';
+import { getLocalDate } from '../localDate';
+import { inferMealSlot } from './inferMealSlot';
 
 const SLOTS_BY_MEAL_TYPE: Record<number, MealSlot> = {
   [MealType.BREAKFAST]: 'breakfast',
@@ -27,7 +28,7 @@ export function convertExercise({
   return {
     type: 'workouts',
     externalId: metadata?.id ?? '',
-    date: getSampleDate(startTime),
+    date: getLocalDate(startTime),
     startedAt: startTime,
     durationMin: (Date.parse(endTime) - Date.parse(startTime)) / MINUTE_MS,
     title: title || formatActivityName(typeName),
@@ -39,7 +40,7 @@ export function convertNutrition(record: RecordResult<'Nutrition'>): HealthSampl
     type: 'meals',
     externalId: record.metadata?.id ?? '',
     originApp: record.metadata?.dataOrigin,
-    date: getSampleDate(record.startTime),
+    date: getLocalDate(record.startTime),
     slot: SLOTS_BY_MEAL_TYPE[record.mealType] ?? inferMealSlot(record.startTime),
     name: record.name || t('devices.unnamedMeal'),
     portion: '',
@@ -54,7 +55,7 @@ export function convertWeight({ metadata, time, weight }: RecordResult<'Weight'>
   return {
     type: 'weight',
     externalId: metadata?.id ?? '',
-    date: getSampleDate(time),
+    date: getLocalDate(time),
     value: weight.inKilograms,
   };
 }
@@ -67,7 +68,7 @@ export function convertBodyFat({
   return {
     type: 'bodyFat',
     externalId: metadata?.id ?? '',
-    date: getSampleDate(time),
+    date: getLocalDate(time),
     value: percentage,
   };
 }

@@ -13,9 +13,9 @@ import { addDays, isDateInRange } from '@core/common/dates';
 import type { HealthSample } from '@core/devices/samples';
 import { mergeSleepIntervals, sumSleepByDate } from '@core/devices/sleep';
 
+import { getLocalDate, getLocalInstant } from '../localDate';
 import { convertFood, convertWorkout } from './healthKitSamples';
 import type { HealthQuery, HealthReading } from './HealthSource';
-import { getLocalInstant, getSampleDate } from './sampleTimes';
 
 const PAGE_SIZE = 500;
 
@@ -71,7 +71,7 @@ export async function readSteps({ range }: HealthQuery): Promise<HealthReading> 
   );
   const samples = days.flatMap(({ startDate, sumQuantity }): HealthSample[] =>
     startDate && sumQuantity
-      ? [{ type: 'steps', date: getSampleDate(startDate), value: sumQuantity.quantity }]
+      ? [{ type: 'steps', date: getLocalDate(startDate), value: sumQuantity.quantity }]
       : [],
   );
   // A sample that spans the first midnight also yields a partial total for the day before.
@@ -88,7 +88,7 @@ export async function readSleep({ range }: HealthQuery): Promise<HealthReading> 
     .map(({ startDate, endDate }) => ({ startMs: startDate.getTime(), endMs: endDate.getTime() }));
   const samples = sumSleepByDate(
     mergeSleepIntervals(intervals).map(({ endMs, asleepMin }) => ({
-      date: getSampleDate(endMs),
+      date: getLocalDate(endMs),
       asleepMin,
     })),
   );
@@ -129,7 +129,7 @@ export function readBodySamples(
     const samples = page.samples.map(({ uuid, startDate, quantity }) => ({
       type,
       externalId: uuid,
-      date: getSampleDate(startDate),
+      date: getLocalDate(startDate),
       value: quantity * factor,
     }));
     return { ...page, samples };

@@ -10,7 +10,8 @@ import { formatActivityName, type HealthSample } from '@core/devices/samples';
 
 import { t } from '@/i18n';
 
-import { getSampleDate, inferMealSlot } from './sampleTimes';
+import { getLocalDate } from '../localDate';
+import { inferMealSlot } from './inferMealSlot';
 
 export const NUTRIENT_IDENTIFIERS = {
   kcal: 'HKQuantityTypeIdentifierDietaryEnergyConsumed',
@@ -48,7 +49,7 @@ export function convertFood(food: CorrelationSampleTyped): HealthSample {
     type: 'meals',
     externalId: food.uuid,
     originApp: food.sourceRevision.source.bundleIdentifier,
-    date: getSampleDate(food.startDate),
+    date: getLocalDate(food.startDate),
     slot: inferMealSlot(food.startDate),
     name: food.metadata.HKFoodType || t('devices.unnamedMeal'),
     portion: '',
@@ -68,7 +69,7 @@ export function convertWorkout({
   return {
     type: 'workouts',
     externalId: uuid,
-    date: getSampleDate(startDate),
+    date: getLocalDate(startDate),
     startedAt: startDate.toISOString(),
     durationMin: duration.quantity / 60,
     title: formatActivityName(WorkoutActivityType[workoutActivityType] ?? ''),

@@ -6,7 +6,9 @@ export type ImageRetention = 'durable' | 'cache';
 /** One account's image files, private to the app. */
 export interface ImageDirectory {
   findUri: (fileName: string) => Promise<string | null>;
-  listFiles: () => Promise<{ fileName: string; modifiedAtMs: number }[]>;
+  /** Makes one native call. Each of the other methods blocks JavaScript once per file. */
+  listFileNames: () => Promise<string[]>;
+  getModifiedAtMs: (fileName: string) => Promise<number>;
   moveFile: (sourceUri: string, fileName: string) => Promise<void>;
   copyFile: (sourceUri: string, fileName: string) => Promise<void>;
   downloadFile: (url: string, fileName: string) => Promise<void>;
@@ -30,10 +32,8 @@ export function openImageDirectory(userId: string, retention: ImageRetention): I
 
   return {
     findUri: async (fileName) => findFile(fileName)?.uri ?? null,
-    listFiles: async () =>
-      (directory.exists ? directory.list() : [])
-        .filter((entry) => entry instanceof File)
-        .map((file) => ({ fileName: file.name, modifiedAtMs: file.lastModified ?? 0 })),
+    listFileNames: async () => (directory.exists ? (directory.info().files ?? []) : []),
+    getModifiedAtMs: async (fileName) => findFile(fileName)?.lastModified ?? 0,
     moveFile: async (sourceUri, fileName) =>
       new File(sourceUri).move(prepareDestination(fileName), { overwrite: true }),
     copyFile: async (sourceUri, fileName) =>

@@ -8,7 +8,7 @@ export interface BackgroundTasks {
 
 const TASK_NAME = 'background-sync';
 /** A lower bound. iOS often runs the task only overnight. */
-const MIN_INTERVAL_MIN = 15;
+const MIN_INTERVAL_MINUTES = 15;
 
 export const systemBackgroundTasks: BackgroundTasks = {
   registerPeriodicTask(runTask) {
@@ -19,6 +19,6 @@ export const systemBackgroundTasks: BackgroundTasks = {
         () => Failed,
       ),
     );
-    return BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MIN });
+    return BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES });
   },
 };

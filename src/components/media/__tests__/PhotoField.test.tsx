@@ -11,7 +11,7 @@ const PICKED_IMAGE = { uri: 'file:///cache/new.jpg', fileName: 'new.jpg' };
 
 const imageDirectory = {
   findUri: async (fileName) => `file:///images/${fileName}`,
-  listFiles: async () => [],
+  listFileNames: async () => [],
   moveFile: async () => undefined,
 };
 

@@ -35,14 +35,14 @@ export function WorkoutLogForm({ log }: { log: WorkoutLog }): ReactNode {
   const [initialExercises] = useState(() => createLoggedExercises(log.sets));
   const [exercises, setExercises] = useState(initialExercises);
   const [isSaved, setIsSaved] = useState(false);
-  const liftGuard = useDiscardGuard(form.formState.isDirty || exercises !== initialExercises);
+  const disableGuard = useDiscardGuard(form.formState.isDirty || exercises !== initialExercises);
 
   const [submitForm, isSubmitting] = useSubmit(form, async (details) => {
     const sets = exercises === initialExercises ? log.sets : await validateSets(exercises);
     if (!sets) return;
     await saveRecord('workoutLogs', { id: log.id, sets, ...convertDetails(details, log) });
     setIsSaved(true);
-    liftGuard();
+    disableGuard();
     closeScreen();
     showToast(t('training.log.updated'));
   });

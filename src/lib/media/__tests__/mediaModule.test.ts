@@ -36,8 +36,8 @@ function countUploads({ requests }: TestDevice) {
 
 async function countFiles({ services }: TestDevice, userId: string) {
   return {
-    durable: (await services.openImageDirectory(userId, 'durable').listFiles()).length,
-    cache: (await services.openImageDirectory(userId, 'cache').listFiles()).length,
+    durable: (await services.openImageDirectory(userId, 'durable').listFileNames()).length,
+    cache: (await services.openImageDirectory(userId, 'cache').listFileNames()).length,
   };
 }
 

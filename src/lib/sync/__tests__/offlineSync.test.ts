@@ -1,9 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { describe, expect, vi } from 'vitest';
 
+import { addDays } from '@core/common/dates';
 import { createMutation } from '@dev/testing/fixtures';
 import { it } from '@dev/testing/serverFixture';
 import { fetchRecords, pushMutations } from '@dev/testing/testUsers';
+
+import { getToday } from '../../clock';
 
 const SQUAT_LOG = createMutation('workoutLogs', {
   sets: [{ exerciseId: 'back-squat', reps: 5, loadKg: 75 }],
@@ -52,8 +55,31 @@ describe('a save while offline', () => {
   });
 });
 
+describe('a save', () => {
+  it("is refused for a date after the device's today", async ({ device }) => {
+    const meal = createMutation('mealEntries', { date: addDays(getToday(), 1) });
+
+    await expect(device.account.sync.saveEdits([meal])).rejects.toMatchObject({
+      body: { code: 'future_date' },
+    });
+  });
+
+  it("is pushed after the device's time zone when the server has another", async ({ device }) => {
+    await device.account.refresh();
+    await device.account.profile.sendUpdate({ timezone: 'Antarctica/Troll' });
+    device.requests.length = 0;
+
+    await saveAndSynchronize(device, createMutation('mealEntries'));
+
+    expect(device.requests.filter((request) => !request.startsWith('GET'))).toEqual([
+      'PATCH /me',
+      'POST /sync/push',
+    ]);
+  });
+});
+
 describe('a rejected entry', () => {
-  it('stays in the outbox with its reason, and holds back no other entry', async ({ device }) => {
+  it('stays in the outbox with its reason, and blocks no other entry', async ({ device }) => {
     await saveAndSynchronize(device, LOG_OF_UNKNOWN_WORKOUT, createMutation('mealEntries'));
 
     expect(device.account.records.getOutbox()).toMatchObject([
@@ -72,7 +98,7 @@ describe('a rejected entry', () => {
     expect(device.account.records.getOutbox()).toEqual([]);
   });
 
-  it('takes its badge along when it is discarded', async ({ device }) => {
+  it('loses its badge when it is discarded', async ({ device }) => {
     await saveAndSynchronize(device, LOG_OF_UNKNOWN_WORKOUT);
 
     await device.account.sync.discardEntry(device.account.records.getOutbox()[0]);

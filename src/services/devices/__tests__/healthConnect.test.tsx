@@ -54,18 +54,28 @@ describe('healthConnectSource', () => {
     expect(await healthConnectSource.listReadableTypes()).toEqual(['steps']);
   });
 
-  it('reads nothing and opens the store when the hub is not installed', async () => {
-    HealthConnect.getSdkStatus.mockResolvedValue(
-      HealthConnect.SdkAvailabilityStatus.SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED,
-    );
+  describe('when the hub is not installed', () => {
+    beforeEach(() => {
+      HealthConnect.getSdkStatus.mockResolvedValue(
+        HealthConnect.SdkAvailabilityStatus.SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED,
+      );
+    });
 
-    await healthConnectSource.openSettings();
+    it('reports that it needs installing', async () => {
+      expect(await healthConnectSource.getAvailability()).toBe('needsInstall');
+    });
 
-    expect(await healthConnectSource.getAvailability()).toBe('needsInstall');
-    expect(await healthConnectSource.listReadableTypes()).toEqual([]);
-    expect(Linking.openURL).toHaveBeenCalledWith(
-      'market://details?id=com.google.android.apps.healthdata',
-    );
+    it('lists no readable type', async () => {
+      expect(await healthConnectSource.listReadableTypes()).toEqual([]);
+    });
+
+    it('opens the store page instead of the settings', async () => {
+      await healthConnectSource.openSettings();
+
+      expect(Linking.openURL).toHaveBeenCalledWith(
+        'market://details?id=com.google.android.apps.healthdata',
+      );
+    });
   });
 
   it("takes each day's aggregated steps, and omits a day without data", async () => {
