@@ -19,10 +19,12 @@ const CSV_OPTIONS: Options = {
 
 /** Returns a ZIP stream. Photos are read from disk one at a time, as the client consumes it. */
 export async function createExportArchive(
-  { configuration, database }: ServerContext,
+  { configuration, database, logger }: ServerContext,
   memberId: string,
 ): Promise<Readable> {
   const archive = archiver('zip');
+  // An interrupted upload has a row but no file, so a missing file must not fail the export.
+  archive.on('warning', (err) => logger.warn({ err }, 'Export skipped a file'));
   for await (const { name, rows } of readExportTables(database, memberId)) {
     archive.append(JSON.stringify(rows, null, 2), { name: `json/${name}.json` });
     archive.append(stringify(rows, CSV_OPTIONS), { name: `csv/${name}.csv` });

@@ -1,4 +1,4 @@
-import { describe, expect, vi } from 'vitest';
+import { describe, expect, onTestFinished, vi } from 'vitest';
 
 import { it } from '@dev/testing/serverFixture';
 import { getEmailedLink } from '@dev/testing/testServer';
@@ -36,7 +36,8 @@ describe('inviting a coach', () => {
   });
 
   it('creates no account while the SMTP server is unreachable', async ({ server, admin }) => {
-    vi.spyOn(server.context.logger, 'error').mockReturnValueOnce();
+    const errorLogSpy = vi.spyOn(server.context.logger, 'error').mockReturnValue();
+    onTestFinished(() => errorLogSpy.mockRestore());
     vi.spyOn(server.context.mailer, 'verifyConnection').mockRejectedValueOnce(
       new Error('ECONNREFUSED'),
     );

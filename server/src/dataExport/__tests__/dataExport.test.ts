@@ -60,6 +60,13 @@ describe('GET /account/export', () => {
     expect(await listPhotoNames(member)).toEqual([]);
   });
 
+  it('skips an upload whose file is missing', async ({ server, member }) => {
+    const path = await uploadTestImage(member, 'meal');
+    await rm(getMediaFilePath(server.context.configuration, member.id, path));
+
+    expect(await listPhotoNames(member)).toEqual([]);
+  });
+
   it('holds her posts', async ({ coach, member }) => {
     const group = await createTestGroup(coach, [member]);
     await createTestPost(member, group.id, { text: 'First squat today.' });

@@ -162,6 +162,16 @@ describe('ending a link', () => {
     expect(await fetchRecords(member, 'deviceLinks')).toMatchObject([{ status: 'revoked' }]);
   });
 
+  it('expires a link whose tokens cannot be decrypted', async ({ server, member }) => {
+    const { syncLink } = await linkProvider(server, member, 'watchA');
+    await server.context.database
+      .update(providerGrants)
+      .set({ encryptedTokens: 'invalid' })
+      .where(eq(providerGrants.memberId, member.id));
+
+    expect(await syncLink()).toMatchObject({ status: 'expired' });
+  });
+
   it('revokes the grant of a deleted account', async ({ server, member }) => {
     const { account } = await linkProvider(server, member, 'scaleC');
 
