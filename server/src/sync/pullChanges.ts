@@ -24,8 +24,11 @@ const VERSION_SUBQUERIES = Object.values(COLLECTION_SQL).map(
 const NEXT_PAGE_START_SQL = `
   ${VERSION_SUBQUERIES.join(' union all ')} order by version offset ${PULL_PAGE_SIZE} limit 1`;
 
-const RECORD_SUBQUERIES = Object.values(COLLECTION_SQL).map(
-  ({ selectStatement }) => `${selectStatement} and version > $2 and version <= $3`,
+const RECORD_SUBQUERIES = Object.entries(COLLECTION_SQL).map(
+  ([collection, { selectList, tableName }]) => `
+    select '${collection}' as collection, version, to_json(record) as record
+    from ${tableName}, lateral (select ${selectList}) as record
+    where member_id = $1 and version > $2 and version <= $3`,
 );
 const PAGE_SQL = `${RECORD_SUBQUERIES.join(' union all ')} order by version`;
 

@@ -64,6 +64,13 @@ export function createMemberQuery(
   return { name, text, values: [memberId, ...values] };
 }
 
+/** One JSON array costs PostgreSQL and the driver less than a row for each record. */
+function buildRecordArraySql({ collection, condition }: RecordSelection): string {
+  const { selectList, tableName } = COLLECTION_SQL[collection];
+  return `to_json(array(select record from (
+    select ${selectList} from ${tableName} where member_id = $1 and (${condition})) as record))`;
+}
+
 /** Reads all `selections` of one member in one statement, and so from one snapshot. */
 export async function readChanges(
   database: Queryable,
@@ -71,18 +78,15 @@ export async function readChanges(
   selections: readonly RecordSelection[],
 ): Promise<Change[]> {
   if (selections.length === 0) return [];
-  const subqueries = selections.map(
-    ({ collection, condition }) =>
-      `(${COLLECTION_SQL[collection].selectStatement} and (${condition}))`,
+  const query = createMemberQuery(memberId, {
+    template: `select ${selections.map(buildRecordArraySql).join()}`,
+    values: selections.flatMap((selection) => selection.values ?? []),
+    subqueryCount: selections.length,
+  });
+  const { rows } = await database.$client.query<object[][]>({ rowMode: 'array', ...query });
+  return selections.flatMap(({ collection }, index) =>
+    (rows[0]?.[index] ?? []).map((record) => ({ collection, record }) as Change),
   );
-  const { rows } = await database.$client.query<Change>(
-    createMemberQuery(memberId, {
-      template: subqueries.join(' union all '),
-      values: selections.flatMap((selection) => selection.values ?? []),
-      subqueryCount: subqueries.length,
-    }),
-  );
-  return rows.map(({ collection, record }) => ({ collection, record }) as Change);
 }
 
 export async function listRecords<Name extends CollectionName>(

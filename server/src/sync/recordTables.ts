@@ -41,8 +41,8 @@ const RECORD_TABLES: { [Name in CollectionName]: Table & { $inferSelect: RecordO
 
 export interface CollectionSql {
   tableName: string;
-  /** Selects `collection`, `version` and the `record` in its wire format for the member `$1`. */
-  selectStatement: string;
+  /** The record's fields, with the names and formats that they have in the API. */
+  selectList: string;
   upsertStatement: string;
 }
 
@@ -71,15 +71,12 @@ export function buildUpsertStatement(table: Table, keyFields: readonly string[])
 
 function buildCollectionSql(collection: CollectionName): CollectionSql {
   const table: Table = RECORD_TABLES[collection];
-  const tableName = getTableName(table);
-  const wireFields = Object.entries(getTableColumns(table))
+  const wireColumns = Object.entries(getTableColumns(table))
     .filter(([field]) => field !== 'version')
-    .map(([field, column]) => `'${field}', ${getWireExpression(field, column)}`);
+    .map(([field, column]) => `${getWireExpression(field, column)} as "${field}"`);
   return {
-    tableName,
-    selectStatement: `
-      select '${collection}' as collection, version, json_build_object(${wireFields.join()}) as record
-      from ${tableName} where member_id = $1`,
+    tableName: getTableName(table),
+    selectList: wireColumns.join(),
     upsertStatement: buildUpsertStatement(table, ['memberId', 'id']),
   };
 }

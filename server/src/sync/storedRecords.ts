@@ -16,8 +16,8 @@ import { listLogDerivedKeys, selectPersonalBestHistory } from './personalBestInp
 import { readChanges, type RecordSelection, selectIds, selectLiveRecords } from './recordQueries';
 import { listStreakBadgeKeys, selectStreakHistory } from './streakInputs';
 
-// `deriveChanges` reads from memory. These reads cover what it can need for a batch, and their
-// size does not depend on the length of the member's history.
+// `deriveChanges` reads from memory. These reads cover what it can need for a batch, without
+// loading the member's whole history.
 
 /** Returns the keys of a mutation's record, of its parent and of the records derived from it. */
 function listRelatedKeys(mutation: Mutation): RecordKey[] {
