@@ -1,3 +1,4 @@
+import { probeWhileOffline } from '../api/probeWhileOffline';
 import type { AccountContext } from './AccountContext';
 
 /** Reacts to the server's signals and the device's events. Returns a function that unsubscribes. */
@@ -30,7 +31,12 @@ export function subscribeToSignals(
     }),
   ];
 
+  const stopProbes = probeWhileOffline(connection, () => {
+    if (socket.connected) profile.fetchUser().catch(reportError);
+  });
+
   return () => {
+    stopProbes();
     socket.removeAllListeners();
     subscriptions.forEach((subscription) => subscription.remove());
   };
