@@ -35,7 +35,9 @@ export function buildWorkoutSql(memberIdSql: string, workoutLogIdSql: string): s
       'date', logs.date, 'title', logs.title, 'durationMin', logs.duration_min, 'sets', logs.sets,
       'bestExerciseIds', array(
         select ref_id from badges
-        where badges.member_id = logs.member_id and badges.id = 'pb:' || logs.id || ':' || ref_id))
+        where badges.member_id = logs.member_id and badges.id = any(array(
+          select 'pb:' || logs.id || ':' || (logged_set ->> 'exerciseId')
+          from json_array_elements(logs.sets) logged_set))))
     from workout_logs logs
     where logs.member_id = ${memberIdSql} and logs.id = ${workoutLogIdSql}
       and logs.deleted_at is null and not logs.is_hidden)`;
