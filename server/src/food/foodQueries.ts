@@ -18,7 +18,7 @@ const selectCatalogVersion = createSessionQuery<{ version: string }>(
 
 /**
  * Searches an index in this process's memory. Each search reads the catalog's version, so the index
- * is rebuilt as soon as any process has changed the foods.
+ * is rebuilt after an import, also one by another process.
  */
 export function createCatalogSearch(database: Database): CatalogSearch {
   let cache: { version: string; index: Promise<FoodIndex> } | undefined;

@@ -1,8 +1,16 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 
 import { it } from '@dev/testing/communityFixture';
 import { createTestComment, createTestPost, fetchFeed } from '@dev/testing/testCommunity';
 import { uploadTestImage } from '@dev/testing/testImages';
+
+import { runTransaction } from '../../db/database';
+import { lockContent } from '../contentRows';
+import { posts } from '../tables';
+
+const BLOCKED_STATEMENTS_SQL = `
+  select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
 
 describe('writing a post', () => {
   it.for([
@@ -92,6 +100,23 @@ describe('deletion', () => {
     await member.api.delete(`/comments/${comment.id}`);
 
     expect((await member.api.get(`/posts/${post.id}/comments`)).data.items).toEqual([]);
+  });
+
+  it('of a comment does not deadlock with that of its post', async ({ server, member, post }) => {
+    const { database } = server.context;
+    const comment = await createTestComment(member, post.id);
+    let commentDeletion;
+
+    await runTransaction(database, async (transaction) => {
+      await lockContent(transaction, { type: 'post', id: post.id });
+      commentDeletion = member.api.delete(`/comments/${comment.id}`);
+      await expect
+        .poll(async () => (await database.execute(BLOCKED_STATEMENTS_SQL)).rowCount)
+        .toBeGreaterThan(0);
+      await transaction.delete(posts).where(eq(posts.id, post.id));
+    });
+
+    expect((await commentDeletion).status).toBe(404);
   });
 
   it("is refused for another member's post", async ({ member, post }) => {
