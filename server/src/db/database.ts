@@ -2,6 +2,8 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { FastifyBaseLogger } from 'fastify';
 import { DatabaseError, Pool, type PoolClient } from 'pg';
 
+import { MINUTE_MS } from '@core/common/dates';
+
 export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = NodePgDatabase & { $client: PoolClient };
 export type Queryable = Database | Transaction;
@@ -37,6 +39,8 @@ export async function openDatabase(
     connectionString: databaseUrl,
     max: 10,
     connectionTimeoutMillis: 10_000,
+    // A new connection must plan each prepared statement again.
+    idleTimeoutMillis: 5 * MINUTE_MS,
     // The LISTEN connection sends nothing, so only a probe detects that its peer is gone.
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEPALIVE_DELAY_SEC * 1000,
