@@ -85,3 +85,15 @@ test('admin account and unknown route', async ({ openPhone }) => {
   await getButton(page, 'Go to Sorrel').waitFor();
   await captureScreen(page, 'accounts/not-found');
 });
+
+test('a failed launch', async ({ openPhone }) => {
+  const page = await openPhone(null, {
+    preparePage: (page) =>
+      page.addInitScript(() => {
+        console.error = () => undefined;
+        localStorage.setItem('session', '{');
+      }),
+  });
+  await getButton(page, 'Start again').waitFor();
+  await captureScreen(page, 'accounts/crash');
+});

@@ -12,7 +12,15 @@ input, .button { box-sizing: border-box; display: block; width: 100%; padding: 1
 input { margin-top: 6px; border: 1px solid #5A6666; font: inherit; }
 .button { margin-top: 20px; border: 0; background: #0F1618; color: #FFFFFF; cursor: pointer;
   font: 700 13px/20px system-ui, sans-serif; letter-spacing: 1.4px; text-align: center;
-  text-decoration: none; text-transform: uppercase; }`;
+  text-decoration: none; text-transform: uppercase; }
+@media (prefers-color-scheme: dark) {
+  body { color-scheme: dark; background: #0F1618; color: #EEF2F0; }
+  main { background: #1A2325; border-color: #2E3A3C; }
+  header { color: #EE9C7E; }
+  p, li, label { color: #C2CCC9; }
+  input { background: #232E30; }
+  .button { background: #EEF2F0; color: #0F1618; }
+}`;
 
 /** Renders a standalone page or email. The caller escapes the values inside `bodyHtml`. */
 export function renderHtmlPage(title: string, bodyHtml: string): string {
