@@ -23,7 +23,7 @@ const DEV_CONFIGURATION = {
   },
 };
 
-export interface DevServerOptions extends Pick<ServerDependencies, 'mailer' | 'logger'> {
+interface DevServerOptions extends Pick<ServerDependencies, 'mailer' | 'logger'> {
   host: string;
   /** The host name in emailed links and media URLs. */
   publicHostname: string;

@@ -10,8 +10,7 @@ const SUNDAY = 7;
 export const LOCAL_CLIENT = { clientId: 'local-client', clientSecret: 'local-secret' };
 
 /** `errorBody` is a temporary failure inside HTTP 200, and `malformedRecord` adds one bad record. */
-export type Fault =
-  'empty' | 'malformedRecord' | 'errorBody' | 'rateLimit' | 'outage' | 'incomplete';
+type Fault = 'empty' | 'malformedRecord' | 'errorBody' | 'rateLimit' | 'outage' | 'incomplete';
 
 /** A person's account at a local provider. Tests set its fields to change the responses. */
 export class LocalAccount {

@@ -6,7 +6,7 @@ import type { PhotoPose } from '@core/media/progressPhotos';
 /** A horizontal section of a shape. The figure's centre line is at x = 0. */
 type Section = [y: number, leftX: number, rightX: number];
 
-export interface FigureStyle {
+interface FigureStyle {
   /** Half the width of the waist from the front, in pixels. */
   waistRadius: number;
   topColor: string;

@@ -14,7 +14,7 @@ export interface SamplePost extends SampleContent {
   comments?: SampleContent[];
 }
 
-export interface SampleGroup extends GroupInput {
+interface SampleGroup extends GroupInput {
   coach: string;
   members: string[];
   /** Newest first. */

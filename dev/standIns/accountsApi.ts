@@ -6,7 +6,7 @@ import { createUser } from '../testing/fixtures';
 
 export const FIXED_LINK_CODE = 'dev-link-code';
 
-export interface FakeAccount {
+interface FakeAccount {
   user: User;
   password: string;
 }

@@ -12,7 +12,7 @@ interface PendingEvent {
 }
 
 /** An in-process emitter in place of the Socket.IO client. The test takes the server's part. */
-export class FakeSocket extends EventEmitter {
+class FakeSocket extends EventEmitter {
   connected = false;
   /** The app's events that await an acknowledgement, oldest first. */
   readonly pendingEvents: PendingEvent[] = [];

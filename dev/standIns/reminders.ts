@@ -76,7 +76,7 @@ export class FakePushGateway implements PushGateway {
   }
 }
 
-export class FakeBackgroundTasks implements BackgroundTasks {
+class FakeBackgroundTasks implements BackgroundTasks {
   runTask: () => Promise<void> = () => Promise.reject(new Error('No task is registered'));
 
   async registerPeriodicTask(runTask: () => Promise<void>): Promise<void> {

@@ -9,7 +9,7 @@ import type { Services } from '@/services/Services';
 import { createTestServices } from './testServices';
 
 /** `losingResponses` delivers each request to the server and then drops the response. */
-export type NetworkState = 'online' | 'offline' | 'losingResponses';
+type NetworkState = 'online' | 'offline' | 'losingResponses';
 
 /** The phone's session, storage and sync code without screens, against a real server. */
 export class TestDevice {

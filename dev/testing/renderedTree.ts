@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-export interface RenderedNode {
+interface RenderedNode {
   type: string;
   props: Record<string, unknown>;
   children: (RenderedNode | string)[] | null;

@@ -19,7 +19,7 @@ export interface TestServer extends DevServer {
   sentEmails: Email[];
 }
 
-export type TestServerOptions = Partial<Configuration> &
+type TestServerOptions = Partial<Configuration> &
   Partial<Pick<ServerDependencies, 'mailer' | 'logger'>>;
 
 /** Otherwise a test's result would depend on whether a recurring job is due while it runs. */

@@ -15,13 +15,13 @@ export async function enterIdentity(page: Page, birthDate = '1991-03-08') {
   await getButton(page, 'Continue').click();
 }
 
-export async function enterMetricBodySize(page: Page) {
+async function enterMetricBodySize(page: Page) {
   await getField(page, 'Height').fill('168');
   await getField(page, 'Weight').fill('70');
   await getButton(page, 'Continue').click();
 }
 
-export async function acceptGoalAndReminders(page: Page) {
+async function acceptGoalAndReminders(page: Page) {
   await getField(page, 'Workouts a week').waitFor();
   await getButton(page, 'Continue').click();
   await getButton(page, 'Turn on reminders').click();

@@ -16,7 +16,7 @@ export interface ImageFormat {
   marginRatio: number;
 }
 
-export interface Camera extends ImageFormat {
+interface Camera extends ImageFormat {
   bounds: Bounds;
 }
 

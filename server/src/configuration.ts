@@ -28,7 +28,7 @@ export interface Configuration {
   providers: ProviderConfiguration;
 }
 
-export interface ProductionConfiguration extends Configuration {
+interface ProductionConfiguration extends Configuration {
   host: string;
   port: number;
   logLevel: string;

@@ -9,7 +9,7 @@ import { type RecordReader, RecordSet } from '@core/sync/RecordSet';
 import { useAccount } from './useAccount';
 
 /** An omitted bound is open, and omitted `collections` means all. Undated records ignore the range. */
-export interface ClientRecordFilter extends Partial<DateRange> {
+interface ClientRecordFilter extends Partial<DateRange> {
   collections?: readonly CollectionName[];
 }
 

@@ -9,7 +9,7 @@ import { useAccount } from './useAccount';
 import { useShowError } from './useShowError';
 
 /** Saves resolve once stored on the phone, to the bests, badges and goal states that they caused. */
-export interface RecordActions {
+interface RecordActions {
   saveRecord: <Name extends CollectionName>(
     collection: Name,
     patch: RecordPatch<Name>,

@@ -8,7 +8,7 @@ import type { OutboxEntry } from '@/storage/Outbox';
 
 import { useAccount } from './useAccount';
 
-export type SyncStatus = 'synced' | 'pending' | 'rejected';
+type SyncStatus = 'synced' | 'pending' | 'rejected';
 
 export function useSyncStatus(collection: CollectionName, id: string): SyncStatus {
   return useStore(useAccount().records.state, ({ outbox }) => {

@@ -8,7 +8,7 @@ type KeyPaths<Node> = {
     : `${Key}.${KeyPaths<Node[Key]>}`;
 }[keyof Node & (string | number)];
 
-export type TranslationKey = KeyPaths<typeof en>;
+type TranslationKey = KeyPaths<typeof en>;
 
 const i18n = new I18n({ en });
 

@@ -4,7 +4,7 @@ import type { User } from './schemas';
 
 export const MIN_AGE_YEARS = 18;
 
-export function calculateAge(birthDate: IsoDate, today: IsoDate): number {
+function calculateAge(birthDate: IsoDate, today: IsoDate): number {
   const yearCount = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
   const isBeforeBirthday = today.slice(5) < birthDate.slice(5);
   return isBeforeBirthday ? yearCount - 1 : yearCount;

@@ -16,7 +16,7 @@ export type Role = (typeof ROLES)[number];
 export const MIN_PASSWORD_LENGTH = 8;
 
 export const emailSchema = z.string().trim().toLowerCase().min(1).max(254).check(z.email());
-export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(200);
+const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(200);
 export const nameSchema = createTextSchema(1, 80);
 
 /** The fields that a user can change on her own account. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 const errorDetailSchema = z.object({ field: z.string(), message: z.string() });
-export type ErrorDetail = z.infer<typeof errorDetailSchema>;
+type ErrorDetail = z.infer<typeof errorDetailSchema>;
 
 export const errorBodySchema = z.object({
   code: z.string(),

@@ -45,7 +45,7 @@ export const BODY_WEIGHT_POUNDS: ImperialUnit = {
 export const LOAD_POUNDS = createImperialUnit('lb', KG_PER_POUND);
 export const INCHES = createImperialUnit('in', CM_PER_INCH);
 
-export interface ImperialHeight {
+interface ImperialHeight {
   feet: number;
   inches: number;
 }

@@ -4,7 +4,7 @@ import type { DailySample } from './samples';
 /** A shorter time awake belongs to the same night. */
 const MAX_INTERRUPTION_MS = 3 * HOUR_MS;
 
-export interface SleepInterval {
+interface SleepInterval {
   startMs: number;
   endMs: number;
 }

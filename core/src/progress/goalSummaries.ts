@@ -23,7 +23,7 @@ export const GOAL_COLLECTIONS = [
 
 /** In display order. */
 const GOAL_STATES = ['active', 'suspended', 'achieved', 'abandoned'] as const;
-export type GoalState = (typeof GOAL_STATES)[number];
+type GoalState = (typeof GOAL_STATES)[number];
 
 const LATEST_DATE: IsoDate = '9999-12-31';
 

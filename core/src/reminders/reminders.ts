@@ -33,7 +33,7 @@ export interface Reminder {
   fireAt: LocalDateTime;
 }
 
-export type ReminderPreferences = Pick<
+type ReminderPreferences = Pick<
   User,
   | 'preferredWorkoutTime'
   | 'workoutReminderTime'

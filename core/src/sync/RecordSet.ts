@@ -2,7 +2,7 @@ import { type DateRange, getMonth, isDateInRange, type IsoDate, sortByDate } fro
 import type { Change, CollectionName, RecordOf } from './collections';
 import type { BaseRecord } from './recordFields';
 
-export const UNDATED_PARTITION = 'undated';
+const UNDATED_PARTITION = 'undated';
 
 export type DatedCollectionName = {
   [Name in CollectionName]: RecordOf<Name> extends { date: IsoDate } ? Name : never;

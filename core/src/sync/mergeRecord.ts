@@ -13,7 +13,7 @@ export interface MergeContext {
   schemas?: typeof COLLECTION_SCHEMAS;
 }
 
-export type MergeResult =
+type MergeResult =
   { change: Change; error?: undefined } | { error: ErrorBody; invalidFieldCount?: number };
 
 /** Applies `patch` to the stored record and validates the result, on the phone and the server. */

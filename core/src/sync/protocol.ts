@@ -4,7 +4,7 @@ import { errorBodySchema } from '../common/api';
 import { MINUTE_MS } from '../common/dates';
 import { type Change, COLLECTION_NAMES } from './collections';
 
-export const MAX_PUSH_MUTATION_COUNT = 500;
+const MAX_PUSH_MUTATION_COUNT = 500;
 export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 /** The response header with the server's time in epoch milliseconds. */

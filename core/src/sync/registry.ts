@@ -11,7 +11,7 @@ export type Writer = 'member' | 'watch' | 'coach' | 'server';
 /** `sharedRecord` follows the record's `sharedWithCoach`; `sharedCycle` follows the profile. */
 export type CoachAccess = 'always' | 'sharedRecord' | 'sharedCycle';
 
-export interface CollectionRules<Item> {
+interface CollectionRules<Item> {
   writers: readonly Writer[];
   coachAccess: CoachAccess;
   /** Set for records with a `date`. `past` rejects a future date. */

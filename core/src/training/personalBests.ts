@@ -5,7 +5,7 @@ import type { LoggedSet, PersonalBest, WorkoutLog } from './schemas';
 export const MIN_IMPROVEMENT_KG = 0.01;
 const MAX_PLAUSIBLE_LOAD_RATIO = 2;
 
-export type BestSet = Pick<
+type BestSet = Pick<
   PersonalBest,
   'exerciseId' | 'best1RmKg' | 'reps' | 'loadKg' | 'workoutLogId' | 'date'
 >;

@@ -13,7 +13,7 @@ export interface ScheduleEntry {
   log: WorkoutLog | null;
 }
 
-export interface ScheduleRecords {
+interface ScheduleRecords {
   scheduledWorkouts: readonly ScheduledWorkout[];
   workoutOverrides: readonly WorkoutOverride[];
   workoutLogs: readonly WorkoutLog[];

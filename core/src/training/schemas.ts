@@ -79,7 +79,7 @@ export const workoutOverrideSchema = baseRecordSchema.extend({
 });
 export type WorkoutOverride = z.infer<typeof workoutOverrideSchema>;
 
-export const loggedSetSchema = z.object({
+const loggedSetSchema = z.object({
   exerciseId: recordIdSchema,
   reps: repsSchema,
   loadKg: loadSchema,

@@ -7,7 +7,7 @@ import { RequestError } from '../http/RequestError';
 import { hashSecret } from './secrets';
 import { attemptCounters } from './tables';
 
-export interface Attempt {
+interface Attempt {
   action: string;
   ipAddress: string;
   /** The email address or id of the account that the attempt targets. */

@@ -10,7 +10,7 @@ import { linkCodes } from './tables';
 export const LINK_LIFETIME_MIN = 15;
 
 type LinkCode = typeof linkCodes.$inferSelect;
-export type LinkPurpose = LinkCode['purpose'];
+type LinkPurpose = LinkCode['purpose'];
 
 export async function createLinkCode(
   database: Queryable,

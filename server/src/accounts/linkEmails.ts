@@ -29,7 +29,7 @@ const LINK_EMAILS = {
   },
 };
 
-export type SignInLinkPurpose = keyof typeof LINK_EMAILS;
+type SignInLinkPurpose = keyof typeof LINK_EMAILS;
 export const SIGN_IN_LINK_PURPOSES = Object.keys(LINK_EMAILS) as SignInLinkPurpose[];
 
 /** Call before looking up an account, so that an outage gives every address one response. */

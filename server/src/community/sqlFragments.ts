@@ -10,7 +10,7 @@ import { buildIsoTimestampSql } from '../db/isoTimestampSql';
 export type Viewer = Pick<Principal, 'userId' | 'role'>;
 
 /** A prepared statement that can read `principal`, which is the `Viewer`, and `excluded_authors`. */
-export interface ViewerQuery {
+interface ViewerQuery {
   name: string;
   text: string;
 }

@@ -8,7 +8,7 @@ import { readCommunityExport } from '../community/exportContent';
 import type { Database } from '../db/database';
 import { listRecords } from '../sync/recordQueries';
 
-export interface ExportTable {
+interface ExportTable {
   name: string;
   rows: object[];
 }

@@ -7,7 +7,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { PendingOperations } from '../PendingOperations';
 
-export interface JobDefinition<Payload> {
+interface JobDefinition<Payload> {
   name: string;
   /** A cron expression in UTC, for a recurring job. */
   cron?: string;

@@ -2,7 +2,7 @@ import type { ServerContext } from '../context';
 import { renderHtmlPage, renderLinkButton, renderParagraph } from '../http/htmlPage';
 import type { Email } from './mailer';
 
-export interface EmailContent {
+interface EmailContent {
   to: string;
   subject: string;
   introduction: string;

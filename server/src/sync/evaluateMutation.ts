@@ -18,7 +18,7 @@ import {
   type Writer,
 } from '@core/sync/registry';
 
-export type Evaluation =
+type Evaluation =
   | { status: 'applied'; change: Change }
   | { status: 'superseded'; record: RecordOf<CollectionName> }
   | { status: 'rejected'; error: ErrorBody; invalidFieldCount?: number };

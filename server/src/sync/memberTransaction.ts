@@ -7,7 +7,7 @@ import { type Queryable, runTransaction, type Transaction } from '../db/database
 import { createNotFoundError } from '../http/RequestError';
 import { signalRecordsChanged } from '../realtime/signals';
 
-export interface VersionedMember {
+interface VersionedMember {
   id: string;
   coachId: string | null;
   timezone: string;

@@ -39,7 +39,7 @@ const RECORD_TABLES: { [Name in CollectionName]: Table & { $inferSelect: RecordO
   cycleEntries,
 };
 
-export interface CollectionSql {
+interface CollectionSql {
   tableName: string;
   /** The record's fields, with the names and formats that they have in the API. */
   selectList: string;

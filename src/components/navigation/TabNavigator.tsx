@@ -14,7 +14,7 @@ import { CountBadge } from '../Tag';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
-export interface TabDefinition {
+interface TabDefinition {
   /** The route's file name. */
   name: string;
   title: string;

@@ -12,7 +12,7 @@ import { useRecordActions } from '../useRecordActions';
 
 export type FirstGoal = z.output<typeof goalInputSchema>;
 
-export interface OnboardingAnswers {
+interface OnboardingAnswers {
   identity: Identity;
   bodySize: BodySize;
   goal: FirstGoal;

@@ -7,7 +7,7 @@ import type { Services } from '@/services/Services';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
-export interface ConnectionState {
+interface ConnectionState {
   /** False after the network was lost or a request got no response, until the next response. */
   isOnline: boolean;
   /** The server's clock minus the device's clock. */

@@ -13,7 +13,7 @@ import { reconcileNotifications } from './reminderNotifications';
 /** Keeps the work out of the frame that shows an edit, and merges a burst of edits. */
 const EDIT_DEBOUNCE_MS = 300;
 
-export interface RemindersState {
+interface RemindersState {
   /** Null until it has been read. */
   permission: NotificationPermission | null;
   reminders: Reminder[];

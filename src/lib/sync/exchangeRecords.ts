@@ -14,7 +14,7 @@ import type { RecordStore } from './RecordStore';
 
 const PUSH_BATCH_SIZE = 100;
 
-export interface RecordExchange {
+interface RecordExchange {
   api: AxiosInstance;
   memberId: string;
   records: RecordStore;

@@ -7,7 +7,7 @@ export interface ArchiveDownload {
   fileName: string;
 }
 
-export interface ArchiveSharing {
+interface ArchiveSharing {
   /** Streams a ZIP to a temporary file and opens the share sheet for it. */
   shareArchive: (download: ArchiveDownload) => Promise<void>;
   /** The receiving app may read the file after the sheet closes, so it is removed later. */
