@@ -10,7 +10,7 @@ import {
   PersonalBestHeadline,
 } from '@/components/training/finish/AwardHeadline';
 import { BestImprovementRow } from '@/components/training/finish/BestImprovementRow';
-import { TellCoachRow } from '@/components/training/TellCoachRow';
+import { MessageCoachRow } from '@/components/training/MessageCoachRow';
 import { WorkoutStats } from '@/components/training/WorkoutStats';
 import { useAccount, useUser } from '@/hooks/useAccount';
 import { useRecord } from '@/hooks/useRecords';
@@ -35,7 +35,7 @@ export default function WorkoutCelebrationScreen(): ReactNode {
           {otherImprovements.map((improvement) => (
             <BestImprovementRow key={improvement.best.id} {...improvement} />
           ))}
-          {coachName !== null && <TellCoachRow coachName={coachName} logId={log.id} />}
+          {coachName !== null && <MessageCoachRow coachName={coachName} logId={log.id} />}
         </ListCard>
       )}
     </Screen>

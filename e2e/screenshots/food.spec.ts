@@ -5,14 +5,13 @@ import { getToday } from '@/lib/clock';
 
 import { captureScreen, getSeededLogin } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { searchFoods, swipeRowLeft } from '../support/food';
+import { SEARCH_URL_PATTERN, searchFoods, swipeRowLeft } from '../support/food';
 import { choosePhoto } from '../support/media';
 import { getButton, getField, getText, goOffline, openTab } from '../support/phone';
 
 test('food log', async ({ openPhone }) => {
   const page = await openPhone(getSeededLogin('maya'));
-  await getText(page, 'of 1,900 kcal').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'food/today-card');
+  await captureScreen(page, 'food/today-card', { scrollTarget: getText(page, 'Fat') });
 
   await openTab(page, 'Food');
   await captureScreen(page, 'food/day', { includesSmallPhone: true });
@@ -26,7 +25,7 @@ test('food log', async ({ openPhone }) => {
   await getButton(page, 'Close').click();
 
   await swipeRowLeft(page, 'Greek yogurt and oats');
-  await captureScreen(page, 'food/swipe');
+  await captureScreen(page, 'food/swipe', { scrollTarget: getButton(page, 'Delete') });
 
   await getButton(page, 'Add to dinner').click();
   await searchFoods(page, 'chiken');
@@ -85,7 +84,42 @@ test('food log of a new member', async ({ openPhone, member }) => {
     await getField(page, label).fill(value);
   await getButton(page, 'Save').click();
   await getButton(page, 'Done').click();
-  await captureScreen(page, 'food/day-offline-without-target', { includesSmallPhone: true });
+  await captureScreen(page, 'food/day-offline-without-target', {
+    includesSmallPhone: true,
+    scrollTarget: getText(page, 'Pending'),
+  });
+});
+
+test('search failure, denied camera and an empty day to copy', async ({ openPhone, member }) => {
+  const page = await openPhone(member);
+  await getButton(page, 'Log food').click();
+  await page.route(SEARCH_URL_PATTERN, () => undefined);
+  await searchFoods(page, 'rice');
+  await captureScreen(page, 'food/search-loading');
+
+  await page.route(SEARCH_URL_PATTERN, (route) =>
+    route.fulfill({
+      status: 500,
+      json: { error: { code: 'internal_error', message: 'The search failed' } },
+    }),
+  );
+  await searchFoods(page, 'brown rice');
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'food/search-error');
+
+  await getButton(page, 'Clear').click();
+  await page.evaluate("globalThis.sorrelDeniedImageSources = ['camera']");
+  await getButton(page, 'Add photo').click();
+  await getButton(page, 'Take a photo').click();
+  await captureScreen(page, 'food/camera-denied');
+
+  await getButton(page, 'Open settings').click();
+  await getButton(page, 'Copy a day').click();
+  await captureScreen(page, 'food/copy-empty');
+
+  await page.goto('/edit-meal?entryId=unknown');
+  await getText(page, "This food can't be edited").waitFor();
+  await captureScreen(page, 'food/entry-not-found');
 });
 
 test('food log with calories hidden', async ({ openPhone, server }) => {
@@ -98,6 +132,11 @@ test('food log with calories hidden', async ({ openPhone, server }) => {
   await openTab(page, 'Food');
   await getText(page, 'Lentil curry').waitFor();
   await captureScreen(page, 'food/day-calories-hidden');
+
+  await getButton(page, /^Lentil curry/).click();
+  await getButton(page, 'Delete this food').click();
+  await getButton(page, 'Undo').waitFor();
+  await captureScreen(page, 'food/entry-deleted');
 });
 
 test("the coach's food day and targets", async ({ openPhone, server, coach, member }) => {
@@ -115,6 +154,5 @@ test("the coach's food day and targets", async ({ openPhone, server, coach, memb
   await page.goto(`/clients/${member.id}`);
   await openTab(page, 'Logs');
   await getText(page, 'of 1,850 kcal').waitFor();
-  await getText(page, 'Lentil curry').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'food/coach-day');
+  await captureScreen(page, 'food/coach-day', { scrollTarget: getText(page, 'Lentil curry') });
 });

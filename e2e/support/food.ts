@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { getText } from './phone';
 
+export const SEARCH_URL_PATTERN = /\/foods\?/;
+
 export async function searchFoods(page: Page, query: string) {
   await page.getByRole('searchbox', { name: 'Search foods' }).fill(query);
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { Screen } from '@/components/Screen';
+import { InitialSyncGate } from '@/components/sync/InitialSyncGate';
 import { ExerciseLogList } from '@/components/training/history/ExerciseLogList';
 import { useExerciseLogs } from '@/hooks/training/useExerciseLogs';
 import { useExerciseName } from '@/hooks/training/useExerciseName';
@@ -18,11 +19,13 @@ export default function ExerciseHistoryScreen(): ReactNode {
   return (
     <Screen isScrollable={isEmpty} header={<NavigationHeader title={name} />}>
       {isEmpty ? (
-        <EmptyState
-          icon={ChartLine}
-          title={t('training.exerciseHistory.emptyTitle')}
-          message={t('training.exerciseHistory.emptyMessage')}
-        />
+        <InitialSyncGate>
+          <EmptyState
+            icon={ChartLine}
+            title={t('training.exerciseHistory.emptyTitle')}
+            message={t('training.exerciseHistory.emptyMessage')}
+          />
+        </InitialSyncGate>
       ) : (
         <ExerciseLogList exerciseId={exerciseId} {...history} />
       )}

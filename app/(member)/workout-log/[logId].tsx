@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { ImportSourceTag } from '@/components/sync/ImportSourceTag';
 import { SyncTag } from '@/components/sync/SyncTag';
 import { RemoveLogButton } from '@/components/training/history/RemoveLogButton';
-import { TellCoachRow } from '@/components/training/TellCoachRow';
+import { MessageCoachRow } from '@/components/training/MessageCoachRow';
 import { WorkoutLogDetail } from '@/components/training/WorkoutLogDetail';
 import { WorkoutNotFound } from '@/components/training/WorkoutNotFound';
 import { useRetainedValue } from '@/hooks/training/useRetainedValue';
@@ -50,7 +50,7 @@ export default function WorkoutLogScreen(): ReactNode {
       <WorkoutLogDetail records={records.visible} log={log} onOpenExercise={openExerciseHistory} />
       {coachName !== null && (
         <ListCard>
-          <TellCoachRow coachName={coachName} logId={logId} />
+          <MessageCoachRow coachName={coachName} logId={logId} />
         </ListCard>
       )}
       <RemoveLogButton log={log} />

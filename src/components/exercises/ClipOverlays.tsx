@@ -33,14 +33,8 @@ export function ClipError({ onRetry }: { onRetry: () => void }): ReactNode {
   );
 
   return (
-    <View style={[styles.overlay, styles.error]}>
-      <Text
-        role="alert"
-        variant="captionMedium"
-        color="secondary"
-        align="center"
-        maxFontSizeMultiplier={1.3}
-      >
+    <View style={styles.error}>
+      <Text role="alert" variant="captionMedium" color="secondary" align="center">
         {t(isOnline ? 'exercises.clip.failed' : 'exercises.clip.offline')}
       </Text>
       <Button
@@ -56,5 +50,12 @@ export function ClipError({ onRetry }: { onRetry: () => void }): ReactNode {
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  error: { gap: SPACING.sm, padding: SPACING.sm, backgroundColor: PALETTES.light.training.tint },
+  error: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    backgroundColor: PALETTES.light.training.tint,
+  },
 });

@@ -11,7 +11,7 @@ import { ClipPlayer } from './ClipPlayer';
 
 interface ExerciseClipProps {
   exerciseId: string;
-  /** Defaults to three quarters of the width. */
+  /** Defaults to three quarters of the width. An error message that needs more room extends it. */
   height?: number;
   /** When set, the parent controls playback and the player omits its buttons. */
   isPaused?: boolean;
@@ -44,7 +44,9 @@ function RetryablePlayer({ exerciseId, isPaused }: ExerciseClipProps): ReactNode
 export function ExerciseClip({ height, ...playerProps }: ExerciseClipProps): ReactNode {
   return (
     <ColorSchemeContext value="light">
-      <View style={[styles.frame, height === undefined ? styles.defaultSize : { height }]}>
+      <View
+        style={[styles.frame, height === undefined ? styles.defaultSize : { minHeight: height }]}
+      >
         <RetryablePlayer key={playerProps.exerciseId} {...playerProps} />
       </View>
     </ColorSchemeContext>

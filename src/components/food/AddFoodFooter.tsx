@@ -46,6 +46,6 @@ export function AddFoodFooter({ addedEntries }: { addedEntries: readonly MealEnt
 }
 
 const styles = StyleSheet.create({
-  undo: { marginVertical: -SPACING.md },
-  done: { paddingHorizontal: SPACING.xxl },
+  undo: { marginVertical: -SPACING.sm },
+  done: { minWidth: 108 },
 });

@@ -15,15 +15,7 @@ import { EmptyState } from '../EmptyState';
 import { ListRow } from '../ListRow';
 import { QueryView } from '../QueryView';
 import { Section } from '../Section';
-import { Text } from '../Text';
-
-export function CatalogCredit(): ReactNode {
-  return (
-    <Text variant="caption" color="tertiary" align="center">
-      {t('food.search.credit')}
-    </Text>
-  );
-}
+import { CatalogCredit } from './CatalogCredit';
 
 export function CatalogResults({
   query,

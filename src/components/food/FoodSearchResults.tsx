@@ -6,7 +6,8 @@ import { type ReactNode, useMemo } from 'react';
 import { createFoodSearch } from '@core/food/foodSearch';
 import type { MealEntry } from '@core/food/schemas';
 
-import { useIsOnline } from '@/hooks/useAccount';
+import { useAccount, useIsOnline } from '@/hooks/useAccount';
+import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
 
 import { Button } from '../Button';
@@ -23,6 +24,19 @@ interface FoodSearchResultsProps extends QuickAddProps {
   ownFoods: readonly MealEntry[];
 }
 
+/** One lost request is enough to go offline, so Retry checks the connection again. */
+function OfflineNotice(): ReactNode {
+  const [refreshAccount] = useAction(useAccount().refresh);
+  return (
+    <Notice
+      tone="body"
+      icon={CloudOff}
+      message={t('food.search.offline')}
+      action={{ label: t('common.retry'), onPress: refreshAccount }}
+    />
+  );
+}
+
 export function FoodSearchResults({
   query,
   ownFoods,
@@ -33,7 +47,7 @@ export function FoodSearchResults({
   const { destination } = listProps;
   return (
     <>
-      {!isOnline && <Notice tone="body" icon={CloudOff} message={t('food.search.offline')} />}
+      {!isOnline && <OfflineNotice />}
       <QuickAddList
         title={t('food.add.ownFoods')}
         foods={searchOwnFoods(query).slice(

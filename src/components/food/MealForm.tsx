@@ -55,6 +55,7 @@ export function MealForm({ entry, defaultValues, pickedPhotoPath }: MealFormProp
     },
   );
   const { control, setFocus, setValue } = form;
+  const hasDefaultName = Boolean(defaultValues?.name);
   usePortionScaling(form, entry);
   useEffect(() => {
     if (pickedPhotoPath) setValue('photoUrl', pickedPhotoPath, { shouldDirty: true });
@@ -87,7 +88,7 @@ export function MealForm({ entry, defaultValues, pickedPhotoPath }: MealFormProp
         name="name"
         label={t('food.form.name')}
         placeholder={t('food.form.namePlaceholder')}
-        autoFocus={!entry}
+        autoFocus={!entry && !hasDefaultName}
         {...createNextKeyProps(() => setFocus('portion'))}
       />
       <TextField
@@ -96,6 +97,7 @@ export function MealForm({ entry, defaultValues, pickedPhotoPath }: MealFormProp
         label={t('food.form.portion')}
         placeholder={t(`food.form.portionPlaceholder.${units}`)}
         hint={entry && isScalablePortion(entry.portion) ? t('food.form.portionHint') : undefined}
+        autoFocus={hasDefaultName}
         autoCapitalize="none"
         {...createNextKeyProps(() => setFocus(areCaloriesHidden ? 'proteinG' : 'kcal'))}
       />

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import type { MealEntry } from '@core/food/schemas';
 
 import { useUser } from '@/hooks/useAccount';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
-import { formatProtein } from '@/lib/food/formatFood';
+import { formatKcal, formatProtein } from '@/lib/food/formatFood';
 import { formatNumber } from '@/lib/formatNumber';
 import { joinDetails } from '@/lib/joinDetails';
 import { RADII, SPACING } from '@/theme';
@@ -19,6 +20,8 @@ import { Text } from '../Text';
 
 export function MealRow({ entry }: { entry: MealEntry }): ReactNode {
   const { areCaloriesHidden } = useUser();
+  // Large text moves the figure out of its column, where it needs its unit.
+  const formatEnergy = useIsLargeText() ? formatKcal : formatNumber;
   const details = joinDetails(entry.portion, formatProtein(entry.proteinG));
   return (
     <ListRow
@@ -37,7 +40,7 @@ export function MealRow({ entry }: { entry: MealEntry }): ReactNode {
       accessory={
         !areCaloriesHidden && (
           <Text variant="numberSmall" isTabular style={styles.kcal}>
-            {formatNumber(entry.kcal)}
+            {formatEnergy(entry.kcal)}
           </Text>
         )
       }
@@ -48,7 +51,7 @@ export function MealRow({ entry }: { entry: MealEntry }): ReactNode {
             {details}
           </Text>
         ) : null}
-        {entry.provider && <ImportSourceTag provider={entry.provider} />}
+        <ImportSourceTag provider={entry.provider} />
         <SyncTag collection="mealEntries" id={entry.id} />
       </Row>
     </ListRow>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { KCAL_PER_GRAM, MACRONUTRIENTS, type Nutrients } from '@core/food/nutrients';
 
 import { useKcalFormatter } from '@/hooks/food/useFoodFormatters';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { formatGrams, MACRONUTRIENT_TONES } from '@/lib/food/formatFood';
 import { createStyles, RADII, usePalette } from '@/theme';
@@ -15,6 +16,7 @@ import { Text } from '../Text';
 export function NutrientBreakdown({ nutrients }: { nutrients: Nutrients }): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const kcalText = useKcalFormatter()(nutrients.kcal);
   return (
     <Column>
@@ -30,9 +32,9 @@ export function NutrientBreakdown({ nutrients }: { nutrients: Nutrients }): Reac
           />
         ))}
       </View>
-      <Row wrap justify="space-between">
+      <Row wrap gap="xs" justify="space-between">
         {MACRONUTRIENTS.map((name) => (
-          <Row key={name} gap="xs" align="baseline">
+          <Row key={name} gap="xs" align="baseline" style={isLargeText && styles.stackedAmount}>
             <Text variant="captionMedium" color={MACRONUTRIENT_TONES[name]}>
               {t(`food.nutrients.${name}`)}
             </Text>
@@ -52,4 +54,5 @@ const useStyles = createStyles((palette) => ({
     backgroundColor: palette.border,
     overflow: 'hidden',
   },
+  stackedAmount: { width: '100%', justifyContent: 'space-between' },
 }));

@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  type Macronutrient,
-  MACRONUTRIENTS,
-  type Nutrients,
-  sumNutrients,
-} from '@core/food/nutrients';
+import { MACRONUTRIENTS, NUTRIENT_NAMES, type Nutrients, sumNutrients } from '@core/food/nutrients';
 
 import { useUser } from '@/hooks/useAccount';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { formatGrams, formatKcal, MACRONUTRIENT_TONES } from '@/lib/food/formatFood';
 import { formatNumber } from '@/lib/formatNumber';
@@ -44,15 +40,15 @@ function EnergyRing({ totals, target }: ProgressProps): ReactNode {
   );
 }
 
-function MacronutrientBar({
+function NutrientBar({
   name,
   totals,
   target,
-}: ProgressProps & { name: Macronutrient }): ReactNode {
+}: ProgressProps & { name: keyof Nutrients }): ReactNode {
   const values = {
     name: t(`food.nutrients.${name}`),
     total: formatNumber(Math.round(totals[name])),
-    target: formatGrams(target[name]),
+    target: name === 'kcal' ? formatKcal(target.kcal) : formatGrams(target[name]),
   };
   return (
     <Column gap="xs">
@@ -68,7 +64,7 @@ function MacronutrientBar({
         </Text>
       </Row>
       <ProgressBar
-        tone={MACRONUTRIENT_TONES[name]}
+        tone={name === 'kcal' ? 'neutral' : MACRONUTRIENT_TONES[name]}
         fraction={totals[name] / Math.max(target[name], 1)}
         label={t('food.summary.progress', values)}
       />
@@ -85,15 +81,19 @@ interface NutritionSummaryProps {
 /** A day's totals, against the target if there is one. */
 export function NutritionSummary({ entries, target, onPress }: NutritionSummaryProps): ReactNode {
   const { areCaloriesHidden } = useUser();
+  // The ring cannot hold large text, so energy then gets a bar.
+  const isLargeText = useIsLargeText();
+  const hasEnergyRing = !areCaloriesHidden && !isLargeText;
+  const barNames = !areCaloriesHidden && isLargeText ? NUTRIENT_NAMES : MACRONUTRIENTS;
   const totals = sumNutrients(entries);
   return (
     <Card onPress={onPress}>
       {target ? (
         <Row gap="lg">
-          {!areCaloriesHidden && <EnergyRing totals={totals} target={target} />}
+          {hasEnergyRing && <EnergyRing totals={totals} target={target} />}
           <Column fill gap="sm">
-            {MACRONUTRIENTS.map((name) => (
-              <MacronutrientBar key={name} name={name} totals={totals} target={target} />
+            {barNames.map((name) => (
+              <NutrientBar key={name} name={name} totals={totals} target={target} />
             ))}
           </Column>
         </Row>

@@ -18,8 +18,7 @@ import { useMealActions } from '@/hooks/food/useMealActions';
 import { useUnits } from '@/hooks/useAccount';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/i18n';
-import { convertServingToMeal, formatGrams } from '@/lib/food/formatFood';
-import { joinDetails } from '@/lib/joinDetails';
+import { convertServingToMeal, formatPortion } from '@/lib/food/formatFood';
 
 import { Card } from '../Card';
 import { SingleChoiceChips } from '../Chips';
@@ -27,14 +26,8 @@ import { FieldFrame } from '../forms/FieldFrame';
 import { FormScreen } from '../forms/FormScreen';
 import { QuantityField } from '../forms/QuantityField';
 import { Text } from '../Text';
-import { CatalogCredit } from './CatalogResults';
+import { CatalogCredit } from './CatalogCredit';
 import { NutrientBreakdown } from './NutrientBreakdown';
-
-function describePortion(portion: FoodPortion): string {
-  if (portion === GRAM_PORTION) return t('food.serving.grams');
-  if (portion === OUNCE_PORTION) return t('food.serving.ounces');
-  return joinDetails(portion.label, formatGrams(portion.grams));
-}
 
 export function ServingForm({
   food,
@@ -48,11 +41,8 @@ export function ServingForm({
   const form = useSchemaForm(createServingSchema(food), getDefaultServing(food));
   // A blank amount is null and an invalid one is NaN.
   const serving = { amount: form.watch('amount') || 0, portion: form.watch('portion') };
-  const portions = [
-    ...food.portions,
-    GRAM_PORTION,
-    ...(units === 'imperial' ? [OUNCE_PORTION] : []),
-  ];
+  const weightUnits = units === 'imperial' ? [OUNCE_PORTION, GRAM_PORTION] : [GRAM_PORTION];
+  const portions = [...food.portions, ...weightUnits];
 
   function selectPortion(portion: FoodPortion): void {
     form.reset(convertServing(serving, portion), { keepDefaultValues: true });
@@ -74,7 +64,10 @@ export function ServingForm({
       <FieldFrame label={t('food.serving.measure')}>
         <SingleChoiceChips
           label={t('food.serving.measure')}
-          options={portions.map((portion) => ({ value: portion, label: describePortion(portion) }))}
+          options={portions.map((portion) => ({
+            value: portion,
+            label: formatPortion(portion, units),
+          }))}
           value={portions.find(({ label }) => label === serving.portion.label)}
           onChange={selectPortion}
         />

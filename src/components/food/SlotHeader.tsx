@@ -19,7 +19,7 @@ export function SlotHeader({ title, entries, trailing }: SlotHeaderProps): React
   const formatVisibleKcal = useKcalFormatter();
   return (
     <Row style={styles.header}>
-      <Row fill wrap gap="sm" align="baseline">
+      <Row fill wrap gap="sm" align="baseline" style={styles.texts}>
         <Text role="heading" variant="rowTitle">
           {title}
         </Text>
@@ -36,4 +36,5 @@ export function SlotHeader({ title, entries, trailing }: SlotHeaderProps): React
 
 const styles = StyleSheet.create({
   header: { minHeight: SIZES.control, paddingHorizontal: SPACING.lg },
+  texts: { rowGap: 0, paddingVertical: SPACING.sm },
 });

@@ -7,7 +7,7 @@ import { useExerciseName } from '@/hooks/training/useExerciseName';
 import { useUnits } from '@/hooks/useAccount';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/joinDetails';
-import { formatTargetLabel } from '@/lib/training/formatTraining';
+import { formatSetProgress, formatTargetLabel } from '@/lib/training/formatTraining';
 
 import { ExerciseThumbnail } from '../exercises/ExerciseThumbnail';
 import { ListRow } from '../ListRow';
@@ -21,12 +21,12 @@ interface ExerciseResultRowProps {
   onPress?: () => void;
 }
 
-function ShortfallTag({ result: { sets, prescription } }: { result: ExerciseResult }): ReactNode {
+function MissingSetsTag({ result: { sets, prescription } }: { result: ExerciseResult }): ReactNode {
   if (!prescription || sets.length >= prescription.sets) return null;
   const label =
     sets.length === 0
       ? t('training.log.omitted')
-      : t('training.setProgress', { done: sets.length, count: prescription.sets });
+      : formatSetProgress({ completedCount: sets.length, totalCount: prescription.sets });
   return <Tag tone="habit" label={label} />;
 }
 
@@ -52,7 +52,7 @@ export function ExerciseResultRow({
       onPress={onPress}
     >
       <LoggedSetTags sets={sets}>
-        <ShortfallTag result={result} />
+        <MissingSetsTag result={result} />
         {hasBadge && <Tag tone="training" icon={Trophy} label={t('training.personalBest')} />}
       </LoggedSetTags>
     </ListRow>

@@ -2,21 +2,39 @@ import type { ReactNode } from 'react';
 
 import type { WorkoutLog } from '@core/training/schemas';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { createStyles } from '@/theme';
 
-import { Card } from '../Card';
+import { Card, ListCard } from '../Card';
 import { Column, Row } from '../Layout';
+import { ListRow } from '../ListRow';
 import { Text } from '../Text';
 
 /** Minutes, sets and effort. Omits a figure that the log lacks. */
 export function WorkoutStats({ log }: { log: WorkoutLog }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const stats = [
-    { label: t('training.stats.minutes', { count: log.durationMin }), value: log.durationMin },
-    { label: t('training.stats.sets', { count: log.sets.length }), value: log.sets.length || null },
+    { label: t('training.stats.minutes'), value: log.durationMin },
+    { label: t('training.stats.sets'), value: log.sets.length || null },
     { label: t('training.stats.effort'), value: log.rpe },
   ].filter(({ value }) => value !== null);
+
+  if (isLargeText) {
+    return (
+      <ListCard>
+        {stats.map(({ label, value }) => (
+          <ListRow
+            key={label}
+            title={label}
+            titleVariant="bodyMedium"
+            trailing={<Text variant="numberMedium">{value}</Text>}
+          />
+        ))}
+      </ListCard>
+    );
+  }
   return (
     <Card>
       <Row gap="none">
@@ -25,7 +43,7 @@ export function WorkoutStats({ log }: { log: WorkoutLog }): ReactNode {
             <Text variant="numberMedium" align="center">
               {value}
             </Text>
-            <Text variant="label" color="tertiary" align="center" maxFontSizeMultiplier={1.2}>
+            <Text variant="label" color="tertiary" align="center">
               {label}
             </Text>
           </Column>

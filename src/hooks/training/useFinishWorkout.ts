@@ -22,7 +22,7 @@ export function useFinishWorkout(
 
   function announceSavedLog(): void {
     const chatAction = {
-      label: t('training.finish.tellCoach', { name: coachName }),
+      label: t('training.finish.messageCoach', { name: coachName }),
       onPress: () => openChatWithLog(logId),
     };
     playSuccessHaptic();
@@ -31,7 +31,7 @@ export function useFinishWorkout(
 
   return async (details, exercises) => {
     const sets = await validateSets(exercises);
-    if (!sets || !(await training.finishWorkout(details, sets))) return;
+    if (!(await training.finishWorkout(details, sets))) return;
     router.dismissTo('/today');
     if (training.latestAwards) router.push('/workout-celebration');
     else announceSavedLog();

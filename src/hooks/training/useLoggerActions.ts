@@ -11,9 +11,11 @@ import {
 import type { DraftExercise, ExerciseUpdate } from '@core/training/draft/draftExercise';
 import {
   addExercises,
-  type DraftTimer,
   removeActiveExercise,
   swapActiveExercise,
+} from '@core/training/draft/editExercises';
+import {
+  type DraftTimer,
   toggleActiveSet,
   updateActiveExercise,
 } from '@core/training/draft/workoutDraft';

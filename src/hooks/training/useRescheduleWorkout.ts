@@ -5,6 +5,8 @@ import { t } from '@/i18n';
 import { formatFullDate } from '@/lib/formatDate';
 import { showToast } from '@/lib/toast';
 
+import { useAccount } from '../useAccount';
+import { useAction } from '../useAction';
 import { useRecordActions } from '../useRecordActions';
 import { useRecord } from '../useRecords';
 import { useShowError } from '../useShowError';
@@ -21,6 +23,7 @@ interface RescheduleActions {
 export function useRescheduleWorkout(workout: ScheduledWorkout): RescheduleActions {
   const { id } = workout;
   const { movedToDate = null, isSkipped = false } = useRecord('workoutOverrides', id) ?? {};
+  const { training } = useAccount();
   const { saveRecord } = useRecordActions();
   const showError = useShowError();
 
@@ -28,12 +31,11 @@ export function useRescheduleWorkout(workout: ScheduledWorkout): RescheduleActio
     saveRecord('workoutOverrides', { id, movedToDate, isSkipped }).catch(showError);
   }
 
-  function saveOverride(fields: OverrideFields, message: string): void {
-    saveRecord('workoutOverrides', { id, ...fields }).then(
-      () => showToast(message, { label: t('common.undo'), onPress: undoChange }),
-      showError,
-    );
-  }
+  const [saveOverride] = useAction(async (fields: OverrideFields, message: string) => {
+    await training.discardUneditedWorkout(id);
+    await saveRecord('workoutOverrides', { id, ...fields });
+    showToast(message, { label: t('common.undo'), onPress: undoChange });
+  });
 
   return {
     moveWorkout: (date) =>

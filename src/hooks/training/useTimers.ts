@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
 import { getRemainingSec } from '@core/training/draft/workoutDraft';
@@ -24,9 +23,4 @@ export function useCountdown(endsAtMs: number | null, onEnd: () => void): number
     return () => clearTimeout(timer);
   }, [endsAtMs]);
   return useClockValue((nowMs) => getRemainingSec(endsAtMs ?? nowMs, nowMs));
-}
-
-/** Keeps the display on while the caller is mounted. The system may refuse or release the lock. */
-export function useWakeLock(): void {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 }

@@ -30,11 +30,9 @@ function parseSets(exercises: readonly DraftExercise[], units: UnitSystem): Logg
 
 /**
  * Returns a function that converts `exercises` to the sets of a log. It rejects for invalid sets,
- * and resolves to null when the member does not confirm an implausible load.
+ * and for an implausible load that the member does not confirm.
  */
-export function useValidateSets(): (
-  exercises: readonly DraftExercise[],
-) => Promise<LoggedSet[] | null> {
+export function useValidateSets(): (exercises: readonly DraftExercise[]) => Promise<LoggedSet[]> {
   const records = useAccount().records.visible;
   const units = useUnits();
   const exercisesById = useExercisesById();
@@ -54,7 +52,12 @@ export function useValidateSets(): (
     const loggedSets = parseSets(exercises, units);
     for (const { exerciseId, sets } of listExerciseResults(loggedSets, [])) {
       const maxLoadKg = Math.max(...sets.map(({ loadKg }) => loadKg));
-      if (!(await confirmLoad(exerciseId, maxLoadKg))) return null;
+      if (!(await confirmLoad(exerciseId, maxLoadKg))) {
+        throw new AppError({
+          code: 'unconfirmed_load',
+          message: `loadKg ${maxLoadKg} of ${exerciseId} was not confirmed`,
+        });
+      }
     }
     return loggedSets;
   };

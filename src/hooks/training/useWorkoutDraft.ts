@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { countSets } from '@core/training/draft/draftExercise';
+import { countSets, type SetCounts } from '@core/training/draft/draftExercise';
 import type { DraftUpdate, WorkoutDraft } from '@core/training/draft/workoutDraft';
 
 import { formatWorkoutTitle } from '@/lib/training/formatTraining';
@@ -11,10 +11,8 @@ import { useAccount } from '../useAccount';
 import { useShowError } from '../useShowError';
 import { useRetainedValue } from './useRetainedValue';
 
-interface DraftSummary {
+interface DraftSummary extends SetCounts {
   title: string;
-  done: number;
-  total: number;
 }
 
 export function useRetainedDraft(): WorkoutDraft | null {

@@ -14,7 +14,7 @@ export const schedule = {
   resume: 'Resume',
   resumeWorkout: 'Resume workout',
   viewLog: 'View your log',
-  noSetsYet: 'No exercises yet',
+  noExercises: 'No exercises yet',
   doneToday: 'Done today',
   videosSaved: 'Videos saved',
   noteFrom: 'Note from %{name}',
@@ -36,7 +36,7 @@ export const schedule = {
   startsOn: 'Your plan starts on %{date}',
   noPlan: {
     title: 'No plan yet',
-    summary: '%{name} is putting it together',
+    summary: 'Your coach %{name} is putting it together',
     message: '%{name} is putting your plan together. Until then, you can log any workout you do.',
     messageWithoutCoach:
       'Your plan appears here once you have a coach. Until then, you can log any workout you do.',

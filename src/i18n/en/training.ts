@@ -17,8 +17,8 @@ export const training = {
   unknownExercise: 'Exercise',
   personalBest: 'Personal best',
   stats: {
-    minutes: { one: 'Minute', other: 'Minutes' },
-    sets: { one: 'Set', other: 'Sets' },
+    minutes: 'Minutes',
+    sets: 'Sets',
     effort: 'Effort',
   },
   notFound: {
@@ -91,15 +91,15 @@ export const training = {
   finish: {
     title: 'Finish workout',
     heading: 'How did it go?',
-    unticked: {
+    incompleteSets: {
       one: "1 set isn't ticked. Did you do it?",
       other: "%{count} sets aren't ticked. Did you do them?",
     },
-    omitUnticked: 'No, leave out',
-    includeUnticked: 'Yes, log as shown',
+    omitIncompleteSets: 'No, leave out',
+    includeIncompleteSets: 'Yes, log as shown',
     save: 'Save workout',
     saved: 'Workout saved',
-    tellCoach: 'Tell %{name}',
+    messageCoach: 'Tell %{name}',
     confirmLoadTitle: 'Is %{load} right?',
     confirmLoadMessage:
       "That's more than twice your best for %{name}. A badge stays even if you correct the set later.",
@@ -139,8 +139,8 @@ export const training = {
     note: 'Note',
     added: 'Added to this workout',
     omitted: 'Not done',
-    tellCoach: 'Tell %{name} how it went',
-    tellCoachHint: 'She can see this workout',
+    messageCoach: 'Tell %{name} how it went',
+    messageCoachHint: 'She can see this workout',
     edit: 'Edit workout',
     updated: 'Workout updated',
     delete: 'Delete workout',
@@ -176,13 +176,14 @@ export const training = {
     pause: 'Pause',
     resume: 'Resume',
     endTitle: "That's the workout",
-    endMessage: 'The sets are filled in as planned. Change any that went differently, then finish.',
+    endMessage: 'Your log opens with every set as planned. Change any that went differently.',
     loggedMessage: "You've already logged this one. Nice work going again.",
     log: 'Log this workout',
   },
   errors: {
     no_completed_sets: 'Tick at least one set to save this workout.',
-    invalid_sets: 'A set has a missing or invalid number. Fix it, then try again.',
+    invalid_sets: 'Check the number in the marked set, then try again.',
+    unconfirmed_load: 'Not saved yet. Correct the load in your sets, then save again.',
     too_many_sets: "That's more sets than one workout can hold. Remove a few.",
   },
 };

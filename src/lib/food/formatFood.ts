@@ -1,8 +1,13 @@
 import { QUANTITIES } from '@core/common/quantities';
+import type { UnitSystem } from '@core/common/units';
 import {
   calculateServingNutrients,
+  convertServing,
   type Food,
+  type FoodPortion,
+  GRAM_PORTION,
   isWeightUnit,
+  OUNCE_PORTION,
   type Serving,
 } from '@core/food/catalog';
 import type { MealContent } from '@core/food/meals';
@@ -13,6 +18,7 @@ import { t } from '@/i18n';
 import type { Tone } from '@/theme';
 
 import { appendUnit, formatNumber } from '../formatNumber';
+import { joinDetails } from '../joinDetails';
 
 export const MACRONUTRIENT_TONES: Record<Macronutrient, Tone> = {
   proteinG: 'training',
@@ -32,6 +38,18 @@ export function formatGrams(grams: number): string {
 /** Returns null below 1 g, where the value is negligible or unknown. */
 export function formatProtein(proteinG: number): string | null {
   return proteinG < 1 ? null : t('food.proteinAmount', { grams: formatGrams(proteinG) });
+}
+
+/** "1 cup · 135 g" or "1 cup · 4.8 oz". A weight unit has only its name. */
+export function formatPortion(portion: FoodPortion, units: UnitSystem): string {
+  if (portion === GRAM_PORTION) return t('food.serving.grams');
+  if (portion === OUNCE_PORTION) return t('food.serving.ounces');
+  const { amount: ounces } = convertServing({ amount: 1, portion }, OUNCE_PORTION);
+  const weightText =
+    units === 'imperial' && ounces >= 1
+      ? appendUnit(formatNumber(ounces), OUNCE_PORTION.label)
+      : formatGrams(portion.grams);
+  return joinDetails(portion.label, weightText);
 }
 
 /** "150 g", "1 cup" or "2 × cup". The amount has no grouping, so that it parses unambiguously. */

@@ -2,6 +2,7 @@ import { roundToDecimals } from '@core/common/numbers';
 import { getUnitSymbol, QUANTITIES, toDisplayValue } from '@core/common/quantities';
 import type { UnitSystem } from '@core/common/units';
 import { countDoneEntries, type CurrentPlan } from '@core/training/currentPlan';
+import type { SetCounts } from '@core/training/draft/draftExercise';
 import type { SetValues } from '@core/training/draft/draftSet';
 import { estimateDurationMin } from '@core/training/estimateDuration';
 import { roundTargetLoad } from '@core/training/roundLoads';
@@ -88,6 +89,11 @@ export function formatCompactSet(set: SetValues, units: UnitSystem): string {
   if (set.loadKg === 0) return formatLoggedSet(set, units);
   const amountText = set.durationSec ? t('training.seconds', { count: set.durationSec }) : set.reps;
   return `${amountText} × ${formatQuantityValue(set.loadKg, QUANTITIES.load, units)}`;
+}
+
+/** "2 of 16 sets" */
+export function formatSetProgress({ completedCount, totalCount }: SetCounts): string {
+  return t('training.setProgress', { done: completedCount, count: totalCount });
 }
 
 /** "5 exercises · 45 min" */

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { createLogPatch } from '@core/training/draft/convertDraft';
+import { hasMemberInput } from '@core/training/draft/draftExercise';
 import type { WorkoutDetails } from '@core/training/draft/workoutDetails';
 import {
   createWorkoutDraft,
@@ -72,6 +73,14 @@ export class TrainingModule implements AccountModule {
     if (!draft) return;
     await this.storeDraft(null);
     if (draft.workoutId) await this.saveStartTime(draft.workoutId, null);
+  }
+
+  /** Discards the draft of `workoutId`, unless the member has entered or completed a set. */
+  async discardUneditedWorkout(workoutId: string): Promise<void> {
+    const draft = this.draft.get();
+    if (draft?.workoutId === workoutId && !draft.exercises.some(hasMemberInput)) {
+      await this.discardWorkout();
+    }
   }
 
   /** Saves the log, then removes the draft. Resolves to false when no workout is in progress. */

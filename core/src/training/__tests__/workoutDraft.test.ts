@@ -7,12 +7,8 @@ import { RecordSet } from '../../sync/RecordSet';
 import { getDraftDetails, listLoggedSets } from '../draft/convertDraft';
 import { createReplacementExercise } from '../draft/createDraftExercise';
 import { completeAllSets, findNextSetIndex } from '../draft/draftExercise';
-import {
-  completeWorkout,
-  removeActiveExercise,
-  swapActiveExercise,
-  toggleActiveSet,
-} from '../draft/workoutDraft';
+import { removeActiveExercise, swapActiveExercise } from '../draft/editExercises';
+import { completeWorkout, toggleActiveSet } from '../draft/workoutDraft';
 
 const SUPERSET = [{ isSupersetWithNext: true }, { exerciseId: 'push-up', restSec: 60 }];
 

@@ -43,9 +43,14 @@ export function hasIncompleteSets(exercise: DraftExercise): boolean {
   return findNextSetIndex(exercise) !== -1;
 }
 
-export function countSets(exercises: readonly DraftExercise[]): { done: number; total: number } {
+export interface SetCounts {
+  completedCount: number;
+  totalCount: number;
+}
+
+export function countSets(exercises: readonly DraftExercise[]): SetCounts {
   const sets = exercises.flatMap((exercise) => exercise.sets);
-  return { done: sets.filter(isSetCompleted).length, total: sets.length };
+  return { completedCount: sets.filter(isSetCompleted).length, totalCount: sets.length };
 }
 
 export function hasMemberInput({ sets }: DraftExercise): boolean {

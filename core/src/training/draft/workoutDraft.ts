@@ -1,5 +1,4 @@
 import { HOUR_MS, type IsoDate } from '../../common/dates';
-import { clampValue } from '../../common/numbers';
 import type { UnitSystem } from '../../common/units';
 import type { RecordReader } from '../../sync/RecordSet';
 import type { ScheduledWorkout } from '../schemas';
@@ -13,7 +12,6 @@ import {
   hasIncompleteSets,
   toggleSet,
 } from './draftExercise';
-import { isSetCompleted } from './draftSet';
 import type { WorkoutDetails } from './workoutDetails';
 
 /** A longer gap between two sets is an interruption, which the duration excludes. */
@@ -68,7 +66,7 @@ function getIdleGapMs({ lastActiveAtMs }: WorkoutDraft, nowMs: number): number {
 /** A workout that was only opened before an interruption starts again at `nowMs`. */
 function recordActivity(draft: WorkoutDraft, nowMs: number, today: IsoDate): WorkoutDraft {
   const idleGapMs = getIdleGapMs(draft, nowMs);
-  if (idleGapMs > 0 && countSets(draft.exercises).done === 0) {
+  if (idleGapMs > 0 && countSets(draft.exercises).completedCount === 0) {
     return { ...draft, date: today, startedAtMs: nowMs, lastActiveAtMs: nowMs, idleDurationMs: 0 };
   }
   return { ...draft, lastActiveAtMs: nowMs, idleDurationMs: draft.idleDurationMs + idleGapMs };
@@ -145,41 +143,4 @@ export function completeWorkout(
     exercises: draft.exercises.map(completeAllSets),
     timer: null,
   };
-}
-
-/** Activates the first of `added`, unless the active exercise still has sets to do. */
-export function addExercises(draft: WorkoutDraft, added: readonly DraftExercise[]): WorkoutDraft {
-  const active = draft.exercises[draft.activeIndex];
-  const keepsActive = added.length === 0 || (active !== undefined && hasIncompleteSets(active));
-  return {
-    ...draft,
-    exercises: [...draft.exercises, ...added],
-    activeIndex: keepsActive ? draft.activeIndex : draft.exercises.length,
-  };
-}
-
-export function removeActiveExercise(draft: WorkoutDraft): WorkoutDraft {
-  const { activeIndex } = draft;
-  const endsSuperset = !draft.exercises[activeIndex]?.isSupersetWithNext;
-  const exercises = draft.exercises
-    .map((exercise, index) =>
-      endsSuperset && index === activeIndex - 1
-        ? { ...exercise, isSupersetWithNext: false }
-        : exercise,
-    )
-    .filter((_, index) => index !== activeIndex);
-  const lastIndex = Math.max(exercises.length - 1, 0);
-  return { ...draft, exercises, activeIndex: clampValue(activeIndex, 0, lastIndex) };
-}
-
-/** The completed sets stay with the original exercise. */
-export function swapActiveExercise(draft: WorkoutDraft, replacement: DraftExercise): WorkoutDraft {
-  const exercises = draft.exercises.flatMap((exercise, index) => {
-    if (index !== draft.activeIndex) return [exercise];
-    const sets = exercise.sets.filter(isSetCompleted);
-    if (sets.length === 0) return [replacement];
-    const isSupersetWithNext = findSuperset(draft.exercises, exercise).length > 1;
-    return [{ ...exercise, sets, isSupersetWithNext }, replacement];
-  });
-  return { ...draft, exercises, activeIndex: exercises.indexOf(replacement) };
 }

@@ -1,5 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { createExercise } from '@dev/testing/exerciseFixtures';
 import { createTestServices } from '@dev/testing/testServices';
@@ -15,13 +14,12 @@ const mockQuery = { data: [squat, pushUp] };
 
 jest.mock('@/hooks/exercises/useExercises', () => ({ useExercisesQuery: () => mockQuery }));
 jest.mock('../ExerciseThumbnail', () => ({ ExerciseThumbnail: () => null }));
-jest.useFakeTimers();
 
 function renderPicker({ isMultiple = true } = {}) {
   const onConfirm = jest.fn();
-  render(
-    <RuntimeContext value={createRuntime(createTestServices())}>
-      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+  renderRouter({
+    index: () => (
+      <RuntimeContext value={createRuntime(createTestServices())}>
         <ExercisePicker
           isVisible
           isMultiple={isMultiple}
@@ -29,9 +27,9 @@ function renderPicker({ isMultiple = true } = {}) {
           onConfirm={onConfirm}
           onClose={jest.fn()}
         />
-      </SafeAreaInsetsContext>
-    </RuntimeContext>,
-  );
+      </RuntimeContext>
+    ),
+  });
   return onConfirm;
 }
 

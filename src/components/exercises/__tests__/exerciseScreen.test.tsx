@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { createExercise } from '@dev/testing/exerciseFixtures';
 import { renderApp } from '@dev/testing/renderApp';
+import { pressControl } from '@dev/testing/screenActions';
 
 async function openExercise(options = {}) {
   const responses = { 'GET /exercises': { items: [createExercise()] } };
@@ -10,10 +11,6 @@ async function openExercise(options = {}) {
   await act(async () => router.push('/exercise/back-squat'));
   const { player } = (await screen.findByTestId('video-view')).props;
   return { player, connection: session.getAccount().connection };
-}
-
-async function pressButton(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 describe('Exercise screen', () => {
@@ -39,7 +36,7 @@ describe('Exercise screen', () => {
   it('pauses the clip on request', async () => {
     const { player } = await openExercise();
 
-    await pressButton('Pause video');
+    await pressControl('Pause video');
 
     expect(player.playing).toBe(false);
   });
@@ -55,7 +52,7 @@ describe('Exercise screen', () => {
   it('enters full screen on request', async () => {
     const { player } = await openExercise();
 
-    await pressButton('Full screen');
+    await pressControl('Full screen');
 
     expect(player.isFullscreen).toBe(true);
   });
@@ -64,7 +61,7 @@ describe('Exercise screen', () => {
     const { player: failedPlayer } = await openExercise();
     act(() => failedPlayer.setStatus('error'));
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(screen.getByTestId('video-view').props.player.status).toBe('readyToPlay');
   });

@@ -92,6 +92,20 @@ describe('Add food', () => {
     expect(confirmAction).toHaveBeenCalledTimes(1);
   });
 
+  it('searches the catalog on Retry when the server is reachable again', async () => {
+    const responses = { 'GET /foods': { items: [CATALOG_FOOD] } };
+    const account = (await renderApp({ url: '/add-food', responses })).session.getAccount();
+    jest
+      .spyOn(account, 'refresh')
+      .mockImplementation(async () => account.connection.setState({ isOnline: true }));
+    act(() => account.connection.setState({ isOnline: false }));
+    fireEvent.changeText(await screen.findByLabelText('Search foods'), 'lentil');
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText('Lentils')).toBeVisible();
+  });
+
   it('removes the latest addition on Undo', async () => {
     const runtime = await renderApp({ url: '/add-food', changes: [todayMeal] });
     await pressControl(/Lentil curry/, 'checkbox');
@@ -99,6 +113,30 @@ describe('Add food', () => {
     await pressControl('Undo');
 
     expect(listTodayMeals(runtime)).toMatchObject([{ id: 'meal' }]);
+  });
+});
+
+describe('Copy a day', () => {
+  const dinner = createChange('mealEntries', {
+    date: yesterdayMeal.record.date,
+    slot: 'dinner',
+    name: 'Stew',
+  });
+
+  it.each([
+    [/The whole day/, ['dinner', 'lunch']],
+    [/Stew/, ['dinner']],
+  ])('copies %s into the same slots', async (optionName, expectedSlots) => {
+    const runtime = await renderApp({ url: '/copy-meals', changes: [yesterdayMeal, dinner] });
+
+    await pressControl(optionName, 'checkbox');
+    await pressControl(/^Copy \d food/);
+
+    expect(
+      listTodayMeals(runtime)
+        .map(({ slot }) => slot)
+        .sort(),
+    ).toEqual(expectedSlots);
   });
 });
 

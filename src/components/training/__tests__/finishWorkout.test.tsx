@@ -6,7 +6,7 @@ import { createTestServices } from '@dev/testing/testServices';
 
 import { renderWithWorkout, toggleSet, typeText } from './trainingScreens';
 
-/** Ticks one of three sets, and opens the finish form. Resolves to the member's records. */
+/** Completes one of three sets, and opens the finish form. Resolves to the member's records. */
 async function openFinishForm(options) {
   const { records } = await renderWithWorkout(options);
   await pressControl('Start');
@@ -31,7 +31,7 @@ it('saves the effort, the note and the pain flag', async () => {
 it.each([
   ['No, leave out', 1],
   ['Yes, log as shown', 3],
-])('answers the question about unticked sets with "%s"', async (option, expectedSetCount) => {
+])('answers the question about incomplete sets with "%s"', async (option, expectedSetCount) => {
   const records = await openFinishForm();
 
   await pressControl(option, 'radio');
@@ -64,7 +64,7 @@ it('keeps the note after a return to the sets', async () => {
   expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Felt strong');
 });
 
-it('refuses a workout without a ticked set', async () => {
+it('refuses a workout without a completed set', async () => {
   await renderWithWorkout();
   await pressControl('Start');
 

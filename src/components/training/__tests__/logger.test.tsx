@@ -1,4 +1,5 @@
 import * as Haptics from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
 import { screen } from 'expo-router/testing-library';
 
 import { createChange } from '@dev/testing/fixtures';
@@ -12,6 +13,8 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),
 }));
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 // Each set row renders one checkbox, so a profiler around it reports the renders of that row.
 jest.mock('@/components/Checkbox', () => {
@@ -43,7 +46,7 @@ describe('rendering', () => {
     mockOnRowRender.mockClear();
   });
 
-  it('renders only the ticked row', async () => {
+  it('renders only the toggled row', async () => {
     await toggleSet(2);
 
     expect(listRenderedRows()).toEqual(['Back squat, set 2 done']);
@@ -144,6 +147,15 @@ it("shows the coach's note when the workout starts from Today", async () => {
   await startWorkout({ note: 'Three seconds down.' });
 
   expect(await screen.findByText('Three seconds down.')).toBeVisible();
+});
+
+it('keeps the screen awake', async () => {
+  await renderWithWorkout();
+  useKeepAwake.mockClear();
+
+  await pressControl('Start');
+
+  expect(useKeepAwake).toHaveBeenCalled();
 });
 
 it('swaps the exercise', async () => {

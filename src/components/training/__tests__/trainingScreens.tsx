@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createExercise } from '@dev/testing/exerciseFixtures';
@@ -35,6 +36,12 @@ export async function renderWithWorkout({
     ...options,
   });
   return session.getAccount();
+}
+
+export async function openRoute(url, options) {
+  const account = await renderWithWorkout(options);
+  await act(async () => router.push(url));
+  return account;
 }
 
 export function toggleSet(setNumber) {

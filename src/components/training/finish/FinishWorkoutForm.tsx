@@ -10,12 +10,11 @@ import { useUpdateDraft } from '@/hooks/training/useWorkoutDraft';
 import { useSchemaForm, useSubmit } from '@/hooks/useSchemaForm';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/joinDetails';
-import { formatWorkoutTitle } from '@/lib/training/formatTraining';
+import { formatSetProgress, formatWorkoutTitle } from '@/lib/training/formatTraining';
 
-import { Button } from '../../Button';
 import { Card } from '../../Card';
 import { SingleChoiceChips } from '../../Chips';
-import { FormError } from '../../forms/FormError';
+import { SubmitButton } from '../../forms/SubmitButton';
 import { Introduction } from '../../Introduction';
 import { Column } from '../../Layout';
 import { NavigationHeader } from '../../NavigationHeader';
@@ -34,10 +33,10 @@ function IncompleteSetsQuestion({
   areIncluded,
   onChange,
 }: IncompleteSetsQuestionProps): ReactNode {
-  const question = t('training.finish.unticked', { count: setCount });
+  const question = t('training.finish.incompleteSets', { count: setCount });
   const options = [
-    { value: false, label: t('training.finish.omitUnticked') },
-    { value: true, label: t('training.finish.includeUnticked') },
+    { value: false, label: t('training.finish.omitIncompleteSets') },
+    { value: true, label: t('training.finish.includeIncompleteSets') },
   ];
   return (
     <Card>
@@ -60,11 +59,13 @@ export function FinishWorkoutForm({ draft }: { draft: WorkoutDraft }): ReactNode
   const updateDraft = useUpdateDraft();
   const finishWorkout = useFinishWorkout(draft.logId);
   const [includesIncompleteSets, setIncludesIncompleteSets] = useState(false);
+  const loggedExercises = includesIncompleteSets ? exercises.map(completeAllSets) : exercises;
   const form = useSchemaForm(workoutDetailsSchema, getDraftDetails(draft, Date.now()));
   const [submitForm, isSubmitting] = useSubmit(form, (details) =>
-    finishWorkout(details, includesIncompleteSets ? exercises.map(completeAllSets) : exercises),
+    finishWorkout(details, loggedExercises),
   );
-  const { done, total } = countSets(exercises);
+  const { completedCount, totalCount } = countSets(exercises);
+  const incompleteSetCount = totalCount - completedCount;
 
   useEffect(() => {
     const subscription = form.watch((values, { name }) => {
@@ -81,22 +82,24 @@ export function FinishWorkoutForm({ draft }: { draft: WorkoutDraft }): ReactNode
     <Screen
       header={<NavigationHeader title={t('training.finish.title')} />}
       footer={
-        <>
-          <FormError control={form.control} />
-          <Button label={t('training.finish.save')} isLoading={isSubmitting} onPress={submitForm} />
-        </>
+        <SubmitButton
+          control={form.control}
+          label={t('training.finish.save')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       <Introduction
         title={t('training.finish.heading')}
         message={joinDetails(
           formatWorkoutTitle(draft.details),
-          t('training.setProgress', { done, count: total }),
+          formatSetProgress(countSets(loggedExercises)),
         )}
       />
-      {done < total && (
+      {incompleteSetCount > 0 && (
         <IncompleteSetsQuestion
-          setCount={total - done}
+          setCount={incompleteSetCount}
           areIncluded={includesIncompleteSets}
           onChange={setIncludesIncompleteSets}
         />

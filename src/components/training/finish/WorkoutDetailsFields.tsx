@@ -11,7 +11,7 @@ import { ListCard } from '../../Card';
 import { DateTimeField } from '../../forms/DateTimeField';
 import { QuantityField } from '../../forms/QuantityField';
 import { TextField } from '../../forms/TextField';
-import { Row } from '../../Layout';
+import { StackingRow } from '../../StackingRow';
 import { SwitchRow } from '../../SwitchRow';
 import { EffortField } from './EffortField';
 
@@ -26,6 +26,33 @@ export function WorkoutDetailsFields({ control, isPlanned }: WorkoutDetailsField
   const painField = useController({ control, name: 'hasReportedPain' }).field;
   return (
     <>
+      {!isPlanned && (
+        <TextField
+          control={control}
+          name="title"
+          label={t('training.details.name')}
+          placeholder={t('training.untitled')}
+          returnKeyType="done"
+        />
+      )}
+      <StackingRow>
+        <DateTimeField
+          fill
+          control={control}
+          name="date"
+          mode="date"
+          label={t('training.details.date')}
+          maxDate={today}
+        />
+        <QuantityField
+          fill
+          control={control}
+          name="durationMin"
+          quantity={QUANTITIES.workoutDuration}
+          label={t('training.details.duration')}
+          noun={t('training.details.durationNoun')}
+        />
+      </StackingRow>
       <EffortField control={control} />
       <ListCard>
         <SwitchRow
@@ -46,33 +73,6 @@ export function WorkoutDetailsFields({ control, isPlanned }: WorkoutDetailsField
             : 'training.details.notePlaceholder',
         )}
       />
-      {!isPlanned && (
-        <TextField
-          control={control}
-          name="title"
-          label={t('training.details.name')}
-          placeholder={t('training.untitled')}
-          returnKeyType="done"
-        />
-      )}
-      <Row>
-        <DateTimeField
-          fill
-          control={control}
-          name="date"
-          mode="date"
-          label={t('training.details.date')}
-          maxDate={today}
-        />
-        <QuantityField
-          fill
-          control={control}
-          name="durationMin"
-          quantity={QUANTITIES.workoutDuration}
-          label={t('training.details.duration')}
-          noun={t('training.details.durationNoun')}
-        />
-      </Row>
     </>
   );
 }

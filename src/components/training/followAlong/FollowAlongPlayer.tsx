@@ -8,7 +8,7 @@ import { listFollowAlongSteps } from '@core/training/followAlong';
 import type { ScheduledWorkout } from '@core/training/schemas';
 
 import { type FollowAlongPlayback, useFollowAlong } from '@/hooks/training/useFollowAlong';
-import { useWakeLock } from '@/hooks/training/useTimers';
+import { useWakeLock } from '@/hooks/training/useWakeLock';
 import { t } from '@/i18n';
 
 import { Button } from '../../Button';

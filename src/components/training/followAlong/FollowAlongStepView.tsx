@@ -17,8 +17,9 @@ import { Column } from '../../Layout';
 import { ProgressRing } from '../../ProgressRing';
 import { Text } from '../../Text';
 
-/** The height of the header, the footer and the text. The clip and the ring share the rest. */
-const FIXED_CONTENT_HEIGHT = 380;
+/** The clip and the ring share the height that the bars, the spacing and the text leave. */
+const FIXED_CONTENT_HEIGHT = 250;
+const UNSCALED_TEXT_HEIGHT = 130;
 const MIN_GRAPHIC_SIZE = 112;
 
 interface StepProps {
@@ -67,7 +68,8 @@ export function FollowAlongStepView({
   isPaused,
   remainingSec,
 }: StepProps & { remainingSec: number }): ReactNode {
-  const freeHeight = useWindowDimensions().height - FIXED_CONTENT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const freeHeight = height - FIXED_CONTENT_HEIGHT - UNSCALED_TEXT_HEIGHT * fontScale;
   const getGraphicSize = (ratio: number): number =>
     Math.max(MIN_GRAPHIC_SIZE, Math.round(freeHeight * ratio));
   const ringSize = getGraphicSize(0.4);

@@ -6,22 +6,21 @@ import {
   createLoggedExercises,
 } from '@core/training/draft/createDraftExercise';
 import { completeAllSets } from '@core/training/draft/draftExercise';
-import { convertDetails, workoutDetailsSchema } from '@core/training/draft/workoutDetails';
+import {
+  convertDetails,
+  type WorkoutDetails,
+  workoutDetailsSchema,
+} from '@core/training/draft/workoutDetails';
 import type { WorkoutLog } from '@core/training/schemas';
 
 import { useValidateSets } from '@/hooks/training/useValidateSets';
 import { useAccount } from '@/hooks/useAccount';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRecordActions } from '@/hooks/useRecordActions';
-import { useSchemaForm, useSubmit } from '@/hooks/useSchemaForm';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { t } from '@/i18n';
-import { closeScreen } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 
-import { Button } from '../../Button';
-import { FormError } from '../../forms/FormError';
-import { NavigationHeader } from '../../NavigationHeader';
-import { Screen } from '../../Screen';
+import { FormScreen } from '../../forms/FormScreen';
 import { WorkoutDetailsFields } from '../finish/WorkoutDetailsFields';
 import { AddExerciseButton } from '../sets/AddExerciseButton';
 import { type ExerciseReplacer, LoggedExerciseCard } from './LoggedExerciseCard';
@@ -34,18 +33,13 @@ export function WorkoutLogForm({ log }: { log: WorkoutLog }): ReactNode {
   const form = useSchemaForm(workoutDetailsSchema, workoutDetailsSchema.parse(log));
   const [initialExercises] = useState(() => createLoggedExercises(log.sets));
   const [exercises, setExercises] = useState(initialExercises);
-  const [isSaved, setIsSaved] = useState(false);
-  const disableGuard = useDiscardGuard(form.formState.isDirty || exercises !== initialExercises);
+  const hasEditedSets = exercises !== initialExercises;
 
-  const [submitForm, isSubmitting] = useSubmit(form, async (details) => {
-    const sets = exercises === initialExercises ? log.sets : await validateSets(exercises);
-    if (!sets) return;
+  async function saveLog(details: WorkoutDetails): Promise<void> {
+    const sets = hasEditedSets ? await validateSets(exercises) : log.sets;
     await saveRecord('workoutLogs', { id: log.id, sets, ...convertDetails(details, log) });
-    setIsSaved(true);
-    disableGuard();
-    closeScreen();
     showToast(t('training.log.updated'));
-  });
+  }
 
   const replaceExercise = useCallback<ExerciseReplacer>((exerciseIndex, createReplacement) => {
     setExercises((current) =>
@@ -61,19 +55,11 @@ export function WorkoutLogForm({ log }: { log: WorkoutLog }): ReactNode {
   }
 
   return (
-    <Screen
-      header={<NavigationHeader title={t('training.log.edit')} dismissal="close" />}
-      footer={
-        <>
-          <FormError control={form.control} />
-          <Button
-            label={t('common.save')}
-            disabled={isSaved}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
-      }
+    <FormScreen
+      title={t('training.log.edit')}
+      form={form}
+      hasUnsavedInput={hasEditedSets}
+      onSave={saveLog}
     >
       {exercises.map((exercise, index) => (
         <LoggedExerciseCard
@@ -85,6 +71,6 @@ export function WorkoutLogForm({ log }: { log: WorkoutLog }): ReactNode {
       ))}
       <AddExerciseButton variant="secondary" onAdd={addExercises} />
       <WorkoutDetailsFields control={form.control} isPlanned={log.workoutId !== null} />
-    </Screen>
+    </FormScreen>
   );
 }

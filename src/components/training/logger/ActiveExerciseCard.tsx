@@ -1,12 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { clampValue } from '@core/common/numbers';
 import { type DraftExercise, findNewBestIndex } from '@core/training/draft/draftExercise';
 
 import { useExerciseName } from '@/hooks/training/useExerciseName';
 import { useLoggerActions } from '@/hooks/training/useLoggerActions';
 import { usePreviousSets } from '@/hooks/training/useLogHistory';
 import { useUnits } from '@/hooks/useAccount';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 import { formatTargetLabel } from '@/lib/training/formatTraining';
@@ -19,14 +21,23 @@ import { Text } from '../../Text';
 import { SetTable } from '../sets/SetTable';
 import { ExerciseActions } from './ExerciseActions';
 
-/** Leaves room for the sets on a small phone. */
-const CLIP_HEIGHT_RATIO = 0.18;
+/** The height of the header, the footer, the heading and a table of four sets. */
+const RESERVED_HEIGHT = 630;
+const MIN_CLIP_HEIGHT = 112;
+const MAX_CLIP_HEIGHT = 240;
 
 const MemoizedClip = memo(ExerciseClip);
 
 interface ActiveExerciseCardProps {
   exercise: DraftExercise;
   overline: string | undefined;
+}
+
+function useClipHeight(): number {
+  const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  return useIsLargeText()
+    ? MIN_CLIP_HEIGHT
+    : clampValue(freeHeight, MIN_CLIP_HEIGHT, MAX_CLIP_HEIGHT);
 }
 
 function ExerciseHeading({ exercise, overline }: ActiveExerciseCardProps): ReactNode {
@@ -60,7 +71,7 @@ export function ActiveExerciseCard({ exercise, overline }: ActiveExerciseCardPro
   const { updateExercise, toggleSet } = useLoggerActions();
   const previousSets = usePreviousSets(exerciseId);
   const best = useRecord('personalBests', exerciseId);
-  const clipHeight = Math.round(useWindowDimensions().height * CLIP_HEIGHT_RATIO);
+  const clipHeight = useClipHeight();
 
   return (
     <Card isFlush>

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import type { DraftTimer } from '@core/training/draft/workoutDraft';
 
 import { useLoggerActions } from '@/hooks/training/useLoggerActions';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { t } from '@/i18n';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatClock } from '@/lib/training/formatTraining';
 import { createStyles, RADII, SIZES, SPACING } from '@/theme';
 
@@ -24,7 +26,7 @@ function CountdownAction({
 }: TouchableProps & { label: string }): ReactNode {
   return (
     <Touchable style={useStyles().action} {...touchableProps}>
-      <Text variant="label" color="inverse" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="label" color="inverse" align="center">
         {label}
       </Text>
     </Touchable>
@@ -33,16 +35,28 @@ function CountdownAction({
 
 export function CountdownBar({ timer, remainingSec }: CountdownBarProps): ReactNode {
   const styles = useStyles();
+  const isNarrowScreen = useIsNarrowScreen();
   const { setTimer } = useLoggerActions();
+  const label = t(`training.timer.${timer.kind}.label`);
+  const timeText = formatClock(remainingSec);
   return (
-    <Row fill gap="xs" style={styles.bar}>
-      <Row accessible role="timer" fill wrap gap="xs" align="baseline">
-        <Text variant="numberMedium" color="inverse" isTabular maxFontSizeMultiplier={1.2}>
-          {formatClock(remainingSec)}
+    <Row fill wrap gap="xs" justify="flex-end" style={styles.bar}>
+      <Row
+        accessible
+        role="timer"
+        aria-label={joinDetails(label, timeText)}
+        gap="xs"
+        align="baseline"
+        style={styles.time}
+      >
+        <Text variant="numberMedium" color="inverse" isTabular>
+          {timeText}
         </Text>
-        <Text variant="caption" color="inverse">
-          {t(`training.timer.${timer.kind}.label`)}
-        </Text>
+        {!isNarrowScreen && (
+          <Text variant="caption" color="inverse">
+            {label}
+          </Text>
+        )}
       </Row>
       <CountdownAction
         label={t('training.timer.extend', { count: EXTENSION_SEC })}
@@ -59,11 +73,13 @@ export function CountdownBar({ timer, remainingSec }: CountdownBarProps): ReactN
 
 const useStyles = createStyles((palette) => ({
   bar: {
+    alignContent: 'center',
     minHeight: SIZES.control,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.xs,
     borderRadius: RADII.control,
     backgroundColor: palette.text.primary,
   },
+  time: { flexGrow: 1 },
   action: { paddingHorizontal: SPACING.xs },
 }));

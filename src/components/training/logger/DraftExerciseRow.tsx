@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { countSets, type DraftExercise } from '@core/training/draft/draftExercise';
 
 import { useExerciseName } from '@/hooks/training/useExerciseName';
-import { t } from '@/i18n';
 import { joinDetails } from '@/lib/joinDetails';
+import { formatSetProgress } from '@/lib/training/formatTraining';
 
 import { ExerciseThumbnail } from '../../exercises/ExerciseThumbnail';
 import { ListRow } from '../../ListRow';
@@ -23,15 +23,16 @@ export function DraftExerciseRow({
   onPress,
 }: DraftExerciseRowProps): ReactNode {
   const name = useExerciseName(exercise.exerciseId);
-  const { done, total } = countSets([exercise]);
-  const completedStyle = done === total && ({ tone: 'nutrition', icon: Check } as const);
+  const { completedCount, totalCount } = countSets([exercise]);
+  const completedStyle =
+    completedCount === totalCount && ({ tone: 'nutrition', icon: Check } as const);
   return (
     <ListRow
-      aria-label={joinDetails(overline, name, t('training.setProgress', { done, count: total }))}
+      aria-label={joinDetails(overline, name, formatSetProgress({ completedCount, totalCount }))}
       leading={<ExerciseThumbnail exerciseId={exercise.exerciseId} size={44} />}
       overline={overline}
       title={name}
-      accessory={<Tag label={`${done} / ${total}`} {...completedStyle} />}
+      accessory={<Tag label={`${completedCount} / ${totalCount}`} {...completedStyle} />}
       onPress={onPress}
     />
   );

@@ -45,7 +45,7 @@ export function LoggerFooter({ draft, active }: LoggerFooterProps): ReactNode {
   const nextAction = useNextAction({ draft, active });
   const remainingSec = useCountdown(timer?.endsAtMs ?? null, playSuccessHaptic);
   const isCountingDown = timer !== null && remainingSec > 0;
-  const isFinishAlone = !isCountingDown && nextAction === null;
+  const isFinishOnlyAction = !isCountingDown && nextAction === null;
 
   return (
     <Row gap="sm" align="stretch">
@@ -55,9 +55,9 @@ export function LoggerFooter({ draft, active }: LoggerFooterProps): ReactNode {
         nextAction && <Button fill {...nextAction} />
       )}
       <Button
-        fill={isFinishAlone}
-        isCompact={!isFinishAlone}
-        variant={isFinishAlone ? 'primary' : 'secondary'}
+        fill={isFinishOnlyAction}
+        isCompact={!isFinishOnlyAction}
+        variant={isFinishOnlyAction ? 'primary' : 'secondary'}
         label={t('training.logger.finish')}
         onPress={() => openFinishForm(exercises)}
       />

@@ -22,8 +22,8 @@ function ElapsedTime({ draft }: { draft: WorkoutDraft }): ReactNode {
 
 export function LoggerHeader({ draft }: { draft: WorkoutDraft }): ReactNode {
   const fractions = draft.exercises.map((exercise) => {
-    const { done, total } = countSets([exercise]);
-    return done / total;
+    const { completedCount, totalCount } = countSets([exercise]);
+    return completedCount / totalCount;
   });
   return (
     <>

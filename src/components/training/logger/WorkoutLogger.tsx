@@ -5,15 +5,15 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { findUpcomingExercise, type WorkoutDraft } from '@core/training/draft/workoutDraft';
 
 import { useLoggerActions } from '@/hooks/training/useLoggerActions';
-import { useWakeLock } from '@/hooks/training/useTimers';
+import { useWakeLock } from '@/hooks/training/useWakeLock';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 import { formatSupersetPosition } from '@/lib/training/formatTraining';
 
 import { ListCard } from '../../Card';
 import { EmptyState } from '../../EmptyState';
-import { Row } from '../../Layout';
 import { Screen } from '../../Screen';
+import { StackingRow } from '../../StackingRow';
 import { AddExerciseButton } from '../sets/AddExerciseButton';
 import { CoachNote } from '../workout/CoachNote';
 import { ActiveExerciseCard } from './ActiveExerciseCard';
@@ -73,7 +73,7 @@ export function WorkoutLogger({ draft }: { draft: WorkoutDraft }): ReactNode {
           />
         </ListCard>
       )}
-      <Row gap="sm" align="stretch">
+      <StackingRow gap="sm">
         {exercises.length > 1 && <ExerciseOverview draft={draft} />}
         <AddExerciseButton
           fill
@@ -81,7 +81,7 @@ export function WorkoutLogger({ draft }: { draft: WorkoutDraft }): ReactNode {
           variant={active ? 'secondary' : 'primary'}
           onAdd={addExercises}
         />
-      </Row>
+      </StackingRow>
       <DiscardWorkoutButton draft={draft} />
     </Screen>
   );

@@ -14,7 +14,7 @@ export function PlanProgressCard({ plan, week }: { plan: CurrentPlan; week: numb
   return (
     <Card>
       <Row wrap gap="xs" align="baseline" justify="space-between">
-        <Row accessible gap="xs" align="baseline">
+        <Row accessible gap="sm" align="baseline">
           <Text variant="heading">{t('schedule.week', { week })}</Text>
           <Text variant="captionMedium" color="tertiary">
             {t('schedule.ofWeeks', { count: plan.assignment.weeks })}

@@ -15,12 +15,12 @@ import { WeekSchedule } from './WeekSchedule';
 
 /** One week of the plan at a time, starting with the current one. */
 export function PlanWeeks({ plan, today }: { plan: CurrentPlan; today: IsoDate }): ReactNode {
-  const [chosenWeek, setChosenWeek] = useState(plan.currentWeek);
-  const [chosenDate, setChosenDate] = useState(today);
+  const [requestedWeek, setRequestedWeek] = useState(plan.currentWeek);
+  const [requestedDate, setRequestedDate] = useState(today);
   // The coach can shorten the plan while it is open.
-  const weekNumber = Math.min(chosenWeek, plan.assignment.weeks);
+  const weekNumber = Math.min(requestedWeek, plan.assignment.weeks);
   const week = getPlanWeekRange(plan.assignment, weekNumber);
-  const selectedDate = isDateInRange(chosenDate, week) ? chosenDate : null;
+  const selectedDate = isDateInRange(requestedDate, week) ? requestedDate : null;
   const entries = plan.entries.filter(({ date }) => isDateInRange(date, week));
   const otherLogs = useDistinctLogs(week).filter(
     ({ id }) => !plan.entries.some(({ log }) => log?.id === id),
@@ -33,14 +33,14 @@ export function PlanWeeks({ plan, today }: { plan: CurrentPlan; today: IsoDate }
         week={week}
         hasPrevious={weekNumber > 1}
         hasNext={weekNumber < plan.assignment.weeks}
-        onStep={(weekOffset) => setChosenWeek(weekNumber + weekOffset)}
+        onStep={(weekOffset) => setRequestedWeek(weekNumber + weekOffset)}
       />
       <WeekPicker
         week={week}
         tone="training"
         selectedDate={selectedDate}
         markedDates={new Set(entries.map(({ date }) => date))}
-        onSelect={setChosenDate}
+        onSelect={setRequestedDate}
       />
       <WeekSchedule week={week} entries={entries} selectedDate={selectedDate} />
       {otherLogs.length > 0 && (

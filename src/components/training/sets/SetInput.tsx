@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { createStyles, FONTS, RADII, SIZES, usePalette } from '@/theme';
 
-import { setColumns } from './setColumns';
+import { columnStyles, MAX_CELL_FONT_SCALE } from './tableLayout';
 
 interface SetInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -17,13 +17,13 @@ export function SetInput({ isTransparent, isInvalid, ...inputProps }: SetInputPr
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={setColumns.field}>
+    <View style={columnStyles.field}>
       <TextInput
         selectTextOnFocus
         placeholder="–"
         placeholderTextColor={palette.text.tertiary}
         selectionColor={palette.training.fill}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[

@@ -25,8 +25,8 @@ import { createNextKeyProps } from '../../forms/TextField';
 import { Icon } from '../../Icon';
 import { Row } from '../../Layout';
 import { Text } from '../../Text';
-import { setColumns } from './setColumns';
 import { SetInput } from './SetInput';
+import { columnStyles, MAX_CELL_FONT_SCALE } from './tableLayout';
 
 export interface SetRowCallbacks {
   onUpdate: (update: ExerciseUpdate) => void;
@@ -49,15 +49,20 @@ function PreviousSetCell({
 }: Pick<SetRowProps, 'previousSet' | 'isNewBest'>): ReactNode {
   const units = useUnits();
   return (
-    <Row gap="xs" wrap style={setColumns.previous}>
+    <Row gap="xs" wrap style={columnStyles.previous}>
       {previousSet && (
-        <Text variant="captionMedium" color="tertiary" isTabular>
+        <Text
+          variant="captionMedium"
+          color="tertiary"
+          isTabular
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+        >
           {formatCompactSet(previousSet, units)}
         </Text>
       )}
       {isNewBest && (
         <View accessible role="img" aria-label={t('training.personalBest')}>
-          <Icon icon={Trophy} size={16} color="training" />
+          <Icon isFixedSize icon={Trophy} size={16} color="training" />
         </View>
       )}
     </Row>
@@ -94,8 +99,14 @@ export const SetRow = memo(function SetRow({
 
   return (
     <View style={[styles.container, isHighlighted && styles.highlighted]}>
-      <Row style={setColumns.row}>
-        <Text aria-hidden variant="numberSmall" isTabular style={setColumns.number}>
+      <Row style={columnStyles.row}>
+        <Text
+          aria-hidden
+          variant="numberSmall"
+          isTabular
+          maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
+          style={columnStyles.number}
+        >
           {setIndex + 1}
         </Text>
         <PreviousSetCell {...previousSetProps} />

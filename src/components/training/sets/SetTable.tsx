@@ -15,9 +15,10 @@ import { SPACING } from '@/theme';
 
 import { Button } from '../../Button';
 import { Row } from '../../Layout';
+import { StackingRow } from '../../StackingRow';
 import { Text, type TextProps } from '../../Text';
-import { setColumns } from './setColumns';
 import { SetRow, type SetRowCallbacks } from './SetRow';
+import { columnStyles } from './tableLayout';
 
 interface SetTableProps extends SetRowCallbacks {
   exercise: DraftExercise;
@@ -40,18 +41,18 @@ function ColumnLabels({
   hasHistory: boolean;
 }): ReactNode {
   return (
-    <Row aria-hidden align="flex-end" style={[setColumns.row, styles.labels]}>
-      <ColumnLabel style={setColumns.number}>{t('training.sets.set')}</ColumnLabel>
-      <ColumnLabel style={setColumns.previous}>
+    <Row aria-hidden align="flex-end" style={[columnStyles.row, styles.labels]}>
+      <ColumnLabel style={columnStyles.number}>{t('training.sets.set')}</ColumnLabel>
+      <ColumnLabel style={columnStyles.previous}>
         {hasHistory && t('training.sets.lastTime')}
       </ColumnLabel>
-      <ColumnLabel align="center" style={setColumns.field}>
+      <ColumnLabel align="center" style={columnStyles.field}>
         {t(isTimed ? 'training.sets.seconds' : 'training.sets.reps')}
       </ColumnLabel>
-      <ColumnLabel align="center" style={setColumns.field}>
+      <ColumnLabel align="center" style={columnStyles.field}>
         {getUnitSymbol(QUANTITIES.load, useUnits())}
       </ColumnLabel>
-      <View style={setColumns.checkbox} />
+      <View style={columnStyles.checkbox} />
     </Row>
   );
 }
@@ -83,7 +84,7 @@ export function SetTable({
           onToggle={onToggle}
         />
       ))}
-      <Row gap="none">
+      <StackingRow gap="none">
         <Button
           fill
           isCompact
@@ -104,7 +105,7 @@ export function SetTable({
             onUpdate((exercise) => addSet(exercise, isSavedLog ? 'completed' : 'incomplete'))
           }
         />
-      </Row>
+      </StackingRow>
     </View>
   );
 }

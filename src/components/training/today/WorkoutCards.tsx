@@ -9,7 +9,7 @@ import { useDraftSummary } from '@/hooks/training/useWorkoutDraft';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 import { joinDetails } from '@/lib/joinDetails';
-import { formatWorkoutSummary } from '@/lib/training/formatTraining';
+import { formatSetProgress, formatWorkoutSummary } from '@/lib/training/formatTraining';
 import { openLogger, openWorkout } from '@/lib/training/trainingRoutes';
 
 import type { IllustrationName } from '../../Illustration';
@@ -42,15 +42,12 @@ export function ResumeWorkoutCard({ workoutId }: { workoutId: string | null }): 
   const summary = useDraftSummary();
   const illustration = useIllustration(useRecord('scheduledWorkouts', workoutId));
   if (!summary) return null;
-  const { title, done, total } = summary;
   return (
     <WorkoutHero
       illustration={illustration}
       overline={t('schedule.statuses.inProgress')}
-      title={title}
-      subtitle={
-        total > 0 ? t('training.setProgress', { done, count: total }) : t('schedule.noSetsYet')
-      }
+      title={summary.title}
+      subtitle={summary.totalCount > 0 ? formatSetProgress(summary) : t('schedule.noExercises')}
       actionLabel={t('schedule.resume')}
       onAction={openLogger}
       onOpen={openLogger}

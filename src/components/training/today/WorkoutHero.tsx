@@ -2,6 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { ColorSchemeContext, PALETTES, SPACING } from '@/theme';
 
 import { Button } from '../../Button';
@@ -35,15 +36,18 @@ export function WorkoutHero({
   onOpen,
 }: WorkoutHeroProps): ReactNode {
   const { width } = useWindowDimensions();
+  const hasIllustration = !useIsLargeText();
   const height = Math.min(width * ILLUSTRATION_WIDTH_RATIO, MAX_ILLUSTRATION_HEIGHT);
   return (
     <ColorSchemeContext value="light">
       <Card style={styles.card}>
-        <View style={styles.illustration}>
-          <Illustration name={illustration} height={height} />
-        </View>
+        {hasIllustration && (
+          <View style={styles.illustration}>
+            <Illustration name={illustration} height={height} />
+          </View>
+        )}
         <Touchable onPress={onOpen}>
-          <Column gap="xs" style={styles.text}>
+          <Column gap="xs" style={hasIllustration && styles.text}>
             <Text variant="label" color="training">
               {overline}
             </Text>
@@ -53,7 +57,12 @@ export function WorkoutHero({
             </Text>
           </Column>
         </Touchable>
-        <Button icon={Play} label={actionLabel} onPress={onAction} style={styles.button} />
+        <Button
+          icon={Play}
+          label={actionLabel}
+          onPress={onAction}
+          style={hasIllustration && styles.button}
+        />
       </Card>
     </ColorSchemeContext>
   );

@@ -8,20 +8,20 @@ import { openChatWithLog } from '@/lib/training/trainingRoutes';
 import { Avatar } from '../Avatar';
 import { ListRow } from '../ListRow';
 
-export function TellCoachRow({
+export function MessageCoachRow({
   coachName,
   logId,
 }: {
   coachName: string;
   logId: string;
 }): ReactNode {
-  const title = t('training.log.tellCoach', { name: getFirstName(coachName) });
+  const title = t('training.log.messageCoach', { name: getFirstName(coachName) });
   return (
     <ListRow
       aria-label={title}
       leading={<Avatar name={coachName} size={44} />}
       title={title}
-      subtitle={t('training.log.tellCoachHint')}
+      subtitle={t('training.log.messageCoachHint')}
       onPress={() => openChatWithLog(logId)}
     />
   );
