@@ -14,12 +14,14 @@ import { useFrequentFoods } from '@/hooks/food/useFrequentFoods';
 import { useMealDestination } from '@/hooks/food/useMealDestination';
 import { useSearchText } from '@/hooks/food/useSearchText';
 import { useToday } from '@/hooks/useClock';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
 import { listSlotOptions } from '@/lib/food/formatFood';
 import { formatRelativeDate } from '@/lib/formatDate';
 
 export default function AddFoodScreen(): ReactNode {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const { date, slot: initialSlot } = useMealDestination();
   const [slot, setSlot] = useState(initialSlot);
   const addedEntries = useAddedMeals(date);
@@ -49,7 +51,12 @@ export default function AddFoodScreen(): ReactNode {
               </Text>
             }
           />
-          <SegmentedTabs options={listSlotOptions()} value={slot} onChange={setSlot} />
+          <SegmentedTabs
+            hasTwoColumns={isLargeText}
+            options={listSlotOptions()}
+            value={slot}
+            onChange={setSlot}
+          />
           <SearchInput
             label={t('food.add.search')}
             value={searchText}

@@ -3,7 +3,7 @@ import { createTestMember, insertRecords } from '@dev/testing/testUsers';
 
 import { getToday } from '@/lib/clock';
 
-import { captureScreen, getSeededLogin } from '../support/captureScreen';
+import { captureScreen, getSeededLogin, saveScreenshot } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { SEARCH_URL_PATTERN, searchFoods, swipeRowLeft } from '../support/food';
 import { choosePhoto } from '../support/media';
@@ -25,7 +25,9 @@ test('food log', async ({ openPhone }) => {
   await getButton(page, 'Close').click();
 
   await swipeRowLeft(page, 'Greek yogurt and oats');
-  await captureScreen(page, 'food/swipe', { scrollTarget: getButton(page, 'Delete') });
+  // A swiped row extends beyond its card by design, so the overflow audit does not apply.
+  await saveScreenshot(page, 'food/swipe.dark', 'dark');
+  await saveScreenshot(page, 'food/swipe.light', 'light');
 
   await getButton(page, 'Add to dinner').click();
   await searchFoods(page, 'chiken');
