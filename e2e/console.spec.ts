@@ -77,13 +77,14 @@ test("adds the first coach from a waiting member's row, and preselects her", asy
 });
 
 test('updates the count of waiting members on navigation', async ({ emptyServer, openConsole }) => {
+  await createTestMember(emptyServer);
   const page = await openConsole(await createTestAdmin(emptyServer), emptyServer);
-  await getButton(page, 'Add coach').waitFor();
+  await page.getByRole('link', { name: 'Members 1 waiting' }).waitFor();
   await createTestMember(emptyServer);
 
   await openSection(page, 'Coaches');
 
-  await expect(page.getByRole('link', { name: 'Members 1 waiting' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Members 2 waiting' })).toBeVisible();
 });
 
 test('adds a group with the chosen picture', async ({ admin, coach, member, openConsole }) => {

@@ -24,20 +24,33 @@ test("refuses a coach's sign-in", async ({ coach, openConsole }) => {
   await expect(page.getByRole('alert')).toContainText('The console is for admins.');
 });
 
-test('signs in with a changed password after signing out', async ({ admin, openConsole }) => {
-  const page = await openConsole(admin);
+async function fillPasswordDialog(page: Page, currentPassword: string) {
   await openSection(page, 'Account');
   await clickButton(page, 'Change password');
-  await getField(page, 'Current password').fill('incorrect-password');
+  await getField(page, 'Current password').fill(currentPassword);
   await getField(page, 'New password').fill('replacement-password');
   await getField(page, 'New password again').fill('replacement-password');
-  await clickButton(page, 'Save');
-  await expect(getField(page, 'Current password')).toHaveAccessibleDescription(
-    "That isn't your current password.",
-  );
+}
 
-  await getField(page, 'Current password').fill(admin.password);
+for (const [currentPassword, expectedMessage] of [
+  ['', 'This is required.'],
+  ['incorrect-password', "That isn't your current password."],
+]) {
+  test(`refuses "${currentPassword}" as the current password`, async ({ admin, openConsole }) => {
+    const page = await openConsole(admin);
+    await fillPasswordDialog(page, currentPassword);
+
+    await clickButton(page, 'Save');
+
+    await expect(getField(page, 'Current password')).toHaveAccessibleDescription(expectedMessage);
+  });
+}
+
+test('signs in with a changed password after signing out', async ({ admin, openConsole }) => {
+  const page = await openConsole(admin);
+  await fillPasswordDialog(page, admin.password);
   await submitDialog(page, 'Save');
+
   await clickButton(page, 'Sign out');
   await signIn(page, { email: admin.email, password: 'replacement-password' });
 

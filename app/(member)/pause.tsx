@@ -55,7 +55,7 @@ export default function PauseScreen(): ReactNode {
                 key={pause.id}
                 titleVariant="bodyMedium"
                 title={formatPause(pause, today)}
-                value={t(`wellbeing.pause.reasons.${pause.reason}`)}
+                subtitle={t(`wellbeing.pause.reasons.${pause.reason}`)}
                 onPress={() => openPauseForm(pause.id)}
               />
             ))}

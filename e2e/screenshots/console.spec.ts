@@ -136,6 +136,9 @@ test('exercises', async ({ openConsole }) => {
   await chooseVideo(page, 'hevc.mp4');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureConsole(page, 'exercise-refused');
+  await chooseVideo(page, 'h264-aac.mp4');
+  await page.getByAltText('Thumbnail preview').waitFor();
+  await captureConsole(page, 'exercise-uploaded');
 
   const session = await page.context().newCDPSession(page);
   await session.send('Network.enable');
@@ -180,11 +183,12 @@ test('groups and reports', async ({ server, openConsole }) => {
   await openSection(page, 'Groups');
   await clickButton(page, 'Add group');
   await getField(page, 'Name').fill('Lunchtime lifters');
-  await getField(page, 'Description').fill('Short sessions that fit between two meetings.');
+  await getField(page, /^Description/).fill('Short sessions that fit between two meetings.');
   await page.getByRole('combobox', { name: 'Coach' }).selectOption({ label: 'Carla Webb' });
   await captureConsole(page, 'group-add');
   await submitDialog(page, 'Save');
   await captureConsole(page, 'groups');
   await clickButton(getRow(page, 'Lunchtime lifters'), 'Delete');
-  await submitDialog(page, 'Delete group');
+  await captureConsole(page, 'group-delete');
+  await submitDialog(page, 'Delete');
 });

@@ -42,11 +42,13 @@ test('connecting', async ({ openPhone, server, member }) => {
   await captureScreen(page, 'devices/expired');
   await goBack(page);
   await goOffline(page);
-  await getText(page, 'Sorrel on your watch').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'devices/list-offline');
+  await captureScreen(page, 'devices/list-offline', {
+    scrollTarget: getText(page, 'Sorrel on your watch'),
+  });
   await goBack(page);
-  await getButton(page, 'Reconnect').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'devices/today-expired');
+  await captureScreen(page, 'devices/today-expired', {
+    scrollTarget: getButton(page, 'Reconnect'),
+  });
 });
 
 test('loading and error', async ({ openPhone, server, member }) => {
@@ -66,8 +68,7 @@ test('loading and error', async ({ openPhone, server, member }) => {
 
 test('activity', async ({ openPhone }) => {
   const page = await openPhone(getSeededLogin('maya'));
-  await getButton(page, /^Steps/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'devices/today');
+  await captureScreen(page, 'devices/today', { scrollTarget: getButton(page, /^Steps/) });
   await getButton(page, /^Steps/).click();
   await captureScreen(page, 'devices/steps', { includesSmallPhone: true });
   await page.getByRole('tab', { name: 'Sleep' }).click();
@@ -114,6 +115,7 @@ test('hidden imports', async ({ openPhone, server, member }) => {
 test("a client's activity", async ({ openPhone }) => {
   const page = await openPhone(getSeededLogin('dana', 'coach'));
   await openClient(page, 'Aisha Khan');
-  await getText(page, 'Daily average').first().scrollIntoViewIfNeeded();
-  await captureScreen(page, 'devices/coach');
+  await captureScreen(page, 'devices/coach', {
+    scrollTarget: getText(page, 'Daily average').first(),
+  });
 });

@@ -8,6 +8,7 @@ import { getToday } from '@/lib/clock';
 
 import { captureScreen, getSeededLogin } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { holdRequests } from '../support/holdRequests';
 import { getButton, getField, getText, goOffline, openTab } from '../support/phone';
 import {
   createDailyWeighIns,
@@ -60,6 +61,21 @@ test('a member with history', async ({ openPhone }) => {
   await getField(page, 'Waist').fill('1.2.3');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'progress/weigh-in-invalid');
+});
+
+test('the first sync', async ({ openPhone, member }) => {
+  let failRequests;
+  const page = await openPhone(member, {
+    async preparePage(newPage) {
+      failRequests = await holdRequests(newPage, '**/records?*');
+    },
+  });
+  await openProgress(page, 'Body');
+  await captureScreen(page, 'progress/loading');
+
+  await failRequests();
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'progress/error');
 });
 
 test('empty states, and charts with 0, 1, 2 and 2,000 points', async ({
@@ -148,6 +164,7 @@ test('pounds, period days, imports and celebrations', async ({ openPhone, server
   await getButton(page, 'Delete measurement').click();
   await getButton(page, 'Undo').waitFor();
   await captureScreen(page, 'progress/measurement-deleted');
+  await getButton(page, 'Undo').waitFor({ state: 'hidden' });
 
   await openTab(page, 'Goals');
   await captureScreen(page, 'progress/goals-long-offline', WITH_SMALL_PHONE);

@@ -2,7 +2,7 @@ import { pairTestWatch } from '@dev/testing/testWatches';
 
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { getText, goOffline } from '../support/phone';
+import { getButton, getText, goOffline } from '../support/phone';
 import { enterWatchCode, openWatchSettings } from '../support/watch';
 
 test('watch pairing', async ({ openPhone, server, member }) => {
@@ -16,10 +16,10 @@ test('watch pairing', async ({ openPhone, server, member }) => {
   await captureScreen(page, 'watch/paired', { includesSmallPhone: true });
 
   await enterWatchCode(page, 'WDJB');
-  await captureScreen(page, 'watch/invalid');
+  await captureScreen(page, 'watch/invalid', { scrollTarget: getButton(page, 'Pair watch') });
 
   await goOffline(page);
   await enterWatchCode(page, 'WDJB-MJHT');
   await getText(page, /^We can't reach Sorrel/).waitFor();
-  await captureScreen(page, 'watch/offline');
+  await captureScreen(page, 'watch/offline', { scrollTarget: getButton(page, 'Pair watch') });
 });

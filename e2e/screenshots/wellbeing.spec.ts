@@ -22,8 +22,9 @@ test('intake', async ({ openPhone, server }) => {
   await page.getByRole('radio', { name: 'Pregnant' }).click();
   await getButton(page, 'Save').click();
   await getButton(page, 'Edit your answers').click();
-  await getButton(page, 'Clear stage').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'wellbeing/intake-pregnant');
+  await captureScreen(page, 'wellbeing/intake-pregnant', {
+    scrollTarget: getButton(page, 'Clear stage'),
+  });
 });
 
 test('check-in and pause', async ({ openPhone, member }) => {
@@ -31,14 +32,18 @@ test('check-in and pause', async ({ openPhone, member }) => {
     createMutation('pauses', { startDate: '2024-12-23', endDate: '2025-01-02', reason: 'other' }),
   ]);
   const page = await openPhone(member);
-  await getButton(page, /^Weekly check-in/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'wellbeing/today');
+  await captureScreen(page, 'wellbeing/today', {
+    scrollTarget: getButton(page, /^Weekly check-in/),
+  });
 
   await getButton(page, /^Weekly check-in/).click();
   for (const name of ['Energy 4', 'Sleep 3', 'Stress 2'])
     await page.getByRole('radio', { name }).click();
   await getButton(page, 'Send to coach').click();
-  await captureScreen(page, 'wellbeing/check-in', { includesSmallPhone: true });
+  await captureScreen(page, 'wellbeing/check-in', {
+    scrollTarget: page.getByRole('alert'),
+    includesSmallPhone: true,
+  });
 
   await page.getByRole('radio', { name: 'Soreness 1' }).click();
   await getButton(page, 'Send to coach').click();
@@ -95,8 +100,10 @@ test("a client's intake and shared cycle log", async ({ openPhone, coach, member
   ]);
   const page = await openPhone(coach);
   await openClient(page, member.name);
-  await getText(page, 'Period day').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'wellbeing/client', { includesSmallPhone: true });
+  await captureScreen(page, 'wellbeing/client', {
+    scrollTarget: getText(page, 'Period day'),
+    includesSmallPhone: true,
+  });
 
   await page.goto(`/clients/${member.id}/check-ins`);
   await getText(page, 'No check-ins yet').waitFor();

@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
 
+import { signInRequestSchema } from '@core/accounts/schemas';
+
 import { FormDialog } from '../components/dialogs/FormDialog';
 import { TextField } from '../components/Fields';
 import { useSchemaForm } from '../hooks/useSchemaForm';
 import { NewPasswordFields, newPasswordSchema } from './NewPasswordFields';
 import { changePassword } from './requests';
 
+const passwordFormSchema = newPasswordSchema.safeExtend({
+  currentPassword: signInRequestSchema.shape.password,
+});
+
 export function PasswordDialog(): ReactNode {
-  const form = useSchemaForm(newPasswordSchema, {
+  const form = useSchemaForm(passwordFormSchema, {
     currentPassword: '',
     newPassword: '',
     repeatedPassword: '',

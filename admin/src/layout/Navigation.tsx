@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import {
   ClipboardList,
   Dumbbell,
@@ -7,7 +7,7 @@ import {
   MessagesSquare,
   UsersRound,
 } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { NavLink, useLocation } from 'react-router';
 
 import type { AdminSummary } from '@core/admin/accounts';
@@ -38,13 +38,14 @@ function NavigationLink({ to, icon: Icon, label, badgeCount = 0 }: NavigationLin
 
 export function Navigation(): ReactNode {
   const { pathname } = useLocation();
-  const { data: summary } = useQuery({
-    // `pathname` refetches the counts together with the list of each page.
-    queryKey: ['summary', pathname],
-    placeholderData: keepPreviousData,
-    gcTime: 0,
+  const { data: summary, refetch } = useQuery({
+    queryKey: ['summary'],
     queryFn: () => fetchJson<AdminSummary>('/admin/summary'),
   });
+
+  // Each page fetches its list on navigation, and the counts must agree with that list.
+  useEffect(() => void refetch(), [pathname, refetch]);
+
   return (
     <nav className="navigation" aria-label="Sections">
       <NavigationLink

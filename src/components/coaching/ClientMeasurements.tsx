@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+
+import type { MeasurementField } from '@core/progress/schemas';
 
 import { useClientRecords } from '@/hooks/useClientRecords';
 
@@ -6,12 +8,13 @@ import { ListQueryView } from '../ListQueryView';
 import { MeasurementsPanel } from '../progress/MeasurementsPanel';
 
 export function ClientMeasurements({ memberId }: { memberId: string }): ReactNode {
+  const [field, setField] = useState<MeasurementField>('weightKg');
   const query = useClientRecords(memberId, {
     collections: ['measurements', 'goals', 'intakes', 'cycleEntries'],
   });
   return (
     <ListQueryView query={query}>
-      {(records) => <MeasurementsPanel records={records} />}
+      {(records) => <MeasurementsPanel records={records} field={field} onFieldChange={setField} />}
     </ListQueryView>
   );
 }

@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
-import Eye from 'lucide-react-native/icons/eye';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
 import type { ProgressPhoto } from '@core/progress/schemas';
@@ -12,17 +10,13 @@ import { t } from '@/i18n';
 
 import { EmptyState } from '../EmptyState';
 import { SyncTag } from '../sync/SyncTag';
-import { Tag } from '../Tag';
 import { PhotoGallery } from './PhotoGallery';
+import { SharingTag } from './SharingTag';
 
 function PhotoStatusTag({ photo }: { photo: ProgressPhoto }): ReactNode {
   const syncStatus = useSyncStatus('progressPhotos', photo.id);
   if (syncStatus !== 'synced') return <SyncTag collection="progressPhotos" id={photo.id} />;
-  return photo.sharedWithCoach ? (
-    <Tag icon={Eye} tone="body" label={t('media.photos.shared')} />
-  ) : (
-    <Tag icon={Lock} label={t('media.photos.private')} />
-  );
+  return <SharingTag isShared={photo.sharedWithCoach} />;
 }
 
 export function PhotosPanel(): ReactNode {

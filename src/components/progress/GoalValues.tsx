@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { GoalSummary } from '@core/progress/goalSummaries';
+import { GOAL_QUANTITIES } from '@core/progress/schemas';
 
 import { useUnits } from '@/hooks/useAccount';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { t } from '@/i18n';
+import { formatQuantity } from '@/lib/formatNumber';
 import { formatGoalValue } from '@/lib/progress/formatGoal';
 import { FONTS, SPACING } from '@/theme';
 
@@ -19,11 +21,13 @@ export function GoalValues({
 }: Pick<GoalSummary, 'goal' | 'currentValue'>): ReactNode {
   const units = useUnits();
   const isStacked = useIsLargeText();
-  const targetText = formatGoalValue(goal, goal.target, units);
+  // A custom goal's unit can be long, so only its current value names it.
+  const startText = formatQuantity(goal.start, GOAL_QUANTITIES[goal.type], units);
+  const targetText = formatQuantity(goal.target, GOAL_QUANTITIES[goal.type], units);
   return (
     <Column gap="none" style={!isStacked && styles.row}>
       <Text variant="caption" color="tertiary">
-        {t('progress.goals.startValue', { value: formatGoalValue(goal, goal.start, units) })}
+        {t('progress.goals.startValue', { value: startText })}
       </Text>
       <Text
         variant="captionMedium"

@@ -1,6 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -15,6 +15,7 @@ import { useMeasurementHistory } from '@/hooks/progress/useMeasurementHistory';
 import { useAccount, useUser } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useClock';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { t } from '@/i18n';
 import { formatMeasurement } from '@/lib/progress/formatMeasurement';
 import { SPACING } from '@/theme';
@@ -56,28 +57,23 @@ interface MeasurementsPanelProps {
   /** Must include measurements, goals, intakes and cycle entries. */
   records: RecordReader;
   onOpenMeasurement?: (measurement: Measurement) => void;
-  initialField?: MeasurementField;
-  onFieldChange?: (field: MeasurementField) => void;
+  field: MeasurementField;
+  onFieldChange: (field: MeasurementField) => void;
 }
 
 /** The chart and history of one field at a time. A list, for a `Screen` that does not scroll. */
 export function MeasurementsPanel({
   records,
   onOpenMeasurement,
-  initialField = 'weightKg',
+  field,
   onFieldChange,
 }: MeasurementsPanelProps): ReactNode {
   const today = useToday();
   const { units } = useUser();
   const [refreshAccount, isRefreshing] = useAction(useAccount().refresh);
-  const [field, setField] = useState(initialField);
+  const isNarrow = useIsNarrowScreen();
   const isHidden = useIsWeightHidden() && field === 'weightKg';
   const { history, loadNextPage } = useMeasurementHistory(records, field);
-
-  function selectField(newField: MeasurementField): void {
-    setField(newField);
-    onFieldChange?.(newField);
-  }
 
   return (
     <ScreenList
@@ -89,14 +85,14 @@ export function MeasurementsPanel({
       ListHeaderComponent={
         <Column gap="sm" style={styles.header}>
           <SingleChoiceChips
-            isScrollable
+            isScrollable={!isNarrow}
             label={t('progress.measurements.title')}
             options={MEASUREMENT_FIELDS.map((value) => ({
               value,
               label: t(`progress.fields.${value}.label`),
             }))}
             value={field}
-            onChange={selectField}
+            onChange={onFieldChange}
           />
           {isHidden || history.length === 0 ? (
             <ChartPlaceholder field={field} isHidden={isHidden} />

@@ -44,7 +44,7 @@ export function MemberMeasurements({ field, onFieldChange }: MemberMeasurementsP
     <>
       <MeasurementsPanel
         records={records}
-        initialField={field}
+        field={field}
         onFieldChange={onFieldChange}
         onOpenMeasurement={openMeasurement}
       />

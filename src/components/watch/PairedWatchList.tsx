@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 
@@ -9,8 +10,8 @@ import { getLocalDate } from '@/lib/clock';
 import { formatShortDate } from '@/lib/formatDate';
 
 import { IconAvatar } from '../Avatar';
-import { Button } from '../Button';
 import { ListCard } from '../Card';
+import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
 
@@ -21,13 +22,11 @@ function PairedWatchRow({ watch }: { watch: PairedWatch }): ReactNode {
       title={watch.name}
       subtitle={t('watch.paired.since', { date: formatShortDate(getLocalDate(watch.pairedAt)) })}
       leading={<IconAvatar icon={Watch} tone="training" />}
-      accessory={
-        <Button
-          variant="secondary"
-          isCompact
-          label={t('watch.remove.confirm')}
-          aria-label={t('watch.remove.label', { name: watch.name })}
-          isLoading={isRemoving}
+      trailing={
+        <IconButton
+          icon={Trash}
+          label={t('watch.remove.label', { name: watch.name })}
+          disabled={isRemoving}
           onPress={removeWatch}
         />
       }

@@ -12,6 +12,7 @@ import { t } from '@/i18n';
 import { isEntryOf } from '@/lib/sync/outboxEntries';
 
 import { ListRow } from '../ListRow';
+import { SharingTag } from '../photos/SharingTag';
 import { SwitchRow } from '../SwitchRow';
 import { DataCategoryIcon } from './DataCategoryIcon';
 
@@ -41,8 +42,13 @@ function SharingSwitch({
   };
   // A disabled switch is dimmed, and the sharing state must stay legible.
   if (!isAvailable || !isOnline || coachId === null) {
-    const value = t(`wellbeing.coachAccess.${isShared ? 'shared' : 'private'}`);
-    return <ListRow {...rowProps} titleVariant="bodyMedium" value={value} />;
+    return (
+      <ListRow
+        {...rowProps}
+        titleVariant="bodyMedium"
+        accessory={<SharingTag isShared={isShared} />}
+      />
+    );
   }
   return (
     <SwitchRow {...rowProps} value={isShared} disabled={isUpdating} onChange={updateSharing} />

@@ -63,7 +63,7 @@ export const devices = {
     sleepMin: 'Sleep',
     duration: '%{hours}h %{minutes}m',
     emptyTitle: 'No steps or sleep yet',
-    emptyMessage: 'Connect %{source} or a watch',
+    emptyMessage: 'Link %{source} or a watch',
     noDataToday: 'Nothing yet today',
     expired: 'Your link to %{source} expired.',
     dailyAverage: 'Daily average',

@@ -135,8 +135,6 @@ export const wellbeing = {
         'To share only some, open a photo in Progress. You can make them private again at any time.',
       confirm: 'Share',
     },
-    shared: 'Shared',
-    private: 'Private',
     noPhotos: 'No photos yet',
     sharedPhotoCount: '%{sharedCount} of %{photoCount} shared. New photos are private.',
     cycleOff: 'Your cycle log is off',

@@ -27,7 +27,7 @@ export default function ConnectedDevicesScreen(): ReactNode {
   const providersQuery = useOfferedProviders();
   return (
     <SettingsPage title={t('settings.devices')} onRefresh={refresh}>
-      <ConnectionStatus />
+      {providersQuery.data && <ConnectionStatus />}
       <Section title={t('devices.onThisPhone')}>
         <HubCard onOpen={() => openSource('healthHub')} />
       </Section>
