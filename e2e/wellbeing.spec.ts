@@ -5,6 +5,7 @@ import { saveTestPlan } from '@dev/testing/testPlans';
 import { fetchRecords, insertRecords, pushMutations } from '@dev/testing/testUsers';
 
 import { openClient } from './support/coaching';
+import { SMALL_PHONE } from './support/emulatePhone';
 import { expect, test } from './support/fixtures';
 import { getButton, getField, getText } from './support/phone';
 
@@ -63,6 +64,17 @@ test('a check-in is flagged until the coach reads it', async ({ openPhone, coach
   await expect(getText(coachPhone, 'A long week')).toBeVisible();
   await getButton(coachPhone, 'Back').click();
   await expect(getButton(coachPhone, 'Read')).toBeHidden();
+});
+
+test('an incomplete check-in scrolls to the missing rating', async ({ openPhone, member }) => {
+  const page = await openPhone(member, { viewport: SMALL_PHONE.viewport });
+  await getButton(page, /^Weekly check-in/).click();
+  for (const metric of ['Energy', 'Sleep', 'Stress'])
+    await page.getByRole('radio', { name: `${metric} 2 of 5` }).click();
+
+  await getButton(page, 'Send to coach').click();
+
+  await expect(getText(page, 'Choose one.')).toBeInViewport();
 });
 
 test('one tap makes every shared photo private', async ({ openPhone, server, coach, member }) => {

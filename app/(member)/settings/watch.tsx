@@ -8,12 +8,16 @@ import { PairingForm } from '@/components/watch/PairingForm';
 import { usePairedWatches } from '@/hooks/watch/useWatches';
 import { t } from '@/i18n';
 
+/** The height of the hint and the Pair watch button, which follow the code field. */
+const KEYBOARD_CLEARANCE = 108;
+
 export default function WatchScreen(): ReactNode {
   const watchesQuery = usePairedWatches();
   return (
     <SettingsPage
       title={t('watch.title')}
       message={t('watch.message')}
+      keyboardClearance={KEYBOARD_CLEARANCE}
       onRefresh={watchesQuery.refetch}
     >
       <QueryView query={watchesQuery} skeleton={null}>

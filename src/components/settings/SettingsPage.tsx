@@ -10,6 +10,7 @@ interface SettingsPageProps {
   title: string;
   message?: string;
   footer?: ReactNode;
+  keyboardClearance?: number;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }

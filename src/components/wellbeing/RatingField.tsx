@@ -3,6 +3,7 @@ import { type Control, useController } from 'react-hook-form';
 
 import { type CheckInInput, type CheckInMetric, RATINGS } from '@core/wellbeing/schemas';
 
+import { useScrollToInvalidField } from '@/hooks/useScrollToInvalidField';
 import { t } from '@/i18n';
 import { formatRatingScale } from '@/lib/wellbeing/formatWellbeing';
 
@@ -18,9 +19,10 @@ interface RatingFieldProps {
 
 export function RatingField({ control, metric }: RatingFieldProps): ReactNode {
   const { field, fieldState } = useController({ control, name: metric });
+  const frameRef = useScrollToInvalidField(field.ref);
   const label = t(`wellbeing.checkIn.metrics.${metric}`);
   return (
-    <FieldFrame label={label} error={fieldState.error?.message}>
+    <FieldFrame ref={frameRef} label={label} error={fieldState.error?.message}>
       <NumberScale
         label={label}
         options={RATINGS}
