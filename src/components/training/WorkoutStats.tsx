@@ -16,8 +16,8 @@ export function WorkoutStats({ log }: { log: WorkoutLog }): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const stats = [
-    { label: t('training.stats.minutes'), value: log.durationMin },
-    { label: t('training.stats.sets'), value: log.sets.length || null },
+    { label: t('training.stats.minutes', { count: log.durationMin }), value: log.durationMin },
+    { label: t('training.stats.sets', { count: log.sets.length }), value: log.sets.length || null },
     { label: t('training.stats.effort'), value: log.rpe },
   ].filter(({ value }) => value !== null);
 

@@ -17,8 +17,8 @@ export const training = {
   unknownExercise: 'Exercise',
   personalBest: 'Personal best',
   stats: {
-    minutes: 'Minutes',
-    sets: 'Sets',
+    minutes: { one: 'Minute', other: 'Minutes' },
+    sets: { one: 'Set', other: 'Sets' },
     effort: 'Effort',
   },
   notFound: {
