@@ -76,10 +76,10 @@ export function createProgressModule({
     },
 
     async markGoalCelebrated(goal) {
-      const { id, status, achievedOn } = goal;
+      const { id, type, status, achievedOn } = goal;
       await celebratedKeys.set([...(celebratedKeys.get() ?? []), getAchievementKey(goal)]);
-      // A status that follows from the date alone must be stored to outlast its 7-day window.
-      if (records.visible.get('goals', id)?.status === 'active') {
+      // The server cannot derive this status once the goal's 7-day window has moved on.
+      if (type === 'steps' || type === 'workoutsPerWeek') {
         await sync.saveEdits([{ collection: 'goals', record: { id, status, achievedOn } }]);
       }
     },

@@ -1,6 +1,6 @@
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 
-import { addDays } from '@core/common/dates';
+import { addDays, DAY_MS } from '@core/common/dates';
 import { createMutation } from '@dev/testing/fixtures';
 import { it } from '@dev/testing/serverFixture';
 import { TestDevice } from '@dev/testing/TestDevice';
@@ -100,6 +100,33 @@ describe('progressModule', () => {
 
     expect(await fetchRecords(member, 'goals')).toMatchObject([
       { status: 'achieved', achievedOn: tomorrow },
+    ]);
+  });
+
+  it('keeps a weekly goal that was achieved offline more than a week ago', async ({
+    server,
+    member,
+    device,
+    onTestFinished,
+  }) => {
+    await insertRecords(server, member.id, [
+      createMutation('goals', { type: 'workoutsPerWeek', start: 0, target: 1 }),
+    ]);
+    const { sync, progress } = device.account;
+    await sync.synchronize();
+    device.network = 'offline';
+    vi.setSystemTime(Date.now() - 8 * DAY_MS);
+    onTestFinished(() => void vi.useRealTimers());
+    const date = getToday();
+    await sync.saveEdits([createMutation('workoutLogs', { date })]);
+    await progress.markGoalCelebrated(progress.findUncelebratedGoal(date)!);
+
+    vi.useRealTimers();
+    device.network = 'online';
+    await sync.synchronize();
+
+    expect(await fetchRecords(member, 'goals')).toMatchObject([
+      { status: 'achieved', achievedOn: date },
     ]);
   });
 });
