@@ -29,10 +29,22 @@ const FEATURE_SEEDS = [
   seedCommunity,
 ];
 
+/** Exists only while the seed runs, so that a later start detects an interruption. */
+const MARKER_TABLE = 'seed_in_progress';
+
 /** Fills a database that has no accounts with sample data, dated relative to today. */
 export async function seedIfEmpty(server: DevServer): Promise<void> {
-  if ((await server.context.database.$count(users)) > 0) return;
+  const { database } = server.context;
+  const marker = await database.execute(
+    `select from pg_tables where tablename = '${MARKER_TABLE}'`,
+  );
+  if (marker.rowCount)
+    throw new Error('Seeding was interrupted. Drop the database (by default `dropdb sorrel_dev`).');
+  if ((await database.$count(users)) > 0) return;
+
+  await database.execute(`create table ${MARKER_TABLE} ()`);
   const today = getToday();
   const seed = { ...server, ...(await seedAccounts(server.context, today)), today };
   for (const seedFeature of FEATURE_SEEDS) await seedFeature(seed);
+  await database.execute(`drop table ${MARKER_TABLE}`);
 }
