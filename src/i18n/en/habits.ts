@@ -29,7 +29,7 @@ export const habits = {
   status: { checked: 'Done', unchecked: 'Not checked yet' },
   form: {
     title: 'Habit',
-    titlePlaceholder: 'Something small and specific',
+    titlePlaceholder: 'Something small',
     suggestionsLabel: 'Ideas',
     suggestions: {
       water: { metric: 'Drink 2 litres of water', imperial: 'Drink 8 cups of water' },
