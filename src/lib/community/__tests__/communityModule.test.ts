@@ -53,12 +53,12 @@ describe('the offline copy', () => {
     await storeFeed(device, post);
     await device.account.media.resolveImageUri(imagePath, 'full');
     const directory = device.services.openImageDirectory(device.account.userId, 'cache');
-    expect(await directory.listFiles()).toHaveLength(1);
+    expect(await directory.listFileNames()).toHaveLength(1);
 
     await author.api.delete(`/posts/${post.id}`);
     await device.account.refresh();
 
-    await expect.poll(() => directory.listFiles()).toEqual([]);
+    await expect.poll(() => directory.listFileNames()).toEqual([]);
   });
 
   it('loses the feed of a closed group from which she was removed', async ({
