@@ -19,7 +19,8 @@ function ToastMessage({ message, action }: { message?: string; action?: ToastAct
   const { bottomInset, footerHeight } = useToastInsets();
   // The library avoids the keyboard only on iOS, and there it covers the pinned footer.
   const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const marginBottom = Math.max(keyboardHeight, bottomInset) + Math.max(footerHeight, MIN_FOOTER_HEIGHT) + SPACING.sm;
+  const marginBottom =
+    Math.max(keyboardHeight, bottomInset) + Math.max(footerHeight, MIN_FOOTER_HEIGHT) + SPACING.sm;
 
   function runAction(): void {
     Toast.hide();
