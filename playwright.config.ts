@@ -3,9 +3,12 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
+/** The headless shell comes first, because it builds no browser window for each context. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
 function findChromium(): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
-  const candidates = ['chromium', 'chromium-browser'].flatMap((name) =>
+  const candidates = CHROMIUM_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { userInfo } from 'node:os';
 
 import { Client, escapeIdentifier } from 'pg';
@@ -31,13 +32,23 @@ async function runMaintenanceQuery(text: string, values?: unknown[]): Promise<un
   }
 }
 
+async function createDatabase(name: string, templateName = 'template0'): Promise<void> {
+  await runMaintenanceQuery(
+    `create database ${escapeIdentifier(name)} encoding 'UTF8' template ${escapeIdentifier(templateName)}`,
+  );
+}
+
+/** Returns the URL of a new database, which is empty or a copy of the one at `templateUrl`. */
+export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
+  const name = `sorrel_test_${randomUUID().replaceAll('-', '')}`;
+  await createDatabase(name, templateUrl && getDatabaseName(templateUrl));
+  return getDatabaseUrl(name);
+}
+
 export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   const matches = await runMaintenanceQuery('select from pg_database where datname = $1', [name]);
-  if (matches.length === 0)
-    await runMaintenanceQuery(
-      `create database ${escapeIdentifier(name)} encoding 'UTF8' template template0`,
-    );
+  if (matches.length === 0) await createDatabase(name);
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -10,7 +9,7 @@ import type { ServerDependencies } from '@server/context';
 import { createLogger } from '@server/logger';
 import type { Email } from '@server/mail/mailer';
 
-import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../database';
+import { createTemporaryDatabase, dropDatabase } from '../database';
 import { type DevServer, startDevServer } from '../startDevServer';
 
 export interface TestServer extends DevServer {
@@ -34,8 +33,7 @@ export async function startTestServer({
   logger,
   ...configuration
 }: TestServerOptions = {}): Promise<TestServer> {
-  const databaseUrl = getDatabaseUrl(`sorrel_test_${randomUUID().replaceAll('-', '')}`);
-  await createDatabaseIfMissing(databaseUrl);
+  const databaseUrl = await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'sorrel-media-'));
   const sentEmails: Email[] = [];
 

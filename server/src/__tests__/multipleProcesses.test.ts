@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { describe, expect, onTestFinished } from 'vitest';
 
-import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '@dev/database';
+import { createTemporaryDatabase, dropDatabase } from '@dev/database';
 import { createMutation } from '@dev/testing/fixtures';
 import { connectDevice, it as processIt, listLoadedTexts } from '@dev/testing/processFixture';
 import { fetchThread, sendTestMessages } from '@dev/testing/testChat';
@@ -95,8 +93,7 @@ describe('two server processes on one database', () => {
   });
 
   it('start at the same time on an empty database', async ({ startProcess }) => {
-    const databaseUrl = getDatabaseUrl(`sorrel_test_${randomUUID().replaceAll('-', '')}`);
-    await createDatabaseIfMissing(databaseUrl);
+    const databaseUrl = await createTemporaryDatabase();
     onTestFinished(() => dropDatabase(databaseUrl));
 
     const started = await Promise.all([

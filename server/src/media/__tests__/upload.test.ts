@@ -1,7 +1,8 @@
-import { readdir, writeFile } from 'node:fs/promises';
+import fileSystem, { readdir } from 'node:fs/promises';
+import { syncBuiltinESMExports } from 'node:module';
 
 import sharp from 'sharp';
-import { describe, expect, vi } from 'vitest';
+import { describe, expect, onTestFinished, vi } from 'vitest';
 
 import { MAX_UPLOAD_BYTES } from '@core/media/schemas';
 import { it } from '@dev/testing/serverFixture';
@@ -11,10 +12,18 @@ import type { TestUser } from '@dev/testing/testUsers';
 import { getUserMediaDirectory } from '../mediaPaths';
 import { assertOwnUpload, storeUpload } from '../uploads';
 
-vi.mock('node:fs/promises', async (importOriginal) => {
-  const original = await importOriginal<typeof import('node:fs/promises')>();
-  return { ...original, writeFile: vi.fn(original.writeFile) };
-});
+function failSecondWrite(error: Error) {
+  const { writeFile } = fileSystem;
+  const writeFileSpy = vi
+    .spyOn(fileSystem, 'writeFile')
+    .mockImplementationOnce(writeFile)
+    .mockRejectedValueOnce(error);
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    writeFileSpy.mockRestore();
+    syncBuiltinESMExports();
+  });
+}
 
 async function readStoredMetadata(user: TestUser, content: Buffer, variant?: string) {
   const { data: upload } = await postTestFile(user, 'meal', content);
@@ -115,10 +124,7 @@ describe('POST /media', () => {
 describe('storeUpload', () => {
   it('reports a full disk and leaves no file', async ({ server: { context }, member }) => {
     const diskError = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
-    const writeFileMock = vi.mocked(writeFile);
-    writeFileMock
-      .mockImplementationOnce(writeFileMock.getMockImplementation()!)
-      .mockRejectedValueOnce(diskError);
+    failSecondWrite(diskError);
 
     await expect(
       storeUpload(context, member.id, 'meal', await createTestImage()),
