@@ -6,7 +6,7 @@ import type { UserRow } from '../accounts/users';
 import type { ServerContext } from '../context';
 import { runTransaction, type Transaction } from '../db/database';
 import { createNotFoundError, RequestError } from '../http/RequestError';
-import { signalRecordsChanged, signalResourceChanged } from '../realtime/signals';
+import { signalResourceChanged } from '../realtime/signals';
 import { PURGE_JOB_NAME } from './purgeAccounts';
 
 /** Frees the email address, so that she can register again before the purge. */
@@ -42,7 +42,7 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     markAccountDeleted(transaction, userId),
   );
   await endSessions(context, { userId });
-  signalRecordsChanged(context, user);
+  context.recordSignals.sendSignal(user);
   signalResourceChanged(context, [user.coachId], 'threads');
   await context.jobs.send(PURGE_JOB_NAME, {});
 }

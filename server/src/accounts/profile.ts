@@ -7,7 +7,7 @@ import { getLatestCurrentDate } from '@core/common/dates';
 
 import type { ServerContext } from '../context';
 import { RequestError } from '../http/RequestError';
-import { signalAccountChanged, signalRecordsChanged } from '../realtime/signals';
+import { signalAccountChanged } from '../realtime/signals';
 import { users } from './tables';
 import { isValidTimezone } from './timezones';
 import { getUser } from './users';
@@ -47,6 +47,6 @@ export async function updateProfile(
   const user = await getUser(context.database, userId);
   signalAccountChanged(context, userId);
   // The profile governs what the coach may read, so her open screens must refetch.
-  signalRecordsChanged(context, user);
+  context.recordSignals.sendSignal(user);
   return user;
 }

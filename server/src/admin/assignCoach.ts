@@ -10,11 +10,7 @@ import { openCoachThread } from '../chat/coachThread';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../db/database';
 import { RequestError } from '../http/RequestError';
-import {
-  signalAccountChanged,
-  signalRecordsChanged,
-  signalResourceChanged,
-} from '../realtime/signals';
+import { signalAccountChanged, signalResourceChanged } from '../realtime/signals';
 import { saveRecords } from '../sync/applyMutations';
 import { type MemberTransaction, runMemberTransaction } from '../sync/memberTransaction';
 import { listRecords } from '../sync/recordQueries';
@@ -76,8 +72,8 @@ export async function assignCoach(
   });
 
   signalAccountChanged(context, memberId);
-  signalRecordsChanged(context, { id: memberId, coachId: formerCoachId });
-  signalRecordsChanged(context, { id: memberId, coachId });
+  context.recordSignals.sendSignal({ id: memberId, coachId: formerCoachId });
+  context.recordSignals.sendSignal({ id: memberId, coachId });
   signalResourceChanged(context, [memberId, formerCoachId, coachId], 'threads');
   return getUser(context.database, memberId);
 }

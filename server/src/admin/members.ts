@@ -9,7 +9,6 @@ import { users } from '../accounts/tables';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { createNotFoundError } from '../http/RequestError';
-import { signalRecordsChanged } from '../realtime/signals';
 
 export const assignedCoaches = alias(users, 'assigned_coaches');
 
@@ -85,5 +84,5 @@ export async function setMemberSuspended(
     .returning({ id: users.id, coachId: users.coachId });
   if (!member) throw createNotFoundError('memberId', memberId);
   if (isSuspended) await endSessions(context, { userId: memberId });
-  signalRecordsChanged(context, member);
+  context.recordSignals.sendSignal(member);
 }

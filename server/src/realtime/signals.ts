@@ -1,5 +1,4 @@
 import type { ServerContext } from '../context';
-import type { ChangedMember } from './RecordSignals';
 
 export function getUserRoom(userId: string): string {
   return `user:${userId}`;
@@ -11,13 +10,6 @@ export function getSessionRoom(sessionId: string): string {
 
 export function listUserRooms(userIds: readonly (string | null)[]): string[] {
   return userIds.filter((userId) => userId !== null).map(getUserRoom);
-}
-
-export function signalRecordsChanged(
-  { recordSignals }: ServerContext,
-  member: ChangedMember,
-): void {
-  recordSignals.sendSignal(member);
 }
 
 export function signalAccountChanged({ sockets }: ServerContext, userId: string): void {

@@ -5,7 +5,6 @@ import { getDateInTimezone } from '../accounts/timezones';
 import type { ServerContext } from '../context';
 import { type Queryable, runTransaction, type Transaction } from '../db/database';
 import { createNotFoundError } from '../http/RequestError';
-import { signalRecordsChanged } from '../realtime/signals';
 
 interface VersionedMember {
   id: string;
@@ -54,6 +53,6 @@ export async function runMemberTransaction<Result>(
     const result = await operation({ database, member, today: getDateInTimezone(member.timezone) });
     return { result, changedMember: member.syncVersion > initialVersion ? member : null };
   });
-  if (changedMember) signalRecordsChanged(context, changedMember);
+  if (changedMember) context.recordSignals.sendSignal(changedMember);
   return result;
 }

@@ -9,7 +9,6 @@ import type { Principal } from '../accounts/principal';
 import { getDateInTimezone } from '../accounts/timezones';
 import type { ServerContext } from '../context';
 import { getConstraintViolation } from '../db/database';
-import { signalRecordsChanged } from '../realtime/signals';
 import { applyMutations } from './applyMutations';
 import { getMutationId } from './evaluateMutation';
 import { runMemberTransaction } from './memberTransaction';
@@ -73,7 +72,7 @@ export async function pushOptimistically(
   const scope = { database: context.database, member, today: getDateInTimezone(timezone) };
   try {
     const results = await applyMutations(scope, writer, mutations);
-    if (member.syncVersion > syncVersion) signalRecordsChanged(context, member);
+    if (member.syncVersion > syncVersion) context.recordSignals.sendSignal(member);
     return results;
   } catch (error) {
     if (!(error instanceof VersionConflictError) && !getConstraintViolation(error)) throw error;
