@@ -13,7 +13,7 @@ import { blockMember, listBlockedMembers, unblockMember } from './blocks';
 import { listModerationItems } from './moderationQueue';
 import { reportCoach } from './reportCoach';
 
-export function registerModerationRoutes(app: App, { database }: ServerContext): void {
+export function registerModerationRoutes(app: App, context: ServerContext): void {
   app.get(
     '/moderation',
     {
@@ -23,7 +23,7 @@ export function registerModerationRoutes(app: App, { database }: ServerContext):
         response: { 200: createListSchema(moderationItemSchema) },
       },
     },
-    async ({ principal }) => ({ items: await listModerationItems(database, principal) }),
+    async ({ principal }) => ({ items: await listModerationItems(context.database, principal) }),
   );
 
   app.post(
@@ -37,7 +37,7 @@ export function registerModerationRoutes(app: App, { database }: ServerContext):
       },
     },
     async ({ principal, body }) => {
-      await reportCoach(database, principal, body);
+      await reportCoach(context, principal, body);
       return {};
     },
   );

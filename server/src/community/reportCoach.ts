@@ -3,9 +3,12 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { CoachReportInput } from '@core/community/schemas';
 
 import type { Principal } from '../accounts/principal';
+import { users } from '../accounts/tables';
 import { chatThreads } from '../chat/tables';
+import type { ServerContext } from '../context';
 import type { Queryable } from '../db/database';
 import { RequestError } from '../http/RequestError';
+import { sendEmailInBackground } from '../mail/composeEmail';
 import { coachReports } from './tables';
 
 /** Each assignment opens a thread, which outlives it. */
@@ -18,12 +21,36 @@ async function wasEverAssigned(
   return (await database.$count(chatThreads, condition)) > 0;
 }
 
-/** Stores a report for the admins. A retry with the `reason` of an open report adds no row. */
+/** The email names nobody and omits the reason. */
+async function notifyAdmins(context: ServerContext): Promise<void> {
+  const admins = await context.database
+    .select({ email: users.email })
+    .from(users)
+    .where(and(eq(users.role, 'admin'), isNull(users.deletedAt)));
+  for (const { email } of admins) {
+    sendEmailInBackground(context, {
+      to: email,
+      subject: 'A member reported a coach',
+      introduction: 'A new report is waiting for you in the Sorrel console.',
+      action: {
+        label: 'Read the report',
+        url: `${context.configuration.publicUrl}/console/reports`,
+      },
+      footnote: 'Every admin gets this email. The coach has not been told.',
+    });
+  }
+}
+
+/**
+ * Stores a report for the admins. A retry with the `reason` of an open report adds no row. Only the
+ * reporter's first open report about a coach sends an email, so she cannot flood the admins.
+ */
 export async function reportCoach(
-  database: Queryable,
+  context: ServerContext,
   reporter: Pick<Principal, 'userId' | 'coachId'>,
   { coachId: requestedCoachId, reason }: CoachReportInput,
 ): Promise<void> {
+  const { database } = context;
   const reporterId = reporter.userId;
   const coachId = requestedCoachId ?? reporter.coachId;
   if (!coachId || !(await wasEverAssigned(database, reporterId, coachId))) {
@@ -32,15 +59,17 @@ export async function reportCoach(
       message: `coachId must be the caller's current or former coach, received ${coachId}`,
     });
   }
-  const duplicateCount = await database.$count(
-    coachReports,
-    and(
-      eq(coachReports.reporterId, reporterId),
-      eq(coachReports.coachId, coachId),
-      eq(coachReports.reason, reason),
-      isNull(coachReports.resolvedAt),
-    ),
-  );
-  if (duplicateCount === 0)
-    await database.insert(coachReports).values({ reporterId, coachId, reason });
+  const openReports = await database
+    .select({ reason: coachReports.reason })
+    .from(coachReports)
+    .where(
+      and(
+        eq(coachReports.reporterId, reporterId),
+        eq(coachReports.coachId, coachId),
+        isNull(coachReports.resolvedAt),
+      ),
+    );
+  if (openReports.some((report) => report.reason === reason)) return;
+  await database.insert(coachReports).values({ reporterId, coachId, reason });
+  if (openReports.length === 0) await notifyAdmins(context);
 }

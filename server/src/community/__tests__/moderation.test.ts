@@ -9,6 +9,7 @@ import {
   reportConcurrently,
 } from '@dev/testing/testCommunity';
 import { uploadTestImage } from '@dev/testing/testImages';
+import { getEmailedLink } from '@dev/testing/testServer';
 import { createTestCoach, createTestMember } from '@dev/testing/testUsers';
 
 import { purgeDeletedAccounts } from '../../accountDeletion/purgeAccounts';
@@ -154,6 +155,26 @@ describe('a report about a coach', () => {
     expect(await listCoachReports(server, member)).toMatchObject([
       { coachId: coach.id, reason, resolvedAt: null },
     ]);
+  });
+
+  it('emails an admin the link to the reports', async ({ server, admin, member }) => {
+    await member.api.post('/coach-reports', { reason });
+
+    expect(getEmailedLink(server, admin.email).pathname).toBe('/console/reports');
+  });
+
+  it('sends no second email while her first report is open', async ({ server, admin, member }) => {
+    await member.api.post('/coach-reports', { reason });
+    await member.api.post('/coach-reports', { reason: 'She did it again.' });
+
+    expect(server.sentEmails.filter(({ to }) => to === admin.email)).toHaveLength(1);
+  });
+
+  it('keeps its reason out of the email', async ({ server, admin, member }) => {
+    await member.api.post('/coach-reports', { reason });
+
+    const { text, html } = server.sentEmails.find(({ to }) => to === admin.email);
+    expect(text + html).not.toContain(reason);
   });
 
   it("is excluded from the coach's queue", async ({ member, coach }) => {
