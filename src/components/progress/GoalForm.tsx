@@ -2,7 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { addDays } from '@core/common/dates';
-import { createGoalDraft, createGoalFormSchema, type GoalInput } from '@core/progress/goalDrafts';
+import {
+  createGoalDraft,
+  createGoalFormSchema,
+  type GoalDraft,
+  type GoalInput,
+} from '@core/progress/goalDrafts';
 import { getGoalMeasurementField, isPregnant } from '@core/progress/goals';
 import { type Goal, GOAL_QUANTITIES, type GoalType } from '@core/progress/schemas';
 import type { Edit } from '@core/sync/collections';
@@ -64,6 +69,8 @@ export function GoalForm({ records, goal: initialGoal, onSave }: GoalFormProps):
     control: form.control,
     name: ['type', 'measurementField'],
   });
+  const { isDirty } = form.formState;
+  const [inputBySubject, setInputBySubject] = useState<Record<string, GoalDraft>>({});
   const isBodyGoal = getGoalMeasurementField({ type, measurementField }) !== null;
 
   function saveFields(fields: Partial<Goal>): Promise<unknown> {
@@ -92,11 +99,13 @@ export function GoalForm({ records, goal: initialGoal, onSave }: GoalFormProps):
     return isConfirmed;
   }
 
-  function changeSubject(newType: GoalType, measurementField?: Goal['measurementField']): void {
-    form.reset({
-      ...createGoalDraft(records, today, newType, measurementField),
-      dueDate: form.getValues('dueDate'),
-    });
+  /** Each subject keeps its own input, because their units differ. They share the due date. */
+  function changeSubject(newType: GoalType, newField?: Goal['measurementField']): void {
+    const input = form.getValues();
+    if (isDirty) setInputBySubject({ ...inputBySubject, [measurementField ?? type]: input });
+    const draft = createGoalDraft(records, today, newType, newField);
+    const earlierInput = inputBySubject[draft.measurementField ?? newType];
+    form.reset({ ...draft, ...earlierInput, dueDate: input.dueDate });
   }
 
   return (
@@ -104,6 +113,7 @@ export function GoalForm({ records, goal: initialGoal, onSave }: GoalFormProps):
       title={t(goal ? 'progress.goals.edit' : 'progress.goals.add')}
       form={form}
       onSave={saveGoal}
+      hasUnsavedInput={Object.keys(inputBySubject).length > 0}
       saveLabel={goal?.status === 'abandoned' ? t('progress.goals.resume') : undefined}
       destructiveAction={
         goal?.status === 'active'

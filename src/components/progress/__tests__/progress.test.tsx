@@ -39,6 +39,37 @@ describe('Goals', () => {
     expect(await screen.findByText(expectedTitle)).toBeVisible();
   });
 
+  it('restores the input of a type when she returns to it', async () => {
+    await renderApp({ url: '/edit-goal' });
+    fireEvent.changeText(await screen.findByLabelText('Target'), '62');
+
+    await pressControl('Daily steps', 'radio');
+    await pressControl('Weight', 'radio');
+
+    expect(screen.getByLabelText('Target')).toHaveDisplayValue('62');
+  });
+
+  it('does not carry a target over to another type', async () => {
+    await renderApp({ url: '/edit-goal' });
+    fireEvent.changeText(await screen.findByLabelText('Target'), '62');
+
+    await pressControl('Daily steps', 'radio');
+
+    expect(screen.getByLabelText('Target')).toHaveDisplayValue('');
+  });
+
+  it('asks before discarding the input of another type', async () => {
+    const { services } = await renderApp({ url: '/progress' });
+    const confirmAction = jest.spyOn(services.systemUi, 'confirmAction');
+    await pressControl('Add goal');
+    fireEvent.changeText(await screen.findByLabelText('Target'), '62');
+    await pressControl('Daily steps', 'radio');
+
+    await pressControl('Close');
+
+    expect(confirmAction).toHaveBeenCalledTimes(1);
+  });
+
   it('abandons a goal', async () => {
     await renderApp({ url: '/progress', changes: [weightGoal] });
 
