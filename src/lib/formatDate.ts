@@ -20,24 +20,59 @@ const timeFormatter = new Intl.DateTimeFormat(undefined, {
   timeZone: 'UTC',
 });
 
+const DAY_FIRST_PATTERNS = {
+  long: 'D MMMM',
+  longWithWeekday: 'dddd D MMMM',
+  short: 'D MMM',
+  shortWithWeekday: 'ddd D MMM',
+  rangeStart: 'D',
+  rangeEnd: 'D MMMM',
+  yearSuffix: ' YYYY',
+};
+
+const MONTH_FIRST_PATTERNS: typeof DAY_FIRST_PATTERNS = {
+  long: 'MMMM D',
+  longWithWeekday: 'dddd, MMMM D',
+  short: 'MMM D',
+  shortWithWeekday: 'ddd, MMM D',
+  rangeStart: 'MMMM D',
+  rangeEnd: 'D',
+  yearSuffix: ', YYYY',
+};
+
+function isMonthFirstLocale(): boolean {
+  const options = { month: 'numeric', day: 'numeric', timeZone: 'UTC' } as const;
+  return new Intl.DateTimeFormat(undefined, options)
+    .format(new Date('2000-12-31'))
+    .startsWith('12');
+}
+
+/** The device's locale sets only the order of day and month. The names stay English, like the app. */
+const PATTERNS = isMonthFirstLocale() ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS;
+
 function formatWithOptionalYear(date: IsoDate, pattern: string): string {
   const isCurrentYear = date.slice(0, 4) === getToday().slice(0, 4);
-  return dayjs(date).format(isCurrentYear ? pattern : `${pattern} YYYY`);
+  return dayjs(date).format(isCurrentYear ? pattern : pattern + PATTERNS.yearSuffix);
 }
 
 /** "Thursday 7 January" */
 export function formatFullDate(date: IsoDate): string {
-  return formatWithOptionalYear(date, 'dddd D MMMM');
+  return formatWithOptionalYear(date, PATTERNS.longWithWeekday);
 }
 
 /** "7 January" */
 export function formatDate(date: IsoDate): string {
-  return formatWithOptionalYear(date, 'D MMMM');
+  return formatWithOptionalYear(date, PATTERNS.long);
 }
 
 /** "7 Jan" */
 export function formatShortDate(date: IsoDate): string {
-  return formatWithOptionalYear(date, 'D MMM');
+  return formatWithOptionalYear(date, PATTERNS.short);
+}
+
+/** "7 Jan", in any year. */
+export function formatDayAndMonth(date: IsoDate): string {
+  return dayjs(date).format(PATTERNS.short);
 }
 
 /** "Today", "Yesterday", "Tomorrow" or "Tue 5 Jan" */
@@ -46,13 +81,13 @@ export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
   if (dayOffset === 0) return t('common.today');
   if (dayOffset === -1) return t('common.yesterday');
   if (dayOffset === 1) return t('common.tomorrow');
-  return formatWithOptionalYear(date, 'ddd D MMM');
+  return formatWithOptionalYear(date, PATTERNS.shortWithWeekday);
 }
 
 /** "4 – 10 January" or "28 Jan – 3 Feb" */
 export function formatDateRange({ from, to }: DateRange): string {
   return dayjs(from).isSame(to, 'month')
-    ? `${dayjs(from).date()} – ${formatDate(to)}`
+    ? `${dayjs(from).format(PATTERNS.rangeStart)} – ${formatWithOptionalYear(to, PATTERNS.rangeEnd)}`
     : `${formatShortDate(from)} – ${formatShortDate(to)}`;
 }
 

@@ -6,6 +6,7 @@ import { countDaysBetween, type DateRange, getUtcDate, type IsoDate } from '@cor
 import { clampValue, roundToDecimals } from '@core/common/numbers';
 import type { SeriesPoint } from '@core/progress/trend';
 
+import { formatDayAndMonth } from '../formatDate';
 import { formatNumber } from '../formatNumber';
 
 export const CHART_HEIGHT = 190;
@@ -54,7 +55,7 @@ function getValueDomain(values: readonly number[]): Interval {
 }
 
 function formatDateTick(date: IsoDate, tickDates: readonly IsoDate[], dayCount: number): string {
-  if (!tickDates.every((tickDate) => tickDate.endsWith('-01'))) return dayjs(date).format('D MMM');
+  if (!tickDates.every((tickDate) => tickDate.endsWith('-01'))) return formatDayAndMonth(date);
   return dayjs(date).format(dayCount >= 365 && date.endsWith('-01-01') ? 'YYYY' : 'MMM');
 }
 
