@@ -18,15 +18,11 @@
     opacity var(--duration-fast);
 
   &[data-size='small'] {
-    min-height: 36px;
+    min-height: 44px;
     padding: 0 12px;
     font: 500 0.875rem / 1.25 var(--font-body);
     letter-spacing: 0;
     text-transform: none;
-
-    @media (pointer: coarse), (width < 860px) {
-      min-height: 44px;
-    }
   }
 
   &:hover:not(:disabled) {
