@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createTestAdmin, createTestCoach, createTestMember } from '@dev/testing/testUsers';
 import { coachReports } from '@server/community/tables';
 
-import { getSeededLogin, saveScreenshot } from '../support/captureScreen';
+import { auditAccessibility, getSeededLogin, saveScreenshot } from '../support/captureScreen';
 import {
   chooseVideo,
   clickButton,
@@ -15,7 +15,6 @@ import {
 } from '../support/console';
 import { expect } from '../support/fixtures';
 import { getButton, getField, signIn } from '../support/phone';
-import { listSeriousViolations } from '../support/screenAudits';
 
 const NARROW_VIEWPORT = { width: 360, height: 780 };
 const ADMIN_LOGIN = getSeededLogin('admin', 'admin');
@@ -36,7 +35,7 @@ async function captureConsole(page: Page, name: string) {
     await saveScreenshot(page, fileName, colorScheme);
     const contentWidth = await page.evaluate(() => document.documentElement.scrollWidth);
     expect.soft(contentWidth, `width of ${fileName}`).toBe(viewport.width);
-    expect.soft(await listSeriousViolations(page), `violations on ${fileName}`).toEqual([]);
+    await auditAccessibility(page, fileName);
   }
 }
 

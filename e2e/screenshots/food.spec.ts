@@ -3,7 +3,12 @@ import { createTestMember, insertRecords } from '@dev/testing/testUsers';
 
 import { getToday } from '@/lib/clock';
 
-import { captureScreen, getSeededLogin, saveScreenshot } from '../support/captureScreen';
+import {
+  auditAccessibility,
+  captureScreen,
+  getSeededLogin,
+  saveScreenshot,
+} from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { SEARCH_URL_PATTERN, searchFoods, swipeRowLeft } from '../support/food';
 import { choosePhoto } from '../support/media';
@@ -28,6 +33,7 @@ test('food log', async ({ openPhone }) => {
   // A swiped row extends beyond its card by design, so the overflow audit does not apply.
   await saveScreenshot(page, 'food/swipe.dark', 'dark');
   await saveScreenshot(page, 'food/swipe.light', 'light');
+  await auditAccessibility(page, 'food/swipe');
 
   await getButton(page, 'Add to dinner').click();
   await searchFoods(page, 'chiken');

@@ -38,6 +38,13 @@ export async function saveScreenshot(page: Page, fileName: string, colorScheme: 
   });
 }
 
+export async function auditAccessibility(page: Page, name: string) {
+  expect.soft(await listSeriousViolations(page), `accessibility violations on ${name}`).toEqual([]);
+  expect
+    .soft(await listSmallTargets(page), `targets under ${MIN_TARGET_SIZE} pt on ${name}`)
+    .toEqual([]);
+}
+
 interface CaptureOptions {
   includesSmallPhone?: boolean;
   /** Is scrolled into view in each layout. */
@@ -67,16 +74,7 @@ export async function captureScreen(
   { includesSmallPhone, scrollTarget }: CaptureOptions = {},
 ) {
   await captureLayout(page, `${name}.light`, STANDARD_PHONE, scrollTarget);
-
-  // A phone scrolls by touch or by screen reader, so a scroll view needs no keyboard focus.
-  const violations = (await listSeriousViolations(page)).filter(
-    (violation) => !violation.startsWith('scrollable-region-focusable'),
-  );
-  expect.soft(violations, `accessibility violations on ${name}`).toEqual([]);
-  expect
-    .soft(await listSmallTargets(page), `targets under ${MIN_TARGET_SIZE} pt on ${name}`)
-    .toEqual([]);
-
+  await auditAccessibility(page, name);
   await saveScreenshot(page, `${name}.dark`, 'dark');
   if (includesSmallPhone) await captureLayout(page, `${name}.small`, SMALL_PHONE, scrollTarget);
   await captureLayout(page, `${name}.large`, LARGE_TEXT_PHONE, scrollTarget);

@@ -3,6 +3,12 @@ import type { Page } from '@playwright/test';
 
 export const MIN_TARGET_SIZE = 44;
 
+/** A label that wraps its input is that input's target. */
+const TARGET_SELECTORS = [
+  'a, button, select, textarea, input:not(label *), label:has(input)',
+  '[role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]',
+];
+
 export async function listSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
@@ -22,11 +28,7 @@ function locateVisible(page: Page, selector: string) {
 }
 
 export function listSmallTargets(page: Page) {
-  const controls = locateVisible(
-    page,
-    'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]',
-  );
-  return controls.evaluateAll(
+  return locateVisible(page, TARGET_SELECTORS.join()).evaluateAll(
     (elements: HTMLElement[], minSize) =>
       elements
         .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minSize)

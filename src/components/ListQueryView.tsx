@@ -11,7 +11,7 @@ export function ListQueryView<Data>(viewProps: ComponentProps<typeof QueryView<D
   const data = getAccessibleData(viewProps.query);
   if (data !== undefined) return viewProps.children(data);
   return (
-    <ScrollView contentContainerStyle={SCREEN_CONTENT_STYLE}>
+    <ScrollView tabIndex={0} contentContainerStyle={SCREEN_CONTENT_STYLE}>
       <QueryView {...viewProps} />
     </ScrollView>
   );

@@ -62,6 +62,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
+          tabIndex={0}
           bottomOffset={footerHeight + keyboardClearance}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -34,6 +34,7 @@ function ListCell({ index, onLayout, ...viewProps }: ViewProps & { index: number
 export function ScreenList<Item>(listProps: ScreenListProps<Item>): ReactNode {
   return (
     <FlashList
+      tabIndex={0}
       maintainVisibleContentPosition={POSITION_OPTIONS}
       contentContainerStyle={SCREEN_CONTENT_STYLE}
       keyboardDismissMode="on-drag"

@@ -71,8 +71,14 @@ button {
   font-size: 0.8125rem;
 }
 
-.plain-link:not(:hover) {
-  text-decoration: none;
+.plain-link {
+  display: grid;
+  align-content: center;
+  min-height: 44px;
+
+  &:not(:hover) {
+    text-decoration: none;
+  }
 }
 
 .card {
