@@ -32,6 +32,14 @@ interface WorkerFixtures {
   previewUrl: string;
 }
 
+/**
+ * In a browser, the router closes a screen with `history.go(-1)`. It treats a `popstate` that
+ * arrives over 100 ms later as the Back button, and closes the screen that was opened meanwhile.
+ */
+function disableHistoryTraversal() {
+  history.go = () => undefined;
+}
+
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   isSeeded: [false, { scope: 'worker', option: true }],
   server: [
@@ -69,6 +77,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         ...contextOptions,
       });
       await context.addInitScript(`globalThis.sorrelApiUrl = ${JSON.stringify(server.url)}`);
+      await context.addInitScript(disableHistoryTraversal);
       const page = await context.newPage();
       pages.push(page);
       page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message));
