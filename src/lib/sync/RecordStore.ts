@@ -129,14 +129,21 @@ export class RecordStore {
     return this.writeMutex.runExclusive(async () => {
       const cachedChanges = this.cache.listChanges();
       const lostChanges = listLostChanges(cachedChanges, changes);
-      await this.outbox.putEntries(
-        lostChanges.map((change) => ({
-          sequence: this.outbox.allocateSequence(),
+      // The lost changes precede the queued entries, which may have been rejected for lack of them.
+      const { entries } = this.outbox;
+      const firstSequence =
+        (entries[0]?.sequence ?? this.outbox.allocateSequence()) - lostChanges.length;
+      await this.outbox.putEntries([
+        ...lostChanges.map((change, index) => ({
+          sequence: firstSequence + index,
           change,
           derivedChanges: [],
           omitsHiddenFlag: false,
         })),
-      );
+        ...entries
+          .filter(({ error }) => error?.code === 'missing_reference')
+          .map((entry) => ({ ...entry, error: undefined })),
+      ]);
       await this.cache.clear();
       await this.cache.storeChanges(changes);
       await this.cache.storeCursor(cursor);

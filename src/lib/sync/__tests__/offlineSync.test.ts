@@ -164,6 +164,21 @@ describe('a restored backup', () => {
 
     expect(await fetchRecords(member, 'measurements')).toMatchObject([{ weightKg: 64 }]);
   });
+
+  it('receives a queued check of a habit that it lacks', async ({ server, device, member }) => {
+    await saveAndSynchronize(device, createMutation('habits', { id: 'habit' }));
+    device.network = 'offline';
+    await saveAndSynchronize(device, createMutation('habitChecks'));
+    await server.context.database.execute(sql`delete from habits where member_id = ${member.id}`);
+    await server.context.database.execute(
+      sql`update users set sync_epoch = gen_random_uuid() where id = ${member.id}`,
+    );
+
+    device.network = 'online';
+    await device.account.sync.synchronize();
+
+    expect(await fetchRecords(member, 'habitChecks')).toHaveLength(1);
+  });
 });
 
 describe('a repeated import', () => {
