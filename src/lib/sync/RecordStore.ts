@@ -187,8 +187,16 @@ export class RecordStore {
     for (const { change, derivedChanges } of this.outbox.entries) {
       const current = this.visible.getIncludingDeleted(change.collection, change.record.id);
       if (current && current.updatedAt > change.record.updatedAt) continue;
-      [change, ...derivedChanges].forEach((pendingChange) => this.visible.put(pendingChange));
+      this.visible.put(change);
+      for (const derivedChange of derivedChanges) {
+        if (!this.hasNewerConfirmedRecord(derivedChange)) this.visible.put(derivedChange);
+      }
     }
+  }
+
+  private hasNewerConfirmedRecord({ collection, record }: Change): boolean {
+    const confirmedRecord = this.cache.records.getIncludingDeleted(collection, record.id);
+    return confirmedRecord !== undefined && confirmedRecord.updatedAt > record.updatedAt;
   }
 
   private publishChanges(changes: readonly Change[]): void {

@@ -98,6 +98,17 @@ describe('a rejected entry', () => {
     expect(device.account.records.getOutbox()).toEqual([]);
   });
 
+  it('does not hide a later personal best', async ({ device }) => {
+    const sets = [{ exerciseId: 'back-squat', reps: 5, loadKg: 60 }];
+    await saveAndSynchronize(device, createMutation('workoutLogs', { workoutId: 'unknown', sets }));
+
+    await saveAndSynchronize(device, SQUAT_LOG);
+
+    expect(device.account.records.visible.list('personalBests')).toMatchObject([
+      { best1RmKg: 87.5 },
+    ]);
+  });
+
   it('loses its badge when it is discarded', async ({ device }) => {
     await saveAndSynchronize(device, LOG_OF_UNKNOWN_WORKOUT);
 
