@@ -14,7 +14,7 @@ import { RecordCache } from '@/storage/RecordCache';
 import { getToday } from '../clock';
 import { AppError } from '../errors';
 import { listLostChanges } from './lostChanges';
-import { isEntryOf, listEntryChanges, restampFutureEntries } from './outboxEntries';
+import { getChangeKey, isEntryOf, listEntryChanges, restampFutureEntries } from './outboxEntries';
 import { advanceRevisions, type Revisions } from './revisions';
 
 const HISTORY_KEYS_PER_READ = 6;
@@ -87,6 +87,7 @@ export class RecordStore {
         // After a failure the entries are not in the outbox, so this reverts `visible`.
         this.publishChanges(listEntryChanges(entries));
       }
+      await this.removeCorrectedEntries(entries);
       return entries.flatMap(({ derivedChanges }) => derivedChanges);
     });
   }
@@ -174,6 +175,17 @@ export class RecordStore {
     );
     const sequence = rejectedEntry?.sequence ?? this.outbox.allocateSequence();
     return { sequence, change, derivedChanges, omitsHiddenFlag: !('isHidden' in patch) };
+  }
+
+  /** A correction replaces only the first rejected entry of its record. This removes the others. */
+  private async removeCorrectedEntries(corrections: readonly OutboxEntry[]): Promise<void> {
+    const keys = new Set(corrections.map(({ change }) => getChangeKey(change)));
+    const entries = this.outbox.entries.filter(
+      ({ change, error }) => error && keys.has(getChangeKey(change)),
+    );
+    if (entries.length === 0) return;
+    await this.outbox.removeEntries(entries);
+    this.publishChanges(listEntryChanges(entries));
   }
 
   /** Resets the records of `changes` to their confirmed state, then applies the outbox. */

@@ -98,6 +98,17 @@ describe('a rejected entry', () => {
     expect(device.account.records.getOutbox()).toEqual([]);
   });
 
+  it('is replaced by its correction after two rejected saves', async ({ device }) => {
+    await saveAndSynchronize(device, LOG_OF_UNKNOWN_WORKOUT, LOG_OF_UNKNOWN_WORKOUT);
+
+    await saveAndSynchronize(device, {
+      collection: 'workoutLogs',
+      record: { id: 'orphan', workoutId: null },
+    });
+
+    expect(device.account.records.getOutbox()).toEqual([]);
+  });
+
   it('does not hide a later personal best', async ({ device }) => {
     const sets = [{ exerciseId: 'back-squat', reps: 5, loadKg: 60 }];
     await saveAndSynchronize(device, createMutation('workoutLogs', { workoutId: 'unknown', sets }));
