@@ -4,7 +4,6 @@ import {
   compareStrings,
   type DateRange,
   getIsoWeekday,
-  isDateInRange,
   type IsoDate,
   listDates,
   MINUTE_MS,
@@ -12,7 +11,7 @@ import {
 import { isHabitScheduled } from '../habits/schedule';
 import { isHabitDone } from '../habits/streaks';
 import type { RecordReader } from '../sync/RecordSet';
-import { resolveSchedule } from '../training/schedule';
+import { readSchedule } from '../training/readSchedule';
 import { isPausedOn } from '../wellbeing/pauses';
 
 const HORIZON_DAY_COUNT = 60;
@@ -65,22 +64,8 @@ function listWorkoutReminders(
   range: DateRange,
 ): Reminder[] {
   if (!preferences.isWorkoutReminderEnabled) return [];
-  // An earlier workout can be moved into the range, and a later one logged ahead of its date.
-  const readRange = { from: addDays(range.from, -HORIZON_DAY_COUNT), to: range.to };
-  const scheduledWorkouts = records.listInRange('scheduledWorkouts', readRange);
-  const scheduleRecords = {
-    scheduledWorkouts,
-    workoutOverrides: scheduledWorkouts.flatMap(
-      ({ id }) => records.get('workoutOverrides', id) ?? [],
-    ),
-    workoutLogs: records.listInRange('workoutLogs', readRange),
-    pauses: records.list('pauses'),
-  };
-  return resolveSchedule(scheduleRecords, range.from)
-    .filter(
-      ({ date, status }) =>
-        isDateInRange(date, range) && (status === 'today' || status === 'upcoming'),
-    )
+  return readSchedule(records, range, range.from)
+    .filter(({ status }) => status === 'today' || status === 'upcoming')
     .map(({ workout, date }) =>
       createReminder({
         kind: 'workout',

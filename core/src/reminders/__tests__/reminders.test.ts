@@ -34,6 +34,15 @@ describe('a workout reminder', () => {
     ).toBe('2025-01-09T17:30');
   });
 
+  it.each(['2024-10-28', '2025-03-17'])('follows a workout that was moved from %s', (date) => {
+    expect(
+      getFirstFireTime([
+        createChange('scheduledWorkouts', { id: 'workout', date }),
+        createChange('workoutOverrides', { id: 'workout', movedToDate: '2025-01-07' }),
+      ]),
+    ).toBe('2025-01-07T17:30');
+  });
+
   it.each([
     ['logged', createChange('workoutLogs', { workoutId: 'workout' })],
     ['skipped', createChange('workoutOverrides', { id: 'workout', isSkipped: true })],
