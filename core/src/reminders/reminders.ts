@@ -8,6 +8,7 @@ import {
   listDates,
   MINUTE_MS,
 } from '../common/dates';
+import { listDistinctMeasurements } from '../devices/distinctMeasurements';
 import { isHabitScheduled } from '../habits/schedule';
 import { isHabitDone } from '../habits/streaks';
 import type { RecordReader } from '../sync/RecordSet';
@@ -111,7 +112,11 @@ function listMeasurementReminders(
         getIsoWeekday(date) === measurementReminderWeekday &&
         !isPausedOn(records.list('pauses'), date),
     )
-    .filter((date) => records.listInRange('measurements', { from: date, to: date }).length === 0)
+    .filter(
+      (date) =>
+        listDistinctMeasurements(records.listInRange('measurements', { from: date, to: date }))
+          .length === 0,
+    )
     .map((date) =>
       createReminder({
         kind: 'measure',

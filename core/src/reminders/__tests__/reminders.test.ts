@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createChange, createUser, TEST_DATE } from '@dev/testing/fixtures';
+import { createImport } from '@dev/testing/testImports';
 
 import { RecordSet } from '../../sync/RecordSet';
 import { listReminders } from '../reminders';
@@ -62,6 +63,17 @@ describe('a measurement reminder', () => {
     expect(
       getFirstFireTime([], { measurementReminderTime: '08:00', measurementReminderWeekday: 7 }),
     ).toBe('2025-01-12T08:00');
+  });
+
+  it('is not cancelled by a hidden import', () => {
+    const hiddenImport = createImport('measurements', 'scaleC', { isHidden: true });
+
+    expect(
+      getFirstFireTime([createChange('measurements', hiddenImport)], {
+        measurementReminderTime: '08:00',
+        measurementReminderWeekday: 1,
+      }),
+    ).toBe('2025-01-06T08:00');
   });
 });
 
