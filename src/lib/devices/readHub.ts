@@ -23,6 +23,11 @@ interface HubReading extends Pick<HubPosition, 'checkpoints'> {
   hasSyncFailed: boolean;
 }
 
+/** Unique within one data type. */
+function getSampleId(sample: HealthSample): string {
+  return 'externalId' in sample ? sample.externalId : sample.date;
+}
+
 async function readType(
   source: HealthSource,
   type: HealthDataType,
@@ -32,7 +37,12 @@ async function readType(
   const { lastReadDate = null, cursor, futureSamples = [] } = checkpoints[type] ?? {};
   const range = getImportRange(today, lastReadDate);
   const reading = await source.readSince(type, { range, startDate, cursor });
-  const batch = { samples: [...futureSamples, ...reading.samples], deletedIds: reading.deletedIds };
+  const updatedIds = new Set(reading.samples.map(getSampleId));
+  const unchangedSamples = futureSamples.filter((sample) => !updatedIds.has(getSampleId(sample)));
+  const batch = {
+    samples: [...unchangedSamples, ...reading.samples],
+    deletedIds: reading.deletedIds,
+  };
   return {
     ...batch,
     checkpoint: {

@@ -13,12 +13,12 @@ const tuesdaySample: HealthSample = {
   value: 65,
 };
 
-/** Reads `tuesdaySample` on Monday. The hub does not return it again. */
-async function readOnMonday() {
+/** Reads `sample` on Monday. The hub does not return it again. */
+async function readOnMonday(sample = tuesdaySample) {
   const hub = new FakeHealthSource();
   const readSince = vi
     .spyOn(hub, 'readSince')
-    .mockResolvedValueOnce({ samples: [tuesdaySample], deletedIds: [], cursor: 'monday' });
+    .mockResolvedValueOnce({ samples: [sample], deletedIds: [], cursor: 'monday' });
   const { checkpoints } = await readHub(
     hub,
     ['weight'],
@@ -38,6 +38,16 @@ describe('readHub', () => {
       batch: { samples: [tuesdaySample] },
       checkpoints: { weight: { futureSamples: [] } },
     });
+  });
+
+  it('drops a sample that was logged ahead once the hub returns a newer version', async () => {
+    const { readSince, readOnTuesday } = await readOnMonday({
+      ...tuesdaySample,
+      date: '2025-01-08',
+    });
+    readSince.mockResolvedValueOnce({ samples: [tuesdaySample], deletedIds: [] });
+
+    expect((await readOnTuesday()).checkpoints.weight.futureSamples).toEqual([]);
   });
 
   it('keeps the checkpoint of a type that fails', async () => {
