@@ -7,14 +7,27 @@ const CHILD_CONNECTIONS_SQL = `
   pg_stat_activity
   where datname = current_database() and application_name = '${CHILD_APPLICATION_NAME}'`;
 
-/** Blocks writes to `tableNames` until the returned function is called or the test ends. */
-export async function lockTables({ context }, tableNames) {
+/** Holds the locks of `statement` until the returned function is called or the test ends. */
+export async function holdLocks({ context }, statement) {
   const client = new Client(context.configuration.databaseUrl);
   await client.connect();
   const releaseLock = () => client.end();
   onTestFinished(releaseLock);
-  await client.query(`begin; lock table ${tableNames.join()} in share mode`);
+  await client.query(`begin; ${statement}`);
   return releaseLock;
+}
+
+/** Blocks writes to `tableNames` until the returned function is called or the test ends. */
+export function lockTables(server, tableNames) {
+  return holdLocks(server, `lock table ${tableNames.join()} in share mode`);
+}
+
+/** Counts the statements of any process that wait for a lock in the test server's database. */
+export async function countBlockedStatements({ context }) {
+  const { rowCount } = await context.database.execute(
+    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rowCount;
 }
 
 /** Resolves once at least `statementCount` statements of the child processes wait for a lock. */

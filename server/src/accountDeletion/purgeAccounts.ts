@@ -3,7 +3,9 @@ import { rm } from 'node:fs/promises';
 import { eq, isNotNull, sql } from 'drizzle-orm';
 
 import { users } from '../accounts/tables';
+import { lockAffectedPosts } from '../community/contentRows';
 import type { ServerContext } from '../context';
+import { runTransaction } from '../db/database';
 import { revokeAllGrants } from '../devices/revokeGrants';
 import { getUserMediaDirectory } from '../media/mediaPaths';
 
@@ -18,7 +20,10 @@ async function purgeAccount(context: ServerContext, userId: string): Promise<voi
   for (const table of JOB_TABLES)
     await database.execute(sql`delete from ${table} where strpos(data::text, ${userId}) > 0`);
   // Last, so that a failed step is repeated by the next run. Every other row cascades from this one.
-  await database.delete(users).where(eq(users.id, userId));
+  await runTransaction(database, async (transaction) => {
+    await lockAffectedPosts(transaction, userId);
+    await transaction.delete(users).where(eq(users.id, userId));
+  });
 }
 
 /** Removes every row and file of the accounts that are marked as deleted. */

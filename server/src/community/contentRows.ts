@@ -38,6 +38,10 @@ const LOCK_STATEMENTS = {
 const LOCK_PARENT_POST_SQL = `
   select from posts where id = (select post_id from comments where id = $1) for no key update`;
 
+const LOCK_AFFECTED_POSTS_SQL = `
+  select from posts where author_id = $1 or id in (select post_id from comments where author_id = $1)
+  order by id for no key update`;
+
 /** Locks the row, so that its concurrent reports, reviews and deletion run one at a time. */
 export async function lockContent(
   transaction: Transaction,
@@ -48,6 +52,16 @@ export async function lockContent(
   const { rows } = await transaction.$client.query<ContentRow>(LOCK_STATEMENTS[type], [id]);
   if (!rows[0]) throw createNotFoundError(`${type}Id`, id);
   return rows[0];
+}
+
+/**
+ * Locks the posts that the deletion of `userId` removes or updates. Its cascade alone would lock
+ * them after her comments and reports, and so deadlock with the callers of `lockContent`.
+ */
+export async function lockAffectedPosts(transaction: Transaction, userId: string): Promise<void> {
+  // Blocks only the deletion of a group, which locks its memberships before its posts.
+  await transaction.$client.query('select from groups for key share');
+  await transaction.$client.query(LOCK_AFFECTED_POSTS_SQL, [userId]);
 }
 
 export async function setModerationState(
