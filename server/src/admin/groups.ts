@@ -68,7 +68,7 @@ export async function updateGroup(
       .for('no key update');
     if (!group) throw createNotFoundError('groupId', groupId);
     await transaction.update(groups).set(fields).where(eq(groups.id, groupId));
-    // The former coach's membership would let her keep reading a closed group.
+    // The former coach loses access to a closed group, so its member count must omit her.
     if (!group.open && group.coachId && group.coachId !== fields.coachId) {
       await transaction
         .delete(memberships)

@@ -47,10 +47,13 @@ export const IS_MODERATOR_SQL = `(principal.role = 'coach' and (groups.open or n
   where owners.id = groups.coach_id and owners.id <> principal."userId"
     and owners.suspended_at is null and owners.deleted_at is null)))`;
 
-/** With `exists`, the planner would hash the viewer's memberships in place of one index lookup. */
-export const CAN_READ_GROUP_SQL = `(groups.open or ${IS_MODERATOR_SQL} or (
+/**
+ * A coach's membership gives no access, because it can outlast her moderation of a closed group.
+ * With `exists`, the planner would hash the viewer's memberships in place of one index lookup.
+ */
+export const CAN_READ_GROUP_SQL = `(groups.open or ${IS_MODERATOR_SQL} or (principal.role = 'member' and (
   select true from memberships where memberships.group_id = groups.id and user_id = principal."userId"
-) is true)`;
+) is true))`;
 
 /** Builds the condition that a row is not hidden, and that its author is not excluded. */
 export function buildIsVisibleSql(tableName: ContentTableName): string {

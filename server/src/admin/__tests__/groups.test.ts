@@ -62,6 +62,18 @@ describe('/admin/groups', () => {
     expect((await coach.api.get(`/groups/${groupId}/posts`)).status).toBe(404);
   });
 
+  it("ends an interim moderator's access to a closed group", async ({ server, admin, coach }) => {
+    const groupId = await createGroup(admin, coach);
+    const interimCoach = await createTestCoach(server);
+    const newCoach = await createTestCoach(server);
+    await admin.api.put(`/admin/coaches/${coach.id}/activation`, { isActive: false });
+    expect((await interimCoach.api.put(`/groups/${groupId}/membership`, {})).status).toBe(200);
+
+    await admin.api.put(`/admin/groups/${groupId}`, { ...GROUP_FIELDS, coachId: newCoach.id });
+
+    expect((await interimCoach.api.get(`/groups/${groupId}/posts`)).status).toBe(404);
+  });
+
   it('lists no coach for the group of a deactivated coach', async ({ admin, coach }) => {
     const groupId = await createGroup(admin, coach);
 
