@@ -1,8 +1,10 @@
-import { getLatestCurrentDate } from '@core/common/dates';
+import { addDays, getLatestCurrentDate } from '@core/common/dates';
 import { dateSchema } from '@core/common/fields';
 import { IMPORT_COLLECTIONS, planImport } from '@core/devices/planImport';
 import type { HealthDataType } from '@core/devices/providers';
+import type { HealthSample } from '@core/devices/samples';
 import type { RecordOf } from '@core/sync/collections';
+import { getImportId } from '@core/sync/recordFields';
 import { type RecordReader, RecordSet } from '@core/sync/RecordSet';
 
 import { applyMutations } from '../sync/applyMutations';
@@ -12,6 +14,9 @@ import type { SampleList } from './adapters/SampleList';
 import type { Grant } from './grantQueries';
 
 type ImportedRecord = RecordOf<(typeof IMPORT_COLLECTIONS)[number]>;
+
+/** The dates of one instant in two time zones differ by at most this many days. */
+const MAX_DATE_SHIFT_DAYS = 2;
 
 function getDataType(record: ImportedRecord): HealthDataType {
   if ('slot' in record) return 'meals';
@@ -43,6 +48,13 @@ function listDeletedIds(
     .flatMap(({ externalId }) => (externalId && !liveIds.has(externalId) ? externalId : []));
 }
 
+/** A Withings weigh-in is dated in the member's current time zone, which can change between reads. */
+function applyStoredDate(records: RecordReader, grant: Grant, sample: HealthSample): HealthSample {
+  if (!('externalId' in sample)) return sample;
+  const stored = records.get('measurements', getImportId(grant.provider, sample.externalId));
+  return stored ? { ...sample, date: stored.date } : sample;
+}
+
 export async function importSamples(
   transaction: MemberTransaction,
   grant: Grant,
@@ -58,13 +70,16 @@ export async function importSamples(
 
   const maxDate = getLatestCurrentDate(Date.now());
   const selections = [...IMPORT_COLLECTIONS, 'dailyMetrics' as const].map((collection) =>
-    selectDateRange(collection, { from, to: maxDate }),
+    selectDateRange(collection, { from: addDays(from, -MAX_DATE_SHIFT_DAYS), to: maxDate }),
   );
   const records = new RecordSet(await readChanges(database, member.id, selections));
   const timestamp = new Date().toISOString();
   const edits = planImport(
     records,
-    { samples, deletedIds: listDeletedIds(records, grant, lists) },
+    {
+      samples: samples.map((sample) => applyStoredDate(records, grant, sample)),
+      deletedIds: listDeletedIds(records, grant, lists),
+    },
     { provider: grant.provider, memberId: member.id, today, maxDate, timestamp },
   );
   if (edits.length > 0) await applyMutations(transaction, 'server', edits);

@@ -95,4 +95,18 @@ describe('field mapping', () => {
     );
     expect(new Set(values)).toEqual(new Set([65.8, 28]));
   });
+
+  it('keeps the date of a Withings weigh-in after a change of time zone', async ({
+    server,
+    member,
+  }) => {
+    const { syncLink } = await linkProvider(server, member, 'scaleC');
+    await syncLink();
+    await member.api.patch('/me', { timezone: 'Pacific/Honolulu' });
+
+    await syncLink();
+
+    const weighIns = await fetchRecords(member, 'measurements');
+    expect(new Set(weighIns.map(({ date }) => getIsoWeekday(date)))).toEqual(new Set([7]));
+  });
 });
