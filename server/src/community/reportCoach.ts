@@ -9,6 +9,7 @@ import type { ServerContext } from '../context';
 import type { Queryable } from '../db/database';
 import { RequestError } from '../http/RequestError';
 import { sendEmailInBackground } from '../mail/composeEmail';
+import { runMemberTransaction } from '../sync/memberTransaction';
 import { coachReports } from './tables';
 
 /** Each assignment opens a thread, which outlives it. */
@@ -50,26 +51,28 @@ export async function reportCoach(
   reporter: Pick<Principal, 'userId' | 'coachId'>,
   { coachId: requestedCoachId, reason }: CoachReportInput,
 ): Promise<void> {
-  const { database } = context;
   const reporterId = reporter.userId;
   const coachId = requestedCoachId ?? reporter.coachId;
-  if (!coachId || !(await wasEverAssigned(database, reporterId, coachId))) {
+  if (!coachId || !(await wasEverAssigned(context.database, reporterId, coachId))) {
     throw new RequestError(409, {
       code: 'no_coach_to_report',
       message: `coachId must be the caller's current or former coach, received ${coachId}`,
     });
   }
-  const openReports = await database
-    .select({ reason: coachReports.reason })
-    .from(coachReports)
-    .where(
-      and(
-        eq(coachReports.reporterId, reporterId),
-        eq(coachReports.coachId, coachId),
-        isNull(coachReports.resolvedAt),
-      ),
-    );
-  if (openReports.some((report) => report.reason === reason)) return;
-  await database.insert(coachReports).values({ reporterId, coachId, reason });
-  if (openReports.length === 0) await notifyAdmins(context);
+  const isFirstReport = await runMemberTransaction(context, reporterId, async ({ database }) => {
+    const openReports = await database
+      .select({ reason: coachReports.reason })
+      .from(coachReports)
+      .where(
+        and(
+          eq(coachReports.reporterId, reporterId),
+          eq(coachReports.coachId, coachId),
+          isNull(coachReports.resolvedAt),
+        ),
+      );
+    if (openReports.some((report) => report.reason === reason)) return false;
+    await database.insert(coachReports).values({ reporterId, coachId, reason });
+    return openReports.length === 0;
+  });
+  if (isFirstReport) await notifyAdmins(context);
 }

@@ -12,6 +12,7 @@ import { uploadTestImage } from '@dev/testing/testImages';
 import { getEmailedLink } from '@dev/testing/testServer';
 import { createTestCoach, createTestMember } from '@dev/testing/testUsers';
 
+import { countBlockedStatements, lockTables } from '../../__tests__/databaseFaults';
 import { purgeDeletedAccounts } from '../../accountDeletion/purgeAccounts';
 import { coachReports } from '../tables';
 
@@ -155,6 +156,16 @@ describe('a report about a coach', () => {
     expect(await listCoachReports(server, member)).toMatchObject([
       { coachId: coach.id, reason, resolvedAt: null },
     ]);
+  });
+
+  it('is stored once when a retry overlaps it', async ({ server, member }) => {
+    const releaseLock = await lockTables(server, ['coach_reports']);
+    const requests = [1, 2].map(() => member.api.post('/coach-reports', { reason }));
+    await expect.poll(() => countBlockedStatements(server)).toBeGreaterThanOrEqual(2);
+
+    await Promise.all([releaseLock(), ...requests]);
+
+    expect(await listCoachReports(server, member)).toHaveLength(1);
   });
 
   it('emails an admin the link to the reports', async ({ server, admin, member }) => {
