@@ -40,11 +40,11 @@ const MONTH_FIRST_PATTERNS: typeof DAY_FIRST_PATTERNS = {
   yearSuffix: ', YYYY',
 };
 
+/** Uses the month's name, because en-ZA and fr-CA put the month first only in numeric dates. */
 function isMonthFirstLocale(): boolean {
-  const options = { month: 'numeric', day: 'numeric', timeZone: 'UTC' } as const;
-  return new Intl.DateTimeFormat(undefined, options)
-    .format(new Date('2000-12-31'))
-    .startsWith('12');
+  const options = { month: 'long', day: 'numeric', timeZone: 'UTC' } as const;
+  const dateText = new Intl.DateTimeFormat(undefined, options).format(new Date('2000-12-31'));
+  return dateText.indexOf('31') > 0;
 }
 
 /** The device's locale sets only the order of day and month. The names stay English, like the app. */
