@@ -2,6 +2,7 @@ import { awardBadge } from '../progress/badges';
 import type { Change } from '../sync/collections';
 import type { RecordReader } from '../sync/RecordSet';
 import {
+  compareLogs,
   findBestSet,
   getBestBadgeId,
   improvesOnBest,
@@ -9,6 +10,11 @@ import {
   retainsBest,
 } from './personalBests';
 import type { WorkoutLog } from './schemas';
+
+function isLaterThanLog(records: RecordReader, log: WorkoutLog, otherLogId?: string): boolean {
+  const otherLog = otherLogId === undefined ? undefined : records.get('workoutLogs', otherLogId);
+  return otherLog !== undefined && compareLogs(log, otherLog) > 0;
+}
 
 function derivePersonalBest(records: RecordReader, log: WorkoutLog, exerciseId: string): Change[] {
   const storedBest = records.get('personalBests', exerciseId);
@@ -36,8 +42,9 @@ function derivePersonalBest(records: RecordReader, log: WorkoutLog, exerciseId: 
 
   const record = { ...bestSet, id: exerciseId, memberId, updatedAt, deletedAt: null };
   // The first log of an exercise is the baseline, also after it is edited.
+  const isEditedBaseline = isRecordHolder && !isLaterThanLog(records, log, otherBest?.workoutLogId);
   const earnsBadge =
-    otherBest && storedBest && improvesOnBest(record.best1RmKg, storedBest.best1RmKg);
+    storedBest && !isEditedBaseline && improvesOnBest(record.best1RmKg, storedBest.best1RmKg);
   const badge = {
     id: getBestBadgeId(log.id, exerciseId),
     kind: 'pb',

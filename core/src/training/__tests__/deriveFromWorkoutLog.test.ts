@@ -86,6 +86,18 @@ describe('deriveFromWorkoutLog', () => {
     });
   });
 
+  it('awards no badge for correcting the baseline after a later log', () => {
+    const laterLog = createSquatLog('b', 10, 5, { date: '2025-01-08' });
+
+    const { badgeIds } = applyLogs(
+      createSquatLog('a', 10, 6),
+      laterLog,
+      createSquatLog('a', 10, 10),
+    );
+
+    expect(badgeIds).toEqual(['firstWorkout']);
+  });
+
   it('awards no badge for an imported workout', () => {
     const importFields = { source: 'import', provider: 'watchA', externalId: '1' };
 
