@@ -26,6 +26,14 @@ function convertBodyWeightToLb(weightKg: number): number {
   return convertBodyWeightToKg(wholeLb) === weightKg ? wholeLb : roundToDecimals(weightLb, 1);
 }
 
+/** Rounds a scale's reading. Whole pounds are stored as if typed, so that they reach a typed goal. */
+export function roundBodyWeight(weightKg: number): number {
+  const weightLb = roundToDecimals(weightKg / KG_PER_POUND, 2);
+  return Number.isInteger(weightLb)
+    ? convertBodyWeightToKg(weightLb)
+    : roundToDecimals(weightKg, 3);
+}
+
 /** Stores three decimals. Displays two if they reproduce the stored value, otherwise one. */
 function createImperialUnit(symbol: string, metricFactor: number): ImperialUnit {
   const toMetric = (value: number): number => roundToDecimals(value * metricFactor, 3);

@@ -1,5 +1,6 @@
 import type { IsoDate } from '../common/dates';
 import { roundToDecimals } from '../common/numbers';
+import { roundBodyWeight } from '../common/units';
 import type { MealEntry } from '../food/schemas';
 import type { Edit } from '../sync/collections';
 import { getImportId, type Provider } from '../sync/recordFields';
@@ -92,7 +93,7 @@ export function convertSample(provider: Provider, sample: HealthSample): Edit {
     case 'weight':
       return {
         collection: 'measurements',
-        record: { ...common, weightKg: roundToDecimals(sample.value, 3) },
+        record: { ...common, weightKg: roundBodyWeight(sample.value) },
       };
     case 'bodyFat':
       return {

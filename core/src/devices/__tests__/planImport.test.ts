@@ -62,6 +62,17 @@ describe('planImport', () => {
     expect(records.list('dailyMetrics')).toMatchObject([{ steps: 9000 }]);
   });
 
+  it.each([
+    ['140 lb', 63.502932, 63.5],
+    ['140.1 lb', 63.548291, 63.548],
+  ])('stores a reading of %s, which is %d kg, as %d kg', (_reading, value, expectedWeightKg) => {
+    const records = new RecordSet();
+
+    importSamples(records, 'scaleC', [{ type: 'weight', externalId: 'a', date, value }]);
+
+    expect(records.list('measurements')).toMatchObject([{ weightKg: expectedWeightKg }]);
+  });
+
   it('returns no edit for unchanged samples', () => {
     const records = new RecordSet();
     const samples: HealthSample[] = [
