@@ -76,6 +76,8 @@ const COLLECTION_RULES: { [Name in CollectionName]: CollectionRules<RecordOf<Nam
     coachAccess: 'sharedRecord',
     dating: 'past',
     media: { field: 'storagePath', purpose: 'progress' },
+    // A deleted photo can be restored after a change of coach.
+    normalizeRecord: (photo) => (photo.deletedAt ? { ...photo, sharedWithCoach: false } : photo),
   },
   badges: { writers: [], coachAccess: 'always' },
   dailyMetrics: { writers: ['member', 'watch'], coachAccess: 'always', dating: 'past' },

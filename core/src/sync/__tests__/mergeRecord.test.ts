@@ -46,3 +46,19 @@ describe('an import', () => {
     );
   });
 });
+
+describe('a shared progress photo', () => {
+  it('becomes private when it is deleted', () => {
+    const stored = createRecord('progressPhotos', { sharedWithCoach: true });
+    const context = { memberId: TEST_MEMBER_ID, today: TEST_DATE, maxDate: TEST_DATE };
+
+    const { change } = mergeRecord(
+      'progressPhotos',
+      stored,
+      { deletedAt: stored.updatedAt },
+      context,
+    );
+
+    expect(change.record.sharedWithCoach).toBe(false);
+  });
+});
