@@ -12,6 +12,7 @@ const FAILURE_MESSAGES: Record<string, string> = {
   rate_limited: "That's a lot of tries. Wait a few minutes, then try again.",
   mail_unavailable: "We can't send email right now. Try again later.",
   coach_has_clients: 'Ask your admin to move your clients to another coach first.',
+  deletion_needs_admin: "Your account can't be deleted yet. Ask your admin for help.",
 };
 
 export function renderRequestPage(): string {

@@ -36,7 +36,7 @@ export const settings = {
   deletion: {
     title: 'Delete account',
     message:
-      "You're signed out everywhere and nobody can see your data from that moment. It's erased from our server within a day.",
+      "Deleting your account signs you out everywhere and hides your data at once. It's erased from our server within a day.",
     dataTitle: 'What goes',
     data: {
       profile: 'Your profile and sign-in',
@@ -54,6 +54,7 @@ export const settings = {
   },
   errors: {
     coach_has_clients: 'Ask your admin to move your clients to another coach first.',
+    deletion_needs_admin: "Your account can't be deleted yet. Ask your admin for help.",
     no_url_handler: 'This phone has no app that can open it.',
   },
 };

@@ -83,6 +83,13 @@ describe('DELETE /account', () => {
     ]);
   });
 
+  it('refuses a coach while a report about her is open', async ({ server, member, coach }) => {
+    await member.api.post('/coach-reports', { reason: 'No replies' });
+    await assignCoach(server.context, member.id, null);
+
+    expect((await coach.api.delete('/account')).data.error?.code).toBe('deletion_needs_admin');
+  });
+
   it('queues the purge', async ({ server, member }) => {
     await member.api.delete('/account');
 
