@@ -1,4 +1,4 @@
-import { authenticateToken } from '../accounts/principal';
+import { authenticateToken, authorizeSession } from '../accounts/principal';
 import type { ServerContext } from '../context';
 import { createForbiddenError, RequestError } from '../http/RequestError';
 import { getSessionRoom, getUserRoom } from './signals';
@@ -21,7 +21,11 @@ export function acceptConnections(context: ServerContext): void {
     );
   });
   context.sockets.on('connection', (socket) => {
-    const { userId, sessionId } = socket.data.principal;
+    const { userId, sessionId, role } = socket.data.principal;
     void socket.join([getUserRoom(userId), getSessionRoom(sessionId)]);
+    // A session that ended during the handshake found no socket in its room to close.
+    authorizeSession(context.database, { sessionId, allowedRoles: [role] }).catch(() =>
+      socket.disconnect(true),
+    );
   });
 }

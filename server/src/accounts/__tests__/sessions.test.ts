@@ -1,10 +1,13 @@
 import { createHash } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
-import { describe, expect } from 'vitest';
+import { describe, expect, onTestFinished } from 'vitest';
 
 import { it } from '@dev/testing/serverFixture';
-import { connectSocket } from '@dev/testing/testUsers';
+import { startTestServer } from '@dev/testing/testServer';
+import { connectSocket, createTestMember } from '@dev/testing/testUsers';
 
+import { endSessions } from '../sessions';
 import { refreshTokens } from '../tables';
 
 function requestRefresh(server, { refreshToken }) {
@@ -54,5 +57,21 @@ describe('POST /auth/logout', () => {
 describe('the socket handshake', () => {
   it('refuses an invalid token', async ({ server }) => {
     await expect(connectSocket(server, { accessToken: 'invalid' })).rejects.toThrow('unauthorized');
+  });
+
+  it('closes the socket of a session that ends after its token is checked', async () => {
+    const server = await startTestServer();
+    onTestFinished(server.close);
+    const member = await createTestMember(server);
+    server.context.sockets.use(async (_socket, next) => {
+      await endSessions(server.context, { userId: member.id });
+      // The adapter publishes a disconnection before it applies it.
+      await setTimeout(200);
+      next();
+    });
+
+    const socket = await connectSocket(server, member);
+
+    await expect.poll(() => socket.connected).toBe(false);
   });
 });
