@@ -14,6 +14,7 @@ import {
 
 import { getToday } from '@/lib/clock';
 
+import { countBlockedStatements, holdLocks } from '../../__tests__/databaseFaults';
 import { customizeWorkout, fetchWorkoutTitles } from './planRequests';
 
 function createWeeks(title: string, weeks = [1, 2, 3]) {
@@ -38,6 +39,22 @@ describe('an edit of an assigned plan', () => {
     await saveTestPlan(coach, { id, ...createWeeks('New') });
 
     expect(await fetchWorkoutTitles(member)).toEqual(['Old', 'New', 'New']);
+  });
+
+  it('is saved while a client deletes her account', async ({ server, coach, member }) => {
+    const { id } = await assignRunningPlan(coach, member);
+    const releaseLock = await holdLocks(
+      server,
+      `select from users where id = '${member.id}' for update`,
+    );
+    const deletion = member.api.delete('/account');
+    await expect.poll(() => countBlockedStatements(server)).toBe(1);
+    const save = saveTestPlan(coach, { id, title: 'New' });
+    await expect.poll(() => countBlockedStatements(server)).toBe(2);
+
+    const [plan] = await Promise.all([save, deletion, releaseLock()]);
+
+    expect(plan.title).toBe('New');
   });
 
   it('skips a workout that she has started', async ({ coach, member }) => {
