@@ -1,5 +1,12 @@
-import { compareStrings, type IsoDate, sortByDate } from '../common/dates';
+import {
+  addDays,
+  compareStrings,
+  getTrailingRange,
+  type IsoDate,
+  sortByDate,
+} from '../common/dates';
 import { sumValues } from '../common/numbers';
+import type { RecordReader } from '../sync/RecordSet';
 import type { DailyMetric } from './schemas';
 
 /**
@@ -53,7 +60,7 @@ export function getIncompleteDate(field: DailyMetricField, today: IsoDate): IsoD
   return field === 'steps' ? today : undefined;
 }
 
-/** Returns the mean of the complete days with data, or null. */
+/** Returns the mean of the complete days with data, rounded down, or null. */
 export function calculateDailyAverage(
   points: readonly DailyMetricPoint[],
   field: DailyMetricField,
@@ -63,5 +70,16 @@ export function calculateDailyAverage(
   const values = points
     .filter(({ date }) => !incompleteDate || date < incompleteDate)
     .map(({ value }) => value);
-  return values.length > 0 ? Math.round(sumValues(values) / values.length) : null;
+  return values.length > 0 ? Math.floor(sumValues(values) / values.length) : null;
+}
+
+/** Returns the mean of the last 7 complete days, without those that have no data, or null. */
+export function calculateWeeklyAverage(
+  records: RecordReader,
+  field: DailyMetricField,
+  today: IsoDate,
+): number | null {
+  const endDate = getIncompleteDate(field, today) ? addDays(today, -1) : today;
+  const metrics = records.listInRange('dailyMetrics', getTrailingRange(endDate, 7));
+  return calculateDailyAverage(getDailyMetricSeries(metrics, field), field, today);
 }

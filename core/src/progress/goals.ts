@@ -1,6 +1,6 @@
-import { addDays, getTrailingRange, type IsoDate } from '../common/dates';
-import { clampValue, sumValues } from '../common/numbers';
-import { getDailyMetricSeries } from '../devices/dailyMetrics';
+import { getTrailingRange, type IsoDate } from '../common/dates';
+import { clampValue } from '../common/numbers';
+import { calculateWeeklyAverage } from '../devices/dailyMetrics';
 import { countDistinctWorkouts } from '../devices/distinctWorkouts';
 import type { Change } from '../sync/collections';
 import type { RecordReader } from '../sync/RecordSet';
@@ -41,13 +41,6 @@ export function isPregnant(records: RecordReader): boolean {
   return records.get('intakes', INTAKE_ID)?.lifeStage === 'pregnant';
 }
 
-function calculateMeanSteps(records: RecordReader, date: IsoDate): number | null {
-  const completeDays = getTrailingRange(addDays(date, -1), 7);
-  const series = getDailyMetricSeries(records.listInRange('dailyMetrics', completeDays), 'steps');
-  if (series.length === 0) return null;
-  return Math.floor(sumValues(series.map(({ value }) => value)) / series.length);
-}
-
 /** Returns the value on `date` of a goal that tracks no measurement. */
 function calculateActivityValue(
   records: RecordReader,
@@ -57,7 +50,7 @@ function calculateActivityValue(
   if (goal.type === 'workoutsPerWeek') {
     return countDistinctWorkouts(records.listInRange('workoutLogs', getTrailingRange(date, 7)));
   }
-  return goal.type === 'steps' ? calculateMeanSteps(records, date) : goal.currentValue;
+  return goal.type === 'steps' ? calculateWeeklyAverage(records, 'steps', date) : goal.currentValue;
 }
 
 /** Returns the goal's current value, or null while there is no data for it. */

@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { getTrailingRange, type IsoDate } from '@core/common/dates';
-import {
-  calculateDailyAverage,
-  DAILY_METRIC_FIELDS,
-  getDailyMetricSeries,
-} from '@core/devices/dailyMetrics';
+import { calculateWeeklyAverage, DAILY_METRIC_FIELDS } from '@core/devices/dailyMetrics';
 import type { RecordReader } from '@core/sync/RecordSet';
 
 import { t } from '@/i18n';
@@ -18,7 +14,7 @@ import { ActivityTile } from './ActivityTile';
 const DAY_COUNT = 7;
 
 interface ActivitySummaryProps {
-  /** Must hold the `dailyMetrics` of the last week. */
+  /** Must hold the `dailyMetrics` of today and the 7 days before. */
   records: RecordReader;
   /** The client's date, if it can differ from this phone's. */
   today?: IsoDate;
@@ -35,7 +31,7 @@ export function ActivitySummary({ records, today = getToday() }: ActivitySummary
     >
       <StackingRow>
         {DAILY_METRIC_FIELDS.map((field) => {
-          const average = calculateDailyAverage(getDailyMetricSeries(metrics, field), field, today);
+          const average = calculateWeeklyAverage(records, field, today);
           const caption = t(
             average === null ? 'devices.activity.noData' : 'devices.activity.dailyAverage',
           );
