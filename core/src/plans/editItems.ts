@@ -1,4 +1,5 @@
 import type { LibraryExercise } from '../training/draft/createDraftExercise';
+import { isTimedItem } from '../training/schemas';
 import { findSuperset } from '../training/supersets';
 import type { DraftItem } from './draft';
 
@@ -19,13 +20,9 @@ export function createItem({ id, trackingType, isPerSide }: LibraryExercise): Dr
   };
 }
 
-export function isItemTimed(item: DraftItem): boolean {
-  return item.targetDurationSec !== null;
-}
-
 /** Switches between reps and seconds. */
 export function setItemTimed(item: DraftItem, isTimed: boolean): DraftItem {
-  if (isTimed === isItemTimed(item)) return item;
+  if (isTimed === isTimedItem(item)) return item;
   const { reps, duration, ...invalidTexts } = item.invalidTexts ?? {};
   return { ...item, ...(isTimed ? DEFAULT_TIMED_TARGET : DEFAULT_REP_TARGET), invalidTexts };
 }

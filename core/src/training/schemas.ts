@@ -44,6 +44,10 @@ export const workoutItemSchema = z
   );
 export type WorkoutItem = z.infer<typeof workoutItemSchema>;
 
+export function isTimedItem(item: WorkoutItem): boolean {
+  return item.targetDurationSec !== null;
+}
+
 /** One day of a plan. */
 export const prescriptionSchema = z.object({
   week: weekSchema,

@@ -10,6 +10,7 @@ import type { ListResponse } from '@core/common/api';
 
 import { authorizeSession, type UncheckedSession } from '../accounts/principal';
 import { createSessionQuery } from '../accounts/sessionQuery';
+import { MAX_INTEGER } from '../db/columns';
 import type { Database, Queryable } from '../db/database';
 import { createNotFoundError } from '../http/RequestError';
 import { convertMessageRow, type MessageRow } from './messageRows';
@@ -26,8 +27,6 @@ type ThreadRow = Omit<Thread, 'lastMessage'> & { lastMessage: MessageRow | null 
 
 /** Only the first row of a page has `thread`. */
 type PageRow = MessageRow & { thread: ThreadStatus | null };
-
-const MAX_SEQUENCE = 2 ** 31 - 1;
 
 const THREAD_MESSAGES_SQL = `
   select ${buildMessageSql('threads.member_id')}
@@ -120,7 +119,7 @@ export async function listMessages(
   database: Database,
   session: UncheckedSession,
   threadId: string,
-  beforeSequence = MAX_SEQUENCE,
+  beforeSequence = MAX_INTEGER,
 ): Promise<ListResponse<Message>> {
   const rows = await selectMessagePage(database, session, [threadId, beforeSequence]);
   const thread = rows[0]?.thread ?? (await authorizeThreadAccess(database, session, threadId));

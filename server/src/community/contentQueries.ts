@@ -3,6 +3,7 @@ import type { Comment, Content, Post } from '@core/community/schemas';
 
 import { authorizeSession, type UncheckedSession } from '../accounts/principal';
 import { createSessionQuery } from '../accounts/sessionQuery';
+import { MAX_INTEGER } from '../db/columns';
 import type { Database, Queryable } from '../db/database';
 import { createNotFoundError } from '../http/RequestError';
 import { getGroup } from './groupQueries';
@@ -20,7 +21,6 @@ import {
 
 const FEED_PAGE_SIZE = 20;
 const COMMENT_PAGE_SIZE = 50;
-const MAX_SEQUENCE = 2 ** 31 - 1;
 
 type PageRow<Item> = Item & { sequence: number };
 
@@ -82,7 +82,7 @@ export async function listPosts(
   database: Database,
   session: UncheckedSession,
   groupId: string,
-  beforeSequence = MAX_SEQUENCE,
+  beforeSequence = MAX_INTEGER,
 ): Promise<ListResponse<Post>> {
   const rows = await selectFeedPage(database, session, [groupId, beforeSequence]);
   // Rejects unless the page is empty because the group has no further posts.

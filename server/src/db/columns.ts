@@ -3,6 +3,9 @@ import { type AnyPgColumn, check, type CheckBuilder, customType } from 'drizzle-
 
 import type { Quantity } from '@core/common/quantities';
 
+/** The largest value of an `integer` column. */
+export const MAX_INTEGER = 2 ** 31 - 1;
+
 /** A `timestamptz` that reads and writes ISO strings in UTC, as the API does. */
 export const isoTimestamp = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp(3) with time zone',

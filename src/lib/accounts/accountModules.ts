@@ -6,7 +6,7 @@ import { createMediaModule, type MediaModule } from '../media/mediaModule';
 import { PlansModule } from '../plans/plansModule';
 import { createProgressModule, type ProgressModule } from '../progress/progressModule';
 import { createRemindersModule, type RemindersModule } from '../reminders/remindersModule';
-import { createTrainingModule, type TrainingModule } from '../training/trainingModule';
+import { TrainingModule } from '../training/trainingModule';
 import type { AccountContext, AccountModule } from './AccountContext';
 
 export type AccountModules = {
@@ -29,7 +29,7 @@ export function createAccountModules(context: AccountContext): AccountModules {
     chat: new ChatModule(context, media),
     community: new CommunityModule(context, media),
     exercises: createExercisesModule(context),
-    training: createTrainingModule(context),
+    training: new TrainingModule(context),
     devices: createDevicesModule(context),
     plans: new PlansModule(context),
     progress: createProgressModule(context),

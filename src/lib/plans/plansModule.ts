@@ -8,7 +8,7 @@ import { PlanDraftStore } from './PlanDraftStore';
 
 export const PLAN_LIST_QUERY_KEY = ['plans', 'list'];
 
-/** Persisted queries share one storage row, whose size limit a few long plans would exceed. */
+/** A plan is read when it is opened. As a persisted query, it would be read at every launch. */
 const CACHE_KEY_PREFIX = 'cachedPlans:';
 
 export function getPlanQueryKey(planId: string): string[] {

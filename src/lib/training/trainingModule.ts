@@ -113,7 +113,3 @@ export class TrainingModule implements AccountModule {
     ]);
   }
 }
-
-export function createTrainingModule(context: AccountContext): TrainingModule {
-  return new TrainingModule(context);
-}

@@ -1,7 +1,7 @@
 import type { Exercise } from '../../exercises/schemas';
 import type { RecordReader } from '../../sync/RecordSet';
 import { findPreviousSets } from '../exerciseHistory';
-import type { LoggedSet, WorkoutItem } from '../schemas';
+import { isTimedItem, type LoggedSet, type WorkoutItem } from '../schemas';
 import { completeAllSets, type DraftExercise } from './draftExercise';
 import { createDraftSet, type DraftSet, isSetCompleted } from './draftSet';
 
@@ -17,10 +17,6 @@ const UNPRESCRIBED_DEFAULTS = {
 };
 
 export type LibraryExercise = Pick<Exercise, 'id' | 'trackingType' | 'isPerSide'>;
-
-function isTimedItem(item: WorkoutItem): boolean {
-  return item.targetDurationSec !== null;
-}
 
 /** Fills each set from the target, and from the previous log where the target has no value. */
 function prefillSets(

@@ -8,8 +8,9 @@ import { StyleSheet } from 'react-native';
 
 import type { Exercise } from '@core/exercises/schemas';
 import type { DraftItem } from '@core/plans/draft';
-import { isItemTimed, replaceExercise, setItemTimed } from '@core/plans/editItems';
+import { replaceExercise, setItemTimed } from '@core/plans/editItems';
 import { MAX_ITEM_NOTE_LENGTH } from '@core/plans/schemas';
+import { isTimedItem } from '@core/training/schemas';
 
 import { t } from '@/i18n';
 import { SPACING } from '@/theme';
@@ -40,7 +41,7 @@ function ItemFlagChips({
 }: Pick<ItemEditorProps, 'item' | 'isLast' | 'onChange'>): ReactNode {
   const availableFlags = ITEM_FLAGS.filter((flag) => flag !== 'superset' || !isLast);
   const flagValues = {
-    timed: isItemTimed(item),
+    timed: isTimedItem(item),
     perSide: item.isPerSide,
     superset: item.isSupersetWithNext,
   };
@@ -99,7 +100,7 @@ export function ItemEditor({
 
   return (
     <Column gap="xs" style={styles.editor}>
-      <TargetInputs key={String(isItemTimed(item))} item={item} onChange={onChange} />
+      <TargetInputs key={String(isTimedItem(item))} item={item} onChange={onChange} />
       <ItemFlagChips item={item} isLast={isLast} onChange={onChange} />
       {isNoteVisible && (
         <NoteInput

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
 import type { DraftItem, TargetField } from '@core/plans/draft';
-import { isItemTimed } from '@core/plans/editItems';
 import { applyTargetText, getTargetText, parseTarget } from '@core/plans/targets';
+import { isTimedItem } from '@core/training/schemas';
 
 import { useUnits } from '@/hooks/useAccount';
 import { describeTargetError } from '@/lib/plans/describeTargetError';
@@ -21,7 +21,7 @@ export function TargetInputs({ item, onChange }: TargetInputsProps): ReactNode {
   const units = useUnits();
   // Holds "12." or "8-10" exactly as typed until the field loses the focus.
   const [typedInput, setTypedInput] = useState<{ field: TargetField; text: string } | null>(null);
-  const fields: TargetField[] = ['sets', isItemTimed(item) ? 'duration' : 'reps', 'load', 'rest'];
+  const fields: TargetField[] = ['sets', isTimedItem(item) ? 'duration' : 'reps', 'load', 'rest'];
 
   function changeText(field: TargetField, text: string): void {
     setTypedInput({ field, text });
