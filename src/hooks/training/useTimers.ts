@@ -10,7 +10,9 @@ function subscribeToInterval(listener: () => void): () => void {
 }
 
 /** Derives a value from the wall clock, and renders again only when that value changes. */
-export function useClockValue(selectValue: (nowMs: number) => number): number {
+export function useClockValue<Value extends number | boolean>(
+  selectValue: (nowMs: number) => Value,
+): Value {
   return useSyncExternalStore(subscribeToInterval, () => selectValue(Date.now()));
 }
 

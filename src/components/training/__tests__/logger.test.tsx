@@ -166,3 +166,20 @@ it('swaps the exercise', async () => {
 
   expect(screen.getByLabelText('Goblet squat, set 3 reps')).toHaveDisplayValue('8');
 });
+
+describe('the timer of a timed set', () => {
+  beforeEach(async () => {
+    await startWorkout({ item: { targetReps: 0, targetDurationSec: 45 } });
+    await pressControl('Start timer');
+  });
+
+  it('cannot be restarted while it runs', () => {
+    expect(screen.getByRole('button', { name: 'Start timer' })).toBeDisabled();
+  });
+
+  it('can be started again after it ends', async () => {
+    await advanceSeconds(46);
+
+    expect(screen.getByRole('button', { name: 'Start timer' })).toBeEnabled();
+  });
+});

@@ -45,7 +45,7 @@ export function WorkoutLogger({ draft }: { draft: WorkoutDraft }): ReactNode {
       footer={
         active && (
           <>
-            <NextSetControls exercise={active} />
+            <NextSetControls exercise={active} timer={draft.timer} />
             <LoggerFooter draft={draft} active={active} />
           </>
         )
