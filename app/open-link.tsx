@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { ReactNode } from 'react';
@@ -8,6 +8,7 @@ import { ErrorState } from '@/components/ErrorState';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { Screen } from '@/components/Screen';
 import { useLinkSignIn } from '@/hooks/accounts/useLinkSignIn';
+import { useOptionalAccount } from '@/hooks/accounts/useSession';
 import { t } from '@/i18n';
 import { describeError, getErrorBody } from '@/lib/errors';
 import { closeScreen } from '@/lib/navigation';
@@ -16,6 +17,7 @@ const RETRIABLE_ERROR_CODES = ['offline', 'internal_error', 'unauthorized'];
 
 function LinkStatus({ code }: { code: string }): ReactNode {
   const { error, signInWithLink } = useLinkSignIn(code);
+  const isSignedIn = useOptionalAccount() !== null;
   if (!error)
     return (
       <EmptyState
@@ -33,7 +35,11 @@ function LinkStatus({ code }: { code: string }): ReactNode {
       tone="habit"
       title={t('accounts.link.failedTitle')}
       message={describeError(error)}
-      action={{ label: t('common.continue'), onPress: closeScreen }}
+      action={
+        isSignedIn
+          ? { label: t('common.continue'), onPress: closeScreen }
+          : { label: t('accounts.link.sendAgain'), onPress: () => router.replace('/request-link') }
+      }
     />
   );
 }

@@ -50,6 +50,14 @@ describe('Sign in', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('rosa@example.com');
   });
 
+  it('offers another link after an expired one', async () => {
+    await renderApp({ url: '/open-link?code=expired', isSignedIn: false });
+
+    await pressControl('Send another');
+
+    expect(screen).toHavePathname('/request-link');
+  });
+
   it('signs in through the deep link', async () => {
     const { session } = await renderApp({ isSignedIn: false });
     await session.requestLink({ email: 'maya@example.com', purpose: 'signIn' });
