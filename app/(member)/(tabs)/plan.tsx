@@ -12,6 +12,7 @@ import { TabHeader } from '@/components/TabHeader';
 import { LogWorkoutButton } from '@/components/training/plan/LogWorkoutButton';
 import { PlanPhaseNotice } from '@/components/training/plan/PlanPhaseNotice';
 import { PlanWeeks } from '@/components/training/plan/PlanWeeks';
+import { ActivePauseNotice } from '@/components/wellbeing/ActivePauseNotice';
 import { useCoachFirstName } from '@/hooks/training/useCoachFirstName';
 import { useCurrentPlan } from '@/hooks/training/useSchedule';
 import { useAccount } from '@/hooks/useAccount';
@@ -33,6 +34,7 @@ export default function PlanScreen(): ReactNode {
       onRefresh={refresh}
     >
       <InitialSyncGate>
+        <ActivePauseNotice />
         <MemberInterimSchedule today={today} />
         <PlanPhaseNotice plan={plan} />
         {plan && <PlanWeeks key={`${plan.assignment.id}:${today}`} plan={plan} today={today} />}

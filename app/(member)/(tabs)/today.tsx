@@ -11,7 +11,7 @@ import { LogButtons } from '@/components/today/LogButtons';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { WaitingForCoach } from '@/components/today/WaitingForCoach';
 import { TodayWorkout } from '@/components/training/TodayWorkout';
-import { TodayPause } from '@/components/wellbeing/TodayPause';
+import { ActivePauseNotice } from '@/components/wellbeing/ActivePauseNotice';
 import { TodayWellbeing } from '@/components/wellbeing/TodayWellbeing';
 import { useGoalCelebration } from '@/hooks/progress/useGoalCelebration';
 import { useAccount, useUser } from '@/hooks/useAccount';
@@ -24,7 +24,7 @@ export default function TodayScreen(): ReactNode {
     <Screen header={<TodayHeader />} footer={<LogButtons />} onRefresh={refresh}>
       <InitialSyncGate>
         <ReminderNotices />
-        <TodayPause />
+        <ActivePauseNotice />
         {coachId === null && <WaitingForCoach />}
         <TodayWorkout />
         <TodayHabits />

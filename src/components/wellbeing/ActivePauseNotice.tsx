@@ -11,7 +11,7 @@ import { formatPause } from '@/lib/wellbeing/formatWellbeing';
 
 import { Notice } from '../Notice';
 
-export function TodayPause(): ReactNode {
+export function ActivePauseNotice(): ReactNode {
   const today = useToday();
   const endPause = useEndPause();
   const pause = findPauseOn(useRecords('pauses'), today);
