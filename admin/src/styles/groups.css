@@ -4,7 +4,7 @@
   aspect-ratio: 1;
   border-radius: var(--radius-control);
   background: var(--illustration-background);
-  object-fit: cover;
+  object-fit: contain;
 }
 
 .illustration-field {

@@ -30,7 +30,7 @@
 
 .coach-filter {
   display: grid;
-  grid-auto-columns: minmax(136px, 250px);
+  grid-auto-columns: minmax(148px, 250px);
   grid-auto-flow: column;
   gap: 12px;
   /* The padding keeps the focus outline inside the scroll container. */

@@ -78,6 +78,11 @@
       font-size: 0.75rem;
     }
 
+    .plain-link {
+      align-content: start;
+      padding-top: 3px;
+    }
+
     .button {
       flex: 1;
     }
