@@ -8,6 +8,7 @@ import { NavigationHeader } from '@/components/NavigationHeader';
 import { Screen } from '@/components/Screen';
 import { useRecordSnapshot } from '@/hooks/useRecordSnapshot';
 import { t } from '@/i18n';
+import { closeScreen } from '@/lib/navigation';
 
 export default function EditMealScreen(): ReactNode {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
@@ -21,6 +22,7 @@ export default function EditMealScreen(): ReactNode {
         tone="nutrition"
         title={t('food.form.unavailableTitle')}
         message={t(entry ? 'common.errors.read_only' : 'common.errors.not_found')}
+        action={{ label: t('common.goBack'), variant: 'secondary', onPress: closeScreen }}
       />
     </Screen>
   );

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 
 import { t } from '@/i18n';
+import { closeScreen } from '@/lib/navigation';
 
 import { EmptyState } from './EmptyState';
 import { NavigationHeader } from './NavigationHeader';
@@ -15,6 +16,7 @@ export function MissingRecordScreen(): ReactNode {
         tone="habit"
         title={t('common.notFound.title')}
         message={t('common.notFound.message')}
+        action={{ label: t('common.goBack'), variant: 'secondary', onPress: closeScreen }}
       />
     </Screen>
   );

@@ -27,7 +27,10 @@ export function Notice({ icon, message, tone = 'habit', action }: NoticeProps): 
     >
       <Row>
         <Icon icon={icon} size={18} color={tone} />
-        <Text variant="caption" style={styles.message}>
+        <Text
+          variant="caption"
+          style={[styles.message, (isStacked || !action) && styles.fullWidthMessage]}
+        >
           {message}
         </Text>
         {!isStacked && button}
@@ -40,5 +43,6 @@ export function Notice({ icon, message, tone = 'habit', action }: NoticeProps): 
 const styles = StyleSheet.create({
   notice: { paddingLeft: 14, paddingRight: SPACING.sm, borderWidth: 1, borderRadius: RADII.card },
   message: { flex: 1, paddingVertical: SPACING.md },
+  fullWidthMessage: { paddingRight: 6 },
   stackedAction: { alignItems: 'flex-end', marginTop: -SPACING.md },
 });

@@ -38,7 +38,7 @@ export const PALETTES: Record<ColorScheme, Palette> = {
     surfaceInset: '#232E30',
     border: '#2E3A3C',
     scrim: 'rgba(0, 0, 0, 0.65)',
-    segment: { track: '#1A2325', selected: '#3B484A' },
+    segment: { track: '#232E30', selected: '#3B484A' },
     text: { primary: '#EEF2F0', secondary: '#C2CCC9', tertiary: '#98A5A3', inverse: '#0F1618' },
     training: { fill: '#DB7652', text: '#EE9C7E', tint: '#38231C' },
     nutrition: { fill: '#5FA99E', text: '#86C9BF', tint: '#17312E' },

@@ -26,7 +26,7 @@ export default function ExerciseScreen(): ReactNode {
               icon={SearchX}
               title={t('exercises.notFound')}
               message={t('common.notFound.message')}
-              action={{ label: t('exercises.goBack'), variant: 'secondary', onPress: closeScreen }}
+              action={{ label: t('common.goBack'), variant: 'secondary', onPress: closeScreen }}
             />
           )
         }

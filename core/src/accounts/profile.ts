@@ -33,8 +33,8 @@ export function getInitials(name: string): string {
 
 const AVATAR_TONES = ['training', 'nutrition', 'habit', 'body'] as const;
 
-/** A name has the same tone in the app and in the console. */
+/** Uses only the first name, because the community abbreviates the rest. */
 export function getAvatarTone(name: string): (typeof AVATAR_TONES)[number] {
-  const checksum = sumValues([...name].map((character) => character.charCodeAt(0)));
+  const checksum = sumValues([...getFirstName(name)].map((character) => character.charCodeAt(0)));
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? AVATAR_TONES[0];
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { clampValue } from '@core/common/numbers';
 import type { SeriesPoint } from '@core/progress/trend';
 
-import type { ChartLayout } from '@/lib/charts/chartLayout';
+import { type ChartLayout, MAX_LABEL_SCALE } from '@/lib/charts/chartLayout';
 import { formatShortDate } from '@/lib/formatDate';
 import { createStyles, RADII, SPACING } from '@/theme';
 
@@ -35,10 +35,10 @@ export function ChartTooltip({ layout, point, valueText }: ChartTooltipProps): R
         },
       ]}
     >
-      <Text variant="numberSmall" color="inverse" isTabular>
+      <Text variant="numberSmall" color="inverse" isTabular maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {valueText}
       </Text>
-      <Text variant="tag" color="inverse">
+      <Text variant="tag" color="inverse" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {formatShortDate(point.date)}
       </Text>
     </View>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { isInvited } from '@core/community/membership';
 import type { Group } from '@core/community/schemas';
 
-import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { formatGroupSummary } from '@/lib/community/formatGroup';
 import { PALETTES, RADII } from '@/theme';
 
@@ -18,14 +18,14 @@ import { InvitedTag } from './InvitedTag';
 const THUMBNAIL_SIZE = 64;
 
 export function GroupRow({ group }: { group: Group }): ReactNode {
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
   const tone = getGroupTone(group);
   return (
     <ListRow
       title={group.name}
       subtitle={group.description}
       leading={
-        !isLargeText && (
+        !isNarrow && (
           <View style={[styles.thumbnail, { backgroundColor: PALETTES.light[tone].tint }]}>
             <Illustration name={group.illustration} height={THUMBNAIL_SIZE * 0.75} />
           </View>

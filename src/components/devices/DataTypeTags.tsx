@@ -8,11 +8,16 @@ import { t } from '@/i18n';
 import { Row } from '../Layout';
 import { Tag } from '../Tag';
 
-export function DataTypeTags({ types }: { types: readonly HealthDataType[] }): ReactNode {
+interface DataTypeTagsProps {
+  types: readonly HealthDataType[];
+  areGranted?: boolean;
+}
+
+export function DataTypeTags({ types, areGranted }: DataTypeTagsProps): ReactNode {
   return (
     <Row gap="xs" wrap>
       {types.map((type) => (
-        <Tag key={type} icon={Check} label={t(`devices.types.${type}`)} />
+        <Tag key={type} icon={areGranted ? Check : undefined} label={t(`devices.types.${type}`)} />
       ))}
     </Row>
   );

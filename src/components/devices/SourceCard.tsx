@@ -58,7 +58,7 @@ export function SourceCard({
       <SourceRow provider={provider} onOpen={onOpen} />
       {isConnected && readTypes.length > 0 && (
         <View style={styles.readTypes}>
-          <DataTypeTags types={readTypes} />
+          <DataTypeTags types={readTypes} areGranted />
         </View>
       )}
       {isConnected && link.skippedTypes.length > 0 && <SkippedTypesRow {...link} />}

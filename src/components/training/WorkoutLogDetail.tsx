@@ -34,7 +34,9 @@ export function WorkoutLogDetail({
   return (
     <Column>
       <WorkoutStats log={log} />
-      {log.hasReportedPain && <Notice icon={TriangleAlert} message={t('training.log.pain')} />}
+      {log.hasReportedPain && (
+        <Notice tone="training" icon={TriangleAlert} message={t('training.log.pain')} />
+      )}
       {log.note ? (
         <Section title={t('training.log.note')}>
           <Card>

@@ -18,11 +18,7 @@ export function WorkoutNotFound(): ReactNode {
           icon={SearchX}
           title={t('training.notFound.title')}
           message={t('training.notFound.message')}
-          action={{
-            label: t('training.notFound.action'),
-            variant: 'secondary',
-            onPress: closeScreen,
-          }}
+          action={{ label: t('common.goBack'), variant: 'secondary', onPress: closeScreen }}
         />
       </InitialSyncGate>
     </Screen>

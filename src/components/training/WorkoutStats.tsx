@@ -15,9 +15,17 @@ import { Text } from '../Text';
 export function WorkoutStats({ log }: { log: WorkoutLog }): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  // With large text a label precedes its value, where "Set 1" would read as an ordinal.
+  const getPluralCount = (count: number): number => (isLargeText ? 2 : count);
   const stats = [
-    { label: t('training.stats.minutes', { count: log.durationMin }), value: log.durationMin },
-    { label: t('training.stats.sets', { count: log.sets.length }), value: log.sets.length || null },
+    {
+      label: t('training.stats.minutes', { count: getPluralCount(log.durationMin) }),
+      value: log.durationMin,
+    },
+    {
+      label: t('training.stats.sets', { count: getPluralCount(log.sets.length) }),
+      value: log.sets.length || null,
+    },
     { label: t('training.stats.effort'), value: log.rpe },
   ].filter(({ value }) => value !== null);
 

@@ -29,6 +29,7 @@ export const coaching = {
     planEnding: 'Plan ending',
   },
   detail: {
+    title: 'Client',
     tabs: { overview: 'Overview', logs: 'Logs', body: 'Body', photos: 'Photos' },
     openChat: 'Message her',
   },

@@ -2,6 +2,7 @@ export const common = {
   appName: 'Sorrel',
   add: 'Add',
   back: 'Back',
+  goBack: 'Go back',
   cancel: 'Cancel',
   clear: 'Clear',
   clearField: 'Clear %{label}',

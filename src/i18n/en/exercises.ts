@@ -5,7 +5,6 @@ export const exercises = {
   perSide: 'Each side',
   cues: 'How to do it',
   notFound: "We can't find that exercise",
-  goBack: 'Go back',
   history: { title: 'Your history', subtitle: 'Past sets and your progress' },
   muscleGroups: {
     quads: 'Quads',

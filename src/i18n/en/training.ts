@@ -24,7 +24,6 @@ export const training = {
   notFound: {
     title: "We can't find that workout",
     message: 'It may have been finished, deleted or changed by your coach.',
-    action: 'Go back',
   },
   start: {
     replaceTitle: 'You have a workout in progress',

@@ -12,7 +12,7 @@ import { formatNumber } from '../formatNumber';
 export const CHART_HEIGHT = 190;
 const MARGINS = { top: 18, right: 8, bottom: 28 };
 const LABEL_FONT_SIZE = 11;
-const MAX_LABEL_SCALE = 1.4;
+export const MAX_LABEL_SCALE = 1.4;
 const AXIS_CHARACTER_WIDTH = 7;
 const AXIS_GAP = 12;
 const MIN_DATE_TICK_SPACING = 48;

@@ -34,7 +34,7 @@ export default function ClientScreen(): ReactNode {
   const header = (
     <>
       <NavigationHeader
-        title={query.data?.name}
+        title={query.data?.name ?? t('coaching.detail.title')}
         trailing={
           hasClient && (
             <IconButton

@@ -23,7 +23,7 @@ export default function ClientPlanScreen(): ReactNode {
     <Screen
       header={
         <>
-          <NavigationHeader title={clientQuery.data?.name} />
+          <NavigationHeader title={clientQuery.data?.name ?? t('coaching.program.plan')} />
           <ConnectionStatus />
         </>
       }
