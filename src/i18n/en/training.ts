@@ -32,6 +32,7 @@ export const training = {
   },
   sets: {
     set: 'Set',
+    last: 'Last',
     lastTime: 'Last time',
     reps: 'Reps',
     seconds: 'Sec',

@@ -10,6 +10,7 @@ import type { LoggedSet } from '@core/training/schemas';
 
 import { useExerciseName } from '@/hooks/training/useExerciseName';
 import { useUnits } from '@/hooks/useAccount';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { t } from '@/i18n';
 import { SPACING } from '@/theme';
 
@@ -40,11 +41,12 @@ function ColumnLabels({
   isTimed: boolean;
   hasHistory: boolean;
 }): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   return (
     <Row aria-hidden align="flex-end" style={[columnStyles.row, styles.labels]}>
       <ColumnLabel style={columnStyles.number}>{t('training.sets.set')}</ColumnLabel>
       <ColumnLabel style={columnStyles.previous}>
-        {hasHistory && t('training.sets.lastTime')}
+        {hasHistory && t(isNarrow ? 'training.sets.last' : 'training.sets.lastTime')}
       </ColumnLabel>
       <ColumnLabel align="center" style={columnStyles.field}>
         {t(isTimed ? 'training.sets.seconds' : 'training.sets.reps')}
