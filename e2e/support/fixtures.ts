@@ -36,8 +36,8 @@ interface WorkerFixtures {
  * In a browser, the router closes a screen with `history.go(-1)`. It treats a `popstate` that
  * arrives over 100 ms later as the Back button, and closes the screen that was opened meanwhile.
  */
-function disableHistoryTraversal() {
-  history.go = () => undefined;
+function disableHistoryTraversal(appOrigin: string) {
+  if (location.origin === appOrigin) history.go = () => undefined;
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -77,7 +77,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         ...contextOptions,
       });
       await context.addInitScript(`globalThis.sorrelApiUrl = ${JSON.stringify(server.url)}`);
-      await context.addInitScript(disableHistoryTraversal);
+      await context.addInitScript(disableHistoryTraversal, previewUrl);
       const page = await context.newPage();
       pages.push(page);
       page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message));
