@@ -3,7 +3,6 @@ import { createMutation } from '@dev/testing/fixtures';
 import { insertRecords } from '@dev/testing/testUsers';
 
 import { getToday } from '@/lib/clock';
-import { formatFullDate } from '@/lib/formatDate';
 
 import { expect, test } from './support/fixtures';
 import { getText } from './support/phone';
@@ -12,7 +11,7 @@ test.beforeEach(async ({ server, member }) => {
   const date = addDays(getToday(), 1);
   await insertRecords(server, member.id, [
     createMutation('planAssignments', { id: 'assignment', startDate: date }),
-    createMutation('scheduledWorkouts', { date }),
+    createMutation('scheduledWorkouts', { id: 'legs', date }),
   ]);
 });
 
@@ -31,7 +30,5 @@ test('a tapped reminder opens its workout', async ({ openPhone, member }) => {
     sorrelReminders.pushGateway.fireNotification(id);
   });
 
-  await expect(
-    page.getByRole('heading', { name: formatFullDate(addDays(getToday(), 1)) }),
-  ).toBeVisible();
+  await expect(page).toHaveURL('/workout/legs');
 });
