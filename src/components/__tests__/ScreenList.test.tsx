@@ -3,6 +3,9 @@ import { Text } from 'react-native';
 
 import { ScreenList } from '../ScreenList';
 
+// FlashList updates its state in an animation frame, which would run after the test.
+jest.useFakeTimers();
+
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 77 } } };
 
 function createList(data, onCommitLayoutEffect) {
