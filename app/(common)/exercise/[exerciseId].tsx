@@ -2,14 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/EmptyState';
 import { ExerciseDetail } from '@/components/exercises/ExerciseDetail';
 import { NavigationHeader } from '@/components/NavigationHeader';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { UnavailableState } from '@/components/UnavailableState';
 import { useExercise, useExercisesQuery } from '@/hooks/exercises/useExercises';
 import { t } from '@/i18n';
-import { closeScreen } from '@/lib/navigation';
 
 export default function ExerciseScreen(): ReactNode {
   const { exerciseId } = useLocalSearchParams<{ exerciseId: string }>();
@@ -22,11 +21,10 @@ export default function ExerciseScreen(): ReactNode {
           exercise ? (
             <ExerciseDetail exercise={exercise} />
           ) : (
-            <EmptyState
+            <UnavailableState
               icon={SearchX}
               title={t('exercises.notFound')}
               message={t('common.notFound.message')}
-              action={{ label: t('common.goBack'), variant: 'secondary', onPress: closeScreen }}
             />
           )
         }
