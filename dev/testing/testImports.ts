@@ -1,11 +1,11 @@
-import type { IMPORT_COLLECTIONS } from '@core/devices/planImport';
+import type { ImportCollection } from '@core/devices/planImport';
 import type { RecordOf } from '@core/sync/collections';
 import { getImportId, type Provider } from '@core/sync/recordFields';
 
 import { createRecord } from './fixtures';
 
 /** Returns a valid imported record with a new `externalId`. */
-export function createImport<Name extends (typeof IMPORT_COLLECTIONS)[number]>(
+export function createImport<Name extends ImportCollection>(
   collection: Name,
   provider: Provider,
   fields: Partial<RecordOf<Name>> = {},

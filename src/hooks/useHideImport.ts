@@ -1,14 +1,12 @@
 import { useCallback } from 'react';
 
-import type { IMPORT_COLLECTIONS } from '@core/devices/planImport';
+import type { ImportCollection } from '@core/devices/planImport';
 
 import { t } from '@/i18n';
 import { showToast } from '@/lib/toast';
 
 import { useRecordActions } from './useRecordActions';
 import { useShowError } from './useShowError';
-
-export type ImportCollection = (typeof IMPORT_COLLECTIONS)[number];
 
 /** Returns a function that hides an imported record and offers Undo. It never rejects. */
 export function useHideImport(): (collection: ImportCollection, id: string) => Promise<void> {

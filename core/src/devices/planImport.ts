@@ -12,6 +12,7 @@ const MAX_IMPORT_DAY_COUNT = 90;
 const OVERLAP_DAY_COUNT = 7;
 
 export const IMPORT_COLLECTIONS = ['workoutLogs', 'mealEntries', 'measurements'] as const;
+export type ImportCollection = (typeof IMPORT_COLLECTIONS)[number];
 
 export interface HealthBatch {
   samples: HealthSample[];

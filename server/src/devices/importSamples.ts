@@ -1,6 +1,6 @@
 import { addDays, getLatestCurrentDate } from '@core/common/dates';
 import { dateSchema } from '@core/common/fields';
-import { IMPORT_COLLECTIONS, planImport } from '@core/devices/planImport';
+import { IMPORT_COLLECTIONS, type ImportCollection, planImport } from '@core/devices/planImport';
 import type { HealthDataType } from '@core/devices/providers';
 import type { HealthSample } from '@core/devices/samples';
 import type { RecordOf } from '@core/sync/collections';
@@ -13,7 +13,7 @@ import { readChanges, selectDateRange } from '../sync/recordQueries';
 import type { SampleList } from './adapters/SampleList';
 import type { Grant } from './grantQueries';
 
-type ImportedRecord = RecordOf<(typeof IMPORT_COLLECTIONS)[number]>;
+type ImportedRecord = RecordOf<ImportCollection>;
 
 /** The dates of one instant in two time zones differ by at most this many days. */
 const MAX_DATE_SHIFT_DAYS = 2;

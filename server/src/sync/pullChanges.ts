@@ -4,11 +4,11 @@ import type { Change } from '@core/sync/collections';
 import type { PullResponse } from '@core/sync/protocol';
 
 import type { Principal } from '../accounts/principal';
+import { MAX_INTEGER } from '../db/columns';
 import type { Database } from '../db/database';
 import { COLLECTION_SQL } from './recordTables';
 
 export const PULL_PAGE_SIZE = 1000;
-const MAX_VERSION = 2 ** 31 - 1;
 
 /** `<syncEpoch>.<version>`. Empty or absent for the first pull. */
 export const pullCursorSchema = z
@@ -62,7 +62,7 @@ async function readPage(
   const { rows } = await database.$client.query<VersionedChange>({
     name: 'pull_changes',
     text: PAGE_SQL,
-    values: [userId, afterVersion, endVersion ?? MAX_VERSION],
+    values: [userId, afterVersion, endVersion ?? MAX_INTEGER],
   });
   return rows;
 }

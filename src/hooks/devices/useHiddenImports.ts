@@ -1,11 +1,10 @@
 import { sortByDate } from '@core/common/dates';
-import { IMPORT_COLLECTIONS } from '@core/devices/planImport';
+import { IMPORT_COLLECTIONS, type ImportCollection } from '@core/devices/planImport';
 import type { RecordOf } from '@core/sync/collections';
 import type { RecordReader } from '@core/sync/RecordSet';
 
 import { t } from '@/i18n';
 
-import type { ImportCollection } from '../useHideImport';
 import { useRecordComputation } from '../useRecords';
 
 type ImportedRecord = RecordOf<ImportCollection>;
