@@ -3,9 +3,8 @@ import { expect, onTestFinished } from 'vitest';
 
 import { CHILD_APPLICATION_NAME } from '@dev/testing/ServerProcess';
 
-const CHILD_CONNECTIONS_SQL = `
-  pg_stat_activity
-  where datname = current_database() and application_name = '${CHILD_APPLICATION_NAME}'`;
+const CONNECTIONS_SQL = 'pg_stat_activity where datname = current_database()';
+const CHILD_CONNECTIONS_SQL = `${CONNECTIONS_SQL} and application_name = '${CHILD_APPLICATION_NAME}'`;
 
 /** Holds the locks of `statement` until the returned function is called or the test ends. */
 export async function holdLocks({ context }, statement) {
@@ -22,19 +21,18 @@ export function lockTables(server, tableNames) {
   return holdLocks(server, `lock table ${tableNames.join()} in share mode`);
 }
 
-/** Counts the statements of any process that wait for a lock in the test server's database. */
-export async function countBlockedStatements({ context }) {
+/** Counts the statements that wait for a lock, by default on any connection to the database. */
+export async function countBlockedStatements({ context }, connectionsSql = CONNECTIONS_SQL) {
   const { rowCount } = await context.database.execute(
-    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    `select from ${connectionsSql} and wait_event_type = 'Lock'`,
   );
   return rowCount;
 }
 
 /** Resolves once at least `statementCount` statements of the child processes wait for a lock. */
-export function waitForBlockedStatements({ context }, statementCount) {
-  const query = `select from ${CHILD_CONNECTIONS_SQL} and wait_event_type = 'Lock'`;
+export function waitForBlockedStatements(server, statementCount) {
   return expect
-    .poll(async () => (await context.database.execute(query)).rowCount)
+    .poll(() => countBlockedStatements(server, CHILD_CONNECTIONS_SQL))
     .toBeGreaterThanOrEqual(statementCount);
 }
 
