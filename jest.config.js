@@ -13,6 +13,7 @@ function createProject(platform) {
     testMatch: ['**/__tests__/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: [
+      '<rootDir>/dev/testing/dateLocale.js',
       '<rootDir>/dev/testing/jestSetup.js',
       '<rootDir>/dev/testing/videoMock.js',
     ],

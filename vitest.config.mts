@@ -28,6 +28,7 @@ export default defineConfig({
           ...TIMEOUTS,
           name: 'phone',
           include: ['src/**/__tests__/*.test.ts'],
+          setupFiles: 'dev/testing/dateLocale.js',
         },
       },
       {

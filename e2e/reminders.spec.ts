@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import { addDays } from '@core/common/dates';
 import { createMutation } from '@dev/testing/fixtures';
 import { insertRecords } from '@dev/testing/testUsers';
@@ -11,7 +13,7 @@ test.beforeEach(async ({ server, member }) => {
   const date = addDays(getToday(), 1);
   await insertRecords(server, member.id, [
     createMutation('planAssignments', { id: 'assignment', startDate: date }),
-    createMutation('scheduledWorkouts', { id: 'legs', date }),
+    createMutation('scheduledWorkouts', { date }),
   ]);
 });
 
@@ -30,5 +32,7 @@ test('a tapped reminder opens its workout', async ({ openPhone, member }) => {
     sorrelReminders.pushGateway.fireNotification(id);
   });
 
-  await expect(page).toHaveURL('/workout/legs');
+  await expect(
+    page.getByRole('heading', { name: dayjs().add(1, 'day').format('dddd D MMMM') }),
+  ).toBeVisible();
 });

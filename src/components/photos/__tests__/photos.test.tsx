@@ -4,8 +4,6 @@ import { createChange } from '@dev/testing/fixtures';
 import { renderApp } from '@dev/testing/renderApp';
 import { pressControl } from '@dev/testing/screenActions';
 
-import { formatShortDate } from '@/lib/formatDate';
-
 const CLIENT = { coachId: '00000000-0000-4000-8000-000000000009', coachName: 'Dana Reyes' };
 
 describe('Progress photos', () => {
@@ -16,8 +14,8 @@ describe('Progress photos', () => {
     await renderApp({ url: '/progress?section=photos', changes });
     await pressControl('Compare', 'radio');
 
-    await pressControl(`Before, ${formatShortDate('2025-01-06')}`);
-    await pressControl(formatShortDate('2025-02-03'), 'radio');
+    await pressControl('Before, 6 Jan 2025');
+    await pressControl('3 Feb 2025', 'radio');
 
     expect(await screen.findByText('4 weeks apart')).toBeVisible();
   });
@@ -32,9 +30,7 @@ describe('Progress photos', () => {
 
     await pressControl('Compare', 'radio');
 
-    expect(
-      screen.getByRole('button', { name: `After, ${formatShortDate('2025-02-03')}` }),
-    ).toBeVisible();
+    expect(screen.getByRole('button', { name: 'After, 3 Feb 2025' })).toBeVisible();
   });
 
   it('disables sharing without a coach', async () => {

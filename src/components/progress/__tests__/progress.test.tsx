@@ -6,7 +6,6 @@ import { pressControl, submitFields } from '@dev/testing/screenActions';
 import { createImport } from '@dev/testing/testImports';
 
 import { getToday } from '@/lib/clock';
-import { formatDate } from '@/lib/formatDate';
 
 const BODY_URL = '/progress?section=body';
 const weighIn = createChange('measurements', { id: 'weigh-in', weightKg: 65 });
@@ -125,7 +124,7 @@ describe('Measurements', () => {
     await renderApp({ url: BODY_URL, user: { units: 'imperial' }, changes });
 
     expect(await screen.findByLabelText(/^Weight chart/)).toHaveAccessibleName(
-      `Weight chart. 2 entries, from 152 lb on ${formatDate('2025-01-06')} to 150 lb on ${formatDate('2025-01-20')}. Lowest 150 lb, highest 152 lb. Goal 140 lb.`,
+      'Weight chart. 2 entries, from 152 lb on 6 January 2025 to 150 lb on 20 January 2025. Lowest 150 lb, highest 152 lb. Goal 140 lb.',
     );
   });
 
@@ -168,7 +167,7 @@ describe('Measurements', () => {
     const changes = [createChange('measurements', createImport('measurements', 'scaleC'))];
     await renderApp({ url: BODY_URL, changes });
 
-    await pressControl(/Mon.*Jan/);
+    await pressControl(/Mon 6 Jan/);
     await pressControl('Hide this entry');
 
     expect(await screen.findByText('No weigh-ins yet')).toBeVisible();

@@ -1,11 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { formatDayAndMonth } from '../../formatDate';
 import { createChartLayout, findNearestPoint } from '../chartLayout';
 
 const RANGE = { from: '2025-01-01', to: '2025-01-31' };
 const WIDTH = 334;
-const SUNDAYS = ['2024-12-08', '2024-12-15', '2024-12-22', '2024-12-29', '2025-01-05'];
 
 const getLabels = (ticks) => ticks.map(({ label }) => label);
 
@@ -23,7 +21,7 @@ describe('createChartLayout', () => {
   });
 
   it.each([
-    ['2024-12-08', SUNDAYS.map(formatDayAndMonth)],
+    ['2024-12-08', ['8 Dec', '15 Dec', '22 Dec', '29 Dec', '5 Jan']],
     ['2024-10-08', ['Nov', 'Dec', 'Jan']],
     ['2024-01-08', ['Apr', 'Jul', 'Oct', '2025']],
     ['2020-06-01', ['2021', '2022', '2023', '2024', '2025']],
